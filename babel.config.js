@@ -1,0 +1,5 @@
+module.exports = (api) => ({
+  presets: [["babel-preset-expo", { jsxImportSource: "nativewind" }], "nativewind/babel"],
+  // Metro handles import() itself; Jest needs it turned into require().
+  plugins: api.env("test") ? ["@babel/plugin-transform-dynamic-import"] : [],
+});

@@ -1,0 +1,32 @@
+const plugin = require("tailwindcss/plugin");
+const { PALETTES, RADII, TYPE_SCALE } = require("./src/theme/tokens");
+
+const mapEntries = (object, change) => Object.fromEntries(Object.entries(object).map(change));
+const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(" ");
+const variables = (palette) => mapEntries(palette, ([name, hex]) => [`--${name}`, channels(hex)]);
+
+module.exports = {
+  content: ["./src/**/*.js"],
+  presets: [require("nativewind/preset")],
+  theme: {
+    colors: {
+      transparent: "transparent",
+      black: "#000000",
+      white: "#FFFFFF",
+      ...mapEntries(PALETTES.light, ([name]) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
+      // Camera screens are dark in either appearance.
+      night: PALETTES.dark,
+    },
+    fontSize: mapEntries(TYPE_SCALE, ([name, [size, line]]) => [name, [`${size}px`, `${line}px`]]),
+    extend: { borderRadius: mapEntries(RADII, ([name, radius]) => [name, `${radius}px`]) },
+  },
+  plugins: [
+    plugin(({ addBase, addUtilities }) => {
+      addBase({
+        ":root": variables(PALETTES.light),
+        "@media (prefers-color-scheme: dark)": { ":root": variables(PALETTES.dark) },
+      });
+      addUtilities({ ".pressed": { opacity: "0.75", transform: "scale(0.98)" } });
+    }),
+  ],
+};
