@@ -1,0 +1,45 @@
+import { trimmedText } from "./numberText";
+import { readQuantity } from "./readQuantity";
+import { LENGTH_UNITS, TIME_UNITS } from "./units";
+
+export const LENGTH_LIMITS = { min: 1, max: 2000 };
+export const MAX_NAME_LENGTH = 60;
+
+/** A focal length, a bellows extension or a film side, in mm. */
+export const readLength = (text, name, unit = "mm") =>
+  readQuantity(text, {
+    ...LENGTH_LIMITS,
+    name,
+    unit,
+    units: LENGTH_UNITS,
+    range: unit === "in" ? "1 and 2000 mm (0.04 and 78.7 in)" : "1 and 2000 mm",
+    example: unit === "in" ? "6, 8 1/4 or 150 mm" : "150, 15 cm or 6 in",
+  });
+
+/** A distance or a size in the scene, in mm. */
+export const readDistance = (text, name, unit = "m") =>
+  readQuantity(text, {
+    name,
+    unit,
+    units: LENGTH_UNITS,
+    min: 10,
+    max: 1e7,
+    range: "1 cm and 10,000 m",
+    example: "10 m or 30 ft",
+  });
+
+/** A time in seconds. `limits` has name, min, max and range. */
+export const readDuration = (text, limits) =>
+  readQuantity(text, { units: TIME_UNITS, unit: "s", clock: true, example: "90, 1:30 or 2 min", ...limits });
+
+/** What a field in this unit holds for a length in mm. */
+export const lengthFieldText = (mm, unit) => trimmedText(mm / LENGTH_UNITS.get(unit), 2);
+
+/** A name or a note, kept as typed but for its outer spaces. */
+export function readName(text, limit = MAX_NAME_LENGTH) {
+  const name = text.trim();
+  // The first test refuses a huge paste without walking it; the second counts an emoji once.
+  if (name.length > limit * 2 || [...name].length > limit)
+    return { error: `That is too long: ${limit} characters at most.` };
+  return name ? { value: name } : {};
+}

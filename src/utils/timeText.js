@@ -1,0 +1,17 @@
+import { roundTo } from "./numberText";
+
+const twoDigits = (value) => String(value).padStart(2, "0");
+
+/** m:ss or h:mm:ss, rounded once so that 119.6 s is 2:00. */
+export function clockText(seconds) {
+  const whole = roundTo(seconds);
+  const hours = Math.floor(whole / 3600);
+  const minutes = Math.floor(whole / 60) % 60;
+  return `${hours ? `${hours}:${twoDigits(minutes)}` : minutes}:${twoDigits(whole % 60)}`;
+}
+
+/** Three figures of seconds under a minute (2.25 s), and a clock from there (1:49). */
+export function exposureText(seconds) {
+  const rounded = seconds > 0 ? roundTo(seconds, 2 - Math.floor(Math.log10(seconds))) : 0;
+  return rounded < 60 ? `${rounded} s` : clockText(seconds);
+}
