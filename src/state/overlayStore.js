@@ -1,0 +1,14 @@
+import { create } from "zustand";
+
+/** The open sheets and dialogs, lowest first. */
+export const createOverlayStore = () =>
+  create((set) => ({
+    layers: [],
+    present: (layer) =>
+      set(({ layers }) => ({
+        layers: layers.some(({ id }) => id === layer.id)
+          ? layers.map((open) => (open.id === layer.id ? layer : open))
+          : [...layers, layer],
+      })),
+    withdraw: (id) => set(({ layers }) => ({ layers: layers.filter((layer) => layer.id !== id) })),
+  }));
