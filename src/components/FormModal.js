@@ -1,0 +1,84 @@
+import { useState } from "react";
+import { View } from "react-native";
+import Button from "./Button";
+import ConfirmModal from "./ConfirmModal";
+import Field from "./Field";
+import SheetModal from "./SheetModal";
+
+function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
+  const [typed, setTyped] = useState({});
+  const [attempted, setAttempted] = useState(false);
+
+  const entries = fields.map(({ name, read, initial, optional, half, ...props }) => {
+    const text = typed[name] ?? initial ?? "";
+    const { value, error } = read(text);
+    const missing = value === undefined && !optional ? `${props.label} is needed.` : undefined;
+    return { name, text, value, half, props, fault: error ?? missing, error };
+  });
+
+  function type(name, text) {
+    const next = { ...typed, [name]: text };
+    setTyped(next);
+    onEdit(fields.some((field) => field.name in next && next[field.name] !== (field.initial ?? "")));
+  }
+
+  function submit() {
+    setAttempted(true);
+    if (!entries.some(({ fault }) => fault))
+      onSubmit(Object.fromEntries(entries.map(({ name, value }) => [name, value])));
+  }
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        {entries.map(({ name, text, half, props, fault, error }) => (
+          <Field
+            key={name}
+            {...props}
+            className={half ? "grow basis-2/5" : "w-full"}
+            value={text}
+            error={attempted ? fault : error}
+            onChangeText={(next) => type(name, next)}
+          />
+        ))}
+      </View>
+      {children}
+      <Button title={submitTitle} onPress={submit} />
+    </>
+  );
+}
+
+/**
+ * A sheet of `fields`, open while mounted. A field is Field's props plus { name, read, initial, optional, half }, where
+ * read(text) gives { value } or { error }. `onSubmit` gets the values by name once all are sound, and the sheet then
+ * closes. `children` go above the button (`submitTitle`) and `footer` below it.
+ */
+export default function FormModal({ title, onSubmit, onClose, footer, ...form }) {
+  const [edited, setEdited] = useState(false);
+  const [leaving, setLeaving] = useState(false);
+
+  function finish(values) {
+    onClose();
+    onSubmit(values);
+  }
+
+  return (
+    <>
+      <SheetModal title={title} onClose={edited ? () => setLeaving(true) : onClose}>
+        <Form {...form} onEdit={setEdited} onSubmit={finish} />
+        {footer}
+      </SheetModal>
+      {leaving && (
+        <ConfirmModal
+          title="Discard changes?"
+          message="What you typed has not been saved."
+          icon="create-outline"
+          confirmTitle="Discard"
+          cancelTitle="Keep editing"
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        />
+      )}
+    </>
+  );
+}

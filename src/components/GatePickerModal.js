@@ -1,0 +1,55 @@
+import { useMemo, useState } from "react";
+import { gateOptionId, gateOptions } from "../catalogues/gateOptions";
+import { gateOf } from "../catalogues/gates";
+import { useApply, useSaved } from "../hooks/useSaved";
+import { useServices } from "../hooks/useServices";
+import { noteRecentGate } from "../state/formatChanges";
+import Button from "./Button";
+import CustomFormatModal from "./CustomFormatModal";
+import PickerModal from "./PickerModal";
+
+/** The one picker for formats and cameras. `onPick` gets a gate. */
+export default function GatePickerModal({
+  formatsOnly,
+  title = formatsOnly ? "Format" : "Format or camera",
+  chosen,
+  exceptFormatId,
+  onPick,
+  onClose,
+}) {
+  const { saved } = useServices();
+  const apply = useApply();
+  const customFormats = useSaved((state) => state.customFormats);
+  const recentGates = useSaved((state) => state.settings.recentGates);
+  const [adding, setAdding] = useState(false);
+  const options = useMemo(
+    () => gateOptions(customFormats, !formatsOnly).filter(({ gate }) => gate.formatId !== exceptFormatId),
+    [customFormats, formatsOnly, exceptFormatId],
+  );
+
+  function pick({ gate }) {
+    apply(noteRecentGate(gate));
+    onPick(gate);
+  }
+
+  function pickAdded(formatId) {
+    onClose();
+    pick({ gate: gateOf({ formatId }, saved.getState().customFormats) });
+  }
+
+  return (
+    <>
+      <PickerModal
+        title={title}
+        placeholder={formatsOnly ? "4×5, 645, XPan…" : "4×5, 645, Pentax 67…"}
+        options={options}
+        recent={recentGates.flatMap((choice) => options.filter(({ id }) => id === gateOptionId(choice)))}
+        chosenId={chosen && gateOptionId(chosen)}
+        footer={<Button variant="tinted" icon="add" title="Add a custom format" onPress={() => setAdding(true)} />}
+        onPick={pick}
+        onClose={onClose}
+      />
+      {adding && <CustomFormatModal onAdded={pickAdded} onClose={() => setAdding(false)} />}
+    </>
+  );
+}

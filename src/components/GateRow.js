@@ -1,0 +1,29 @@
+import { useState } from "react";
+import { gateDetailText } from "../catalogues/gateOptions";
+import GatePickerModal from "./GatePickerModal";
+import ListRow from "./ListRow";
+
+/** Shows the chosen format or camera, and opens the picker. */
+export default function GateRow({ gate, purpose = "Format or camera", formatsOnly, inset, onPick }) {
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={gate?.name ?? "Choose a format"}
+        subtitle={[!gate?.camera && purpose, gate && gateDetailText(gate)].filter(Boolean).join(" · ")}
+        label={`${purpose}: ${gate?.name ?? "none"}`}
+        inset={inset}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <GatePickerModal
+          title={purpose}
+          formatsOnly={formatsOnly}
+          chosen={gate}
+          onPick={onPick}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

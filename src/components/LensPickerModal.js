@@ -1,0 +1,49 @@
+import { useMemo } from "react";
+import { useCatalogueLenses } from "../hooks/useCatalogueLenses";
+import { equivalentText } from "../maths/conversionText";
+import { fitOf, FITS } from "../maths/coverage";
+import { fitText } from "../maths/coverageText";
+import { spanText } from "../utils/lensText";
+import PickerModal from "./PickerModal";
+
+function lensOptions(lenses, gate) {
+  const sections = {
+    fits: `For ${gate.name}`,
+    unknown: "Fit unknown",
+    bellows: "Beyond these bellows",
+    uncovered: `Too small a circle for ${gate.shortName}`,
+  };
+  return FITS.flatMap((fit) =>
+    lenses
+      .filter((lens) => fitOf(lens, gate) === fit)
+      .map((lens) => {
+        const title = `${spanText(lens)} mm ${lens.label}`;
+        return {
+          id: lens.id,
+          title,
+          subtitle: fitText(lens, gate),
+          keywords: [title, lens.system, lens.kind].join(" "),
+          value: `${equivalentText(lens, gate)} mm`,
+          detail: "on 35 mm",
+          section: sections[fit],
+          lens,
+        };
+      }),
+  );
+}
+
+/** The catalogue's lenses for a gate, those that fit first. `onPick` gets a lens. */
+export default function LensPickerModal({ gate, chosenId, onPick, onClose }) {
+  const lenses = useCatalogueLenses(gate);
+  const options = useMemo(() => lensOptions(lenses ?? [], gate), [lenses, gate]);
+  return (
+    <PickerModal
+      title="Lenses"
+      placeholder="Name or focal length"
+      options={options}
+      chosenId={chosenId}
+      onPick={({ lens }) => onPick(lens)}
+      onClose={onClose}
+    />
+  );
+}

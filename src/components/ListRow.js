@@ -1,0 +1,55 @@
+import { View } from "react-native";
+import { joinClasses } from "../utils/joinClasses";
+import GlyphIcon from "./GlyphIcon";
+import ThemedText from "./ThemedText";
+import Touchable from "./Touchable";
+
+/**
+ * A title over a subtitle, with an optional `value` over its `detail` at the right. With `onPress` it is a button,
+ * ending in `icon`. `children` are controls of their own beside it. An `inset` row looks like a field.
+ */
+export default function ListRow({
+  title,
+  subtitle,
+  value,
+  detail,
+  leading,
+  onPress,
+  icon = onPress && "chevron-forward",
+  inset,
+  className,
+  children,
+  ...button
+}) {
+  const Body = onPress ? Touchable : View;
+  return (
+    <View
+      className={joinClasses("flex-row items-center gap-1", inset && "rounded-field bg-well px-3 py-1.5", className)}
+    >
+      <Body
+        className="min-h-11 flex-1 flex-row items-center gap-3"
+        {...(onPress ? { onPress, ...button } : { accessible: true })}
+      >
+        {leading}
+        <View className="flex-1">
+          <ThemedText variant="strong">{title}</ThemedText>
+          {subtitle ? <ThemedText variant="caption">{subtitle}</ThemedText> : null}
+        </View>
+        {value ? (
+          <View className="max-w-[50%] items-end">
+            <ThemedText tabular className="text-right text-lg font-bold text-accent">
+              {value}
+            </ThemedText>
+            {detail ? (
+              <ThemedText variant="caption" className="text-right">
+                {detail}
+              </ThemedText>
+            ) : null}
+          </View>
+        ) : null}
+        {icon ? <GlyphIcon name={icon} tone="accent" size={18} /> : null}
+      </Body>
+      {children}
+    </View>
+  );
+}

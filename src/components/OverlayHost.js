@@ -1,0 +1,39 @@
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { useCalmMotion } from "../hooks/useCalmMotion";
+import { useServices } from "../hooks/useServices";
+import ToastStack from "./ToastStack";
+
+/**
+ * Every sheet and dialog shares this one native modal, because iOS cannot present a second while the first is open or
+ * closing. Toasts move into it, so that they stay on top.
+ */
+export default function OverlayHost() {
+  const { overlays: useOverlays } = useServices();
+  const layers = useOverlays((state) => state.layers);
+  const calm = useCalmMotion();
+  const top = layers.at(-1);
+  if (!top) return <ToastStack />;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={top.label}
+      animationType={calm ? "none" : "fade"}
+      onRequestClose={top.onClose}
+    >
+      {layers.map((layer) => (
+        <View key={layer.id} aria-hidden={layer !== top} inert={layer !== top} style={StyleSheet.absoluteFill}>
+          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0 bg-black/50" onPress={layer.onClose} />
+          <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+            {layer.children}
+          </KeyboardAvoidingView>
+        </View>
+      ))}
+      <ToastStack />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ passThrough: { flex: 1, pointerEvents: "box-none" } });

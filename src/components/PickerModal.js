@@ -1,0 +1,94 @@
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { FlatList, View } from "react-native";
+import { usePageScrolling } from "../hooks/usePageScrolling";
+import { createSearch } from "../utils/search";
+import ListRow from "./ListRow";
+import SearchField from "./SearchField";
+import SheetModal from "./SheetModal";
+import ThemedText from "./ThemedText";
+
+const PickerRow = memo(function PickerRow({ option, heading, chosen, onPick }) {
+  const { title, subtitle, value, detail } = option;
+  return (
+    <>
+      {heading ? (
+        <ThemedText variant="caption" role="heading" aria-level={2} className="pb-1 pt-4 font-bold text-accent">
+          {heading}
+        </ThemedText>
+      ) : null}
+      <ListRow
+        {...{ title, subtitle, value, detail }}
+        icon={chosen ? "checkmark-circle" : null}
+        accessibilityState={{ selected: chosen }}
+        haptic="light"
+        className="border-b border-track py-1.5"
+        onPress={() => onPick(option)}
+      />
+    </>
+  );
+});
+
+const searchedText = ({ title, subtitle = "", keywords }) => keywords ?? `${title} ${subtitle}`;
+
+// Rows are reused by position, so that a key press changes their text and mounts nothing.
+const positionOf = (_, index) => String(index);
+
+function OptionList({ options, recent = [], chosenId, placeholder, footer, onPick }) {
+  const [query, setQuery] = useState("");
+  const list = useRef(null);
+  const search = useMemo(() => createSearch(options, searchedText), [options]);
+  const shown = query.trim()
+    ? search(query)
+    : [...recent.map((option) => ({ ...option, section: "Recent" })), ...options];
+  useLayoutEffect(() => {
+    if (query) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  return (
+    <>
+      <SearchField value={query} onChangeText={setQuery} placeholder={placeholder} />
+      <FlatList
+        {...usePageScrolling()}
+        ref={list}
+        automaticallyAdjustKeyboardInsets={false}
+        data={shown}
+        keyExtractor={positionOf}
+        initialNumToRender={12}
+        windowSize={3}
+        renderItem={({ item, index }) => (
+          <PickerRow
+            option={item}
+            heading={item.section !== shown[index - 1]?.section && item.section}
+            chosen={item.id === chosenId}
+            onPick={onPick}
+          />
+        )}
+        ListEmptyComponent={
+          query ? (
+            <ThemedText className="py-8 text-center text-muted">Nothing matches. Try fewer words.</ThemedText>
+          ) : null
+        }
+        ListFooterComponent={footer ? <View className="gap-3 pt-4">{footer}</View> : null}
+      />
+    </>
+  );
+}
+
+/**
+ * A searchable sheet, open while mounted, that closes on a choice. An option is { id, title }, with any of subtitle,
+ * value, detail, section and keywords (searched in place of its title and subtitle). `recent` options come first.
+ */
+export default function PickerModal({ title, onPick, onClose, ...list }) {
+  const pick = useCallback(
+    (option) => {
+      onClose();
+      onPick(option);
+    },
+    [onClose, onPick],
+  );
+  return (
+    <SheetModal tall title={title} onClose={onClose}>
+      <OptionList {...list} onPick={pick} />
+    </SheetModal>
+  );
+}

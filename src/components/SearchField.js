@@ -1,0 +1,24 @@
+import { TextInput, View } from "react-native";
+import GlyphIcon from "./GlyphIcon";
+import IconButton from "./IconButton";
+
+export default function SearchField({ value, onChangeText, placeholder = "Search" }) {
+  return (
+    <View className="mx-4 mb-1 flex-row items-center gap-2 rounded-field bg-well pl-3">
+      <GlyphIcon name="search" tone="muted" size={18} />
+      <TextInput
+        aria-label="Search"
+        value={value}
+        onChangeText={onChangeText}
+        placeholder={placeholder}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        maxLength={100}
+        returnKeyType="search"
+        className="min-h-12 min-w-0 flex-1 text-[16px] font-medium text-ink placeholder:text-muted web:outline-none"
+      />
+      {value ? <IconButton icon="close-circle" tone="muted" label="Clear" onPress={() => onChangeText("")} /> : null}
+    </View>
+  );
+}

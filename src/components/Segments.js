@@ -1,0 +1,45 @@
+import { View } from "react-native";
+import { joinClasses } from "../utils/joinClasses";
+import ThemedText from "./ThemedText";
+import Touchable from "./Touchable";
+
+/**
+ * One choice among a few. An option is { value, title }, with an optional spoken `label` and `content` under its
+ * title. `tabs` is for switching views; `compact` sizes the control to its titles.
+ */
+export default function Segments({ label, options, value, onChange, tabs, compact }) {
+  return (
+    <View role={tabs ? "tablist" : "radiogroup"} aria-label={label} className="flex-row rounded-track bg-track px-0.5">
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            {...(tabs ? { role: "tab", "aria-selected": chosen } : { role: "radio", "aria-checked": chosen })}
+            label={option.label}
+            haptic="light"
+            onPress={() => onChange(option.value)}
+            className={joinClasses("px-0.5 py-1", !compact && "flex-1")}
+          >
+            <View
+              className={joinClasses(
+                "grow items-center justify-center rounded-thumb py-1.5",
+                compact ? "px-2.5" : "px-0.5",
+                chosen && "bg-thumb",
+              )}
+            >
+              <ThemedText
+                variant="label"
+                maxFontSizeMultiplier={1.4}
+                className={joinClasses("text-center", !chosen && "text-muted")}
+              >
+                {option.title}
+              </ThemedText>
+              {option.content}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
