@@ -1,0 +1,41 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { useColorScheme } from "react-native";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import OverlayHost from "../components/OverlayHost";
+import { PaletteContext } from "../hooks/usePalette";
+import { ServicesContext } from "../hooks/useServices";
+import { createOverlayStore } from "../state/overlayStore";
+import { openSavedStore } from "../state/savedStore";
+import { createToastStore } from "../state/toastStore";
+import { PALETTES } from "../theme/tokens";
+import ToolStack from "./ToolStack";
+
+async function startServices(devices) {
+  const toasts = createToastStore();
+  const saved = await openSavedStore(devices.storage, toasts.getState().notify);
+  return { devices, saved, toasts, overlays: createOverlayStore() };
+}
+
+/** The whole app, on whatever devices it is given. */
+export default function AppShell({ devices }) {
+  const [services, setServices] = useState(null);
+  const palette = useColorScheme() === "dark" ? PALETTES.dark : PALETTES.light;
+  useEffect(() => {
+    startServices(devices).then(setServices);
+  }, [devices]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="auto" />
+      {services && (
+        <ServicesContext value={services}>
+          <PaletteContext value={palette}>
+            <ToolStack />
+            <OverlayHost />
+          </PaletteContext>
+        </ServicesContext>
+      )}
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,34 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useCalmMotion } from "../hooks/useCalmMotion";
+import { usePalette } from "../hooks/usePalette";
+import { PALETTES } from "../theme/tokens";
+import FaultBoundary from "./FaultBoundary";
+import { LINKING, ROUTES } from "./routes";
+
+const Stack = createNativeStackNavigator();
+
+// Keyed by its parameters, a screen reads them once, as initial state, and starts afresh when a new address arrives.
+const guardedScreen = ({ route, navigation, children }) => (
+  <FaultBoundary key={JSON.stringify(route.params)} onLeave={() => navigation.reset({ routes: [{ name: "Home" }] })}>
+    {children}
+  </FaultBoundary>
+);
+
+export default function ToolStack() {
+  const palette = usePalette();
+  const calm = useCalmMotion();
+  const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer linking={LINKING} theme={{ ...base, colors: { ...base.colors, background: palette.page } }}>
+      <Stack.Navigator
+        screenLayout={guardedScreen}
+        screenOptions={{ headerShown: false, animation: calm ? "none" : "default" }}
+      >
+        {ROUTES.map(({ name, title, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title, ...options }} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

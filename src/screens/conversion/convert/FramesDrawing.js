@@ -1,0 +1,73 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { G, Line, Rect } from "react-native-svg";
+import { FULL_FRAME } from "../../../catalogues/formats";
+import Drawing from "../../../components/Drawing";
+import ThemedText from "../../../components/ThemedText";
+import { usePalette } from "../../../hooks/usePalette";
+import { cropFactor } from "../../../maths/conversion";
+import { equivalentText } from "../../../maths/conversionText";
+import { spanText } from "../../../utils/lensText";
+
+const MAX_HEIGHT = 168;
+const MARGIN = 3;
+const SHARED_MEASURES = { diagonal: "diagonal", long: "long side", short: "short side" };
+
+const centred = (width, height) => ({ x: -width / 2, y: -height / 2, width, height, rx: 3, strokeWidth: 2 });
+
+/** Both frames as they cover the scene: 35 mm is enlarged until the chosen measure is the same in both. */
+const Frames = memo(function Frames({ gate, basis }) {
+  const { accent, amber } = usePalette();
+  const crop = cropFactor(gate, basis);
+  const small = { widthMm: FULL_FRAME.widthMm / crop, heightMm: FULL_FRAME.heightMm / crop };
+  const widest = Math.max(gate.widthMm, small.widthMm);
+  const tallest = Math.max(gate.heightMm, small.heightMm);
+  return (
+    <Drawing
+      label={`The ${gate.formatName} frame over the 35 mm frame, drawn with the same ${SHARED_MEASURES[basis]}`}
+      height={MAX_HEIGHT}
+    >
+      {(room) => {
+        const scale = Math.min((room - 2 * MARGIN) / widest, (MAX_HEIGHT - 2 * MARGIN) / tallest);
+        const film = centred(gate.widthMm * scale, gate.heightMm * scale);
+        const x = basis === "short" ? 0 : film.x;
+        const y = basis === "long" ? 0 : film.y;
+        return (
+          <G transform={`translate(${room / 2} ${MAX_HEIGHT / 2})`}>
+            <Rect {...film} fill={accent} fillOpacity={0.12} stroke={accent} />
+            <Line x1={x} y1={-y} x2={-x} y2={y} stroke={accent} strokeOpacity={0.45} />
+            <Rect
+              {...centred(small.widthMm * scale, small.heightMm * scale)}
+              fill="none"
+              stroke={amber}
+              strokeDasharray="6 4"
+            />
+          </G>
+        );
+      }}
+    </Drawing>
+  );
+});
+
+export default function FramesDrawing({ gate, lens, basis }) {
+  return (
+    <View className="gap-2">
+      <Frames gate={gate} basis={basis} />
+      <View className="flex-row flex-wrap justify-center gap-x-4">
+        <View className="max-w-full flex-row items-center gap-1.5">
+          <View className="h-3 w-4 rounded-sm border-2 border-accent" />
+          <ThemedText className="shrink text-xs font-bold text-accent">
+            {gate.shortName}
+            {lens && ` · ${spanText(lens)} mm`}
+          </ThemedText>
+        </View>
+        <View className="max-w-full flex-row items-center gap-1.5">
+          <View className="h-3 w-4 rounded-sm border-2 border-dashed border-amber" />
+          <ThemedText className="shrink text-xs font-bold text-amber">
+            35 mm{lens && ` · ${equivalentText(lens, gate, basis)} mm`}
+          </ThemedText>
+        </View>
+      </View>
+    </View>
+  );
+}

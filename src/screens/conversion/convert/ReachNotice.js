@@ -1,0 +1,25 @@
+import Notice from "../../../components/Notice";
+import { useSetting } from "../../../hooks/useSaved";
+import { reachOf } from "../../../maths/coverage";
+import { sceneText } from "../../../utils/lensText";
+
+const VERDICTS = {
+  reaches: { tone: "good", title: "The bellows reach" },
+  infinity: { tone: "warning", title: "The bellows only just reach infinity" },
+  short: { tone: "warning", title: "The bellows are too short" },
+  long: { tone: "warning", title: "It may need a recessed board" },
+  unknown: { tone: "info", title: "Bellows reach unknown" },
+};
+
+export default function ReachNotice({ camera, lens }) {
+  const [unit] = useSetting("distanceUnit");
+  const { verdict, neededMm, nearestMm } = reachOf(lens, camera);
+  const sentences = [
+    neededMm
+      ? `The lens needs about ${Math.round(neededMm)} mm at infinity.`
+      : "No flange distance is listed for this telephoto.",
+    `The ${camera.name} ${verdict === "long" ? `closes to about ${camera.minDrawMm}` : `draws about ${camera.maxDrawMm}`} mm.`,
+    nearestMm && `That focuses down to about ${sceneText([nearestMm], unit)}.`,
+  ];
+  return <Notice {...VERDICTS[verdict]}>{sentences.filter(Boolean).join(" ")}</Notice>;
+}

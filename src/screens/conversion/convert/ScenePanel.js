@@ -1,0 +1,33 @@
+import { useState } from "react";
+import Field from "../../../components/Field";
+import UnitSegments from "../../../components/UnitSegments";
+import { useSetting } from "../../../hooks/useSaved";
+import { sceneSize } from "../../../maths/closeFocus";
+import { readDistance } from "../../../utils/inputRules";
+import { mmText, sceneText } from "../../../utils/lensText";
+import PanelAnswer from "./PanelAnswer";
+
+export default function ScenePanel({ gate, lens }) {
+  const [unit, setUnit] = useSetting("distanceUnit");
+  const [text, setText] = useState("10");
+  const distance = readDistance(text, "Distance", unit);
+  const scene = lens && distance.value && sceneSize(lens.focalMm, gate, distance.value);
+  const tooClose = lens && distance.value && !scene;
+  return (
+    <>
+      <PanelAnswer
+        testID="scene-size"
+        lead="It takes in"
+        value={scene && sceneText([scene.widthMm, scene.heightMm], unit)}
+        note={`Width and height in landscape${lens?.zoomMaxMm ? `, at ${mmText(lens.focalMm)}` : ""}.`}
+      />
+      <Field
+        label="Distance from the lens"
+        value={text}
+        error={tooClose ? "A lens cannot focus at or inside its own focal length." : distance.error}
+        onChangeText={setText}
+        beside={<UnitSegments label="Distance unit" units={["m", "ft"]} value={unit} onChange={setUnit} />}
+      />
+    </>
+  );
+}

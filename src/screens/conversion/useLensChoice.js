@@ -1,0 +1,63 @@
+import { useCallback, useEffect, useMemo, useState } from "react";
+import { choiceOf } from "../../catalogues/gates";
+import { useCatalogueLenses } from "../../hooks/useCatalogueLenses";
+import { useDefaultGate, useGate } from "../../hooks/useGate";
+import { useLengthInput } from "../../hooks/useLengthInput";
+import { useApply } from "../../hooks/useSaved";
+import { useServices } from "../../hooks/useServices";
+import { standardFocalFor } from "../../maths/usualFocals";
+import { editSettings } from "../../state/changes";
+import { choiceInAddress, paramText } from "../../utils/addressParams";
+import { readLength } from "../../utils/inputRules";
+
+const readFocal = (text, unit) => readLength(text, "Focal length", unit);
+
+function startingFocal(typed, last, gate) {
+  if (typed === undefined) return { mm: last?.focalMm ?? standardFocalFor(gate), unit: last?.unit ?? "mm" };
+  const { value } = readFocal(typed);
+  return value ? { mm: value, unit: "mm" } : { text: typed, unit: "mm" };
+}
+
+/** The gate and lens being converted: from the address, else the last visit, else the default format. */
+export function useLensChoice(params) {
+  const { saved } = useServices();
+  const apply = useApply();
+  const defaultGate = useDefaultGate();
+  const [last] = useState(() => (params?.format == null ? saved.getState().settings.lastConversion : null));
+  const [choice, setChoice] = useState(choiceInAddress(params) ?? last ?? defaultGate);
+  const [lensId, setLensId] = useState(params?.focal == null ? last?.lensId : undefined);
+  const gate = useGate(choice);
+  const focal = useLengthInput(readFocal, () => startingFocal(paramText(params?.focal), last, gate ?? defaultGate));
+  const { value: focalMm, unit, fill, type } = focal;
+
+  const catalogue = useCatalogueLenses(gate && (gate.camera || lensId) ? gate : null);
+  // A remembered zoom or fisheye must not read as a plain lens while the catalogue loads.
+  const waiting = Boolean(lensId) && !catalogue;
+  const lens = useMemo(
+    () => (gate && focalMm && !waiting ? (catalogue?.find(({ id }) => id === lensId) ?? { focalMm }) : null),
+    [gate, focalMm, waiting, catalogue, lensId],
+  );
+
+  useEffect(() => {
+    if (gate) apply(editSettings({ lastConversion: { ...choiceOf(gate), focalMm, unit, lensId } }));
+  }, [apply, gate, focalMm, unit, lensId]);
+
+  return {
+    gate,
+    lens,
+    focal,
+    catalogue,
+    chooseGate: setChoice,
+    chooseLens: useCallback(
+      (chosen) => {
+        setLensId(chosen.id);
+        fill(chosen.focalMm);
+      },
+      [fill],
+    ),
+    typeFocal: (text) => {
+      setLensId(undefined);
+      type(text);
+    },
+  };
+}

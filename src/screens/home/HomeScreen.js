@@ -1,0 +1,78 @@
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import IconButton from "../../components/IconButton";
+import ThemedText from "../../components/ThemedText";
+import { useGate } from "../../hooks/useGate";
+import { useLensSets } from "../../hooks/useLensSets";
+import { usePageScrolling } from "../../hooks/usePageScrolling";
+import { useSetting } from "../../hooks/useSaved";
+import { equivalentText } from "../../maths/conversionText";
+import { lensCountText, mmText } from "../../utils/lensText";
+import { countText } from "../../utils/numberText";
+import { TOOLS } from "./tools";
+import ToolTile from "./ToolTile";
+
+// Below this width for the text size, a title no longer fits half a row.
+const TWO_COLUMN_WIDTH = 280;
+
+function ConversionTile() {
+  const [last] = useSetting("lastConversion");
+  const gate = useGate(last ?? {});
+  const subtitle =
+    gate && last.focalMm
+      ? `${mmText(last.focalMm)} on ${gate.shortName} frames like ${equivalentText(last, gate)}\u00a0mm`
+      : "What any lens is in 35\u00a0mm terms";
+  return (
+    <ToolTile
+      wide
+      lead
+      route="Conversion"
+      title="35 mm Conversion"
+      subtitle={subtitle}
+      icon="conversion"
+      tone="accent"
+    />
+  );
+}
+
+function LensSetsTile() {
+  const sets = useLensSets();
+  const lensCount = sets.reduce((count, { lenses }) => count + lenses.length, 0);
+  const subtitle = sets.length
+    ? `${countText(sets.length, "set")}, ${lensCountText(lensCount)}`
+    : "Add the lenses you carry";
+  return <ToolTile wide route="LensSets" title="Lens Sets" subtitle={subtitle} icon="lenses" tone="muted" />;
+}
+
+export default function HomeScreen({ navigation }) {
+  const { top } = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const { routeNames } = navigation.getState();
+  return (
+    <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
+      <ScrollView {...usePageScrolling()}>
+        <View className="flex-row items-center gap-3 pb-3.5 pt-4">
+          <View className="flex-1">
+            <ThemedText role="heading" maxFontSizeMultiplier={1.3} className="text-3xl font-black">
+              Swingback
+            </ThemedText>
+            <ThemedText variant="caption">Field and darkroom tools for film</ThemedText>
+          </View>
+          <IconButton
+            icon="options-outline"
+            label="Settings"
+            className="bg-card"
+            onPress={() => navigation.navigate("Settings")}
+          />
+        </View>
+        <View className="flex-row flex-wrap gap-3">
+          <ConversionTile />
+          {TOOLS.filter(({ route }) => routeNames.includes(route)).map((tool) => (
+            <ToolTile key={tool.route} {...tool} wide={width / fontScale < TWO_COLUMN_WIDTH} />
+          ))}
+          <LensSetsTile />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

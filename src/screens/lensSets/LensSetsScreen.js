@@ -1,0 +1,84 @@
+import { useState } from "react";
+import Button from "../../components/Button";
+import EmptyState from "../../components/EmptyState";
+import IconWell from "../../components/IconWell";
+import ListPage from "../../components/ListPage";
+import ListRow from "../../components/ListRow";
+import ScreenFrame from "../../components/ScreenFrame";
+import ToolIcon from "../../components/ToolIcon";
+import { useDefaultGate } from "../../hooks/useGate";
+import { useLensSets } from "../../hooks/useLensSets";
+import { useApply } from "../../hooks/useSaved";
+import { moveLensSet } from "../../state/lensChanges";
+import { seriesTone } from "../../theme/tokens";
+import { lensCountText, spanText } from "../../utils/lensText";
+import NewLensSetModal from "./NewLensSetModal";
+import ReorderButtons from "./ReorderButtons";
+import ReorderToggle from "./ReorderToggle";
+
+const MOST_FOCALS_NAMED = 5;
+
+function summaryOf({ gate, lenses }) {
+  const named = lenses.length > 0 && lenses.length <= MOST_FOCALS_NAMED;
+  const contents = named ? `${lenses.map((lens) => spanText(lens)).join(", ")} mm` : lensCountText(lenses.length);
+  return `${gate?.name ?? "Needs a format"} · ${contents}`;
+}
+
+export default function LensSetsScreen({ navigation }) {
+  const apply = useApply();
+  const sets = useLensSets();
+  const defaultGate = useDefaultGate();
+  const [creating, setCreating] = useState(false);
+  const [reordering, setReordering] = useState(false);
+  const openSet = (id) => navigation.navigate("LensSet", { id });
+
+  const renderRow = (set, index) => (
+    <ListRow
+      title={set.name}
+      subtitle={summaryOf(set)}
+      leading={
+        !reordering && (
+          <IconWell tone={seriesTone(index)}>
+            <ToolIcon name="lenses" tone={seriesTone(index)} />
+          </IconWell>
+        )
+      }
+      onPress={reordering ? undefined : () => openSet(set.id)}
+      className="min-h-[52px]"
+    >
+      {reordering && (
+        <ReorderButtons
+          name={set.name}
+          index={index}
+          count={sets.length}
+          onMove={(step) => apply(moveLensSet(set, step))}
+        />
+      )}
+    </ListRow>
+  );
+  const newSetButton = <Button icon="add" title="New lens set" onPress={() => setCreating(true)} />;
+  const emptyState = (
+    <EmptyState
+      icon="lenses"
+      title="No lens sets yet"
+      message="A set holds the lenses that you carry for one camera. Compare, the viewfinder and the bellows tool all use them."
+    >
+      {newSetButton}
+      <Button
+        variant="tinted"
+        title="Match my 35 mm favourites"
+        onPress={() => navigation.navigate("Conversion", { mode: "match" })}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <ScreenFrame
+      title="Lens Sets"
+      action={sets.length > 1 && <ReorderToggle active={reordering} onChange={setReordering} />}
+    >
+      <ListPage items={sets} renderRow={renderRow} footer={sets.length ? newSetButton : emptyState} />
+      {creating && <NewLensSetModal initialGate={defaultGate} onAdded={openSet} onClose={() => setCreating(false)} />}
+    </ScreenFrame>
+  );
+}

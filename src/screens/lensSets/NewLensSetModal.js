@@ -1,0 +1,32 @@
+import { useState } from "react";
+import { useApply, useSaved } from "../../hooks/useSaved";
+import { newId } from "../../state/changes";
+import { addLensSet, freeSetName } from "../../state/lensChanges";
+import { nameField } from "../../utils/formFields";
+import FormModal from "../../components/FormModal";
+import GateRow from "../../components/GateRow";
+
+/** Makes a set, named after its format or camera unless the user types a name. `onAdded` gets its id. */
+export default function NewLensSetModal({ initialGate, onAdded, onClose }) {
+  const apply = useApply();
+  const lensSets = useSaved((state) => state.lensSets);
+  const [gate, setGate] = useState(initialGate);
+
+  function create({ name }) {
+    const id = newId();
+    apply(addLensSet({ id, name, gate }));
+    onAdded(id);
+  }
+
+  return (
+    <FormModal
+      title="New lens set"
+      submitTitle="Create set"
+      fields={[{ ...nameField(freeSetName(lensSets, gate)), selectTextOnFocus: true }]}
+      onSubmit={create}
+      onClose={onClose}
+    >
+      <GateRow gate={gate} onPick={setGate} inset />
+    </FormModal>
+  );
+}

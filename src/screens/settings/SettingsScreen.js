@@ -1,0 +1,31 @@
+import Card from "../../components/Card";
+import GateRow from "../../components/GateRow";
+import ScreenFrame from "../../components/ScreenFrame";
+import ScrollPage from "../../components/ScrollPage";
+import { useDefaultGate } from "../../hooks/useGate";
+import { useApply } from "../../hooks/useSaved";
+import { chooseDefaultFormat } from "../../state/formatChanges";
+import AboutCard from "./AboutCard";
+import CustomFormats from "./CustomFormats";
+
+export default function SettingsScreen() {
+  const apply = useApply();
+  const defaultGate = useDefaultGate();
+  return (
+    <ScreenFrame title="Settings">
+      <ScrollPage>
+        <Card title="Formats">
+          <GateRow
+            formatsOnly
+            purpose="Default format"
+            gate={defaultGate}
+            inset
+            onPick={({ formatId }) => apply(chooseDefaultFormat(formatId))}
+          />
+          <CustomFormats />
+        </Card>
+        <AboutCard />
+      </ScrollPage>
+    </ScreenFrame>
+  );
+}
