@@ -1,0 +1,93 @@
+import { screen } from "@testing-library/react-native";
+import { control, field, openApp, pick, restartApp, result, tap, type } from "../support/driveApp";
+
+const pickGate = (query, row) => pick(/^Format or camera/, query, row);
+const headline = () => ["equivalent", "crop-factor", "angle-diagonal"].map(result);
+
+test("a newcomer picks the Pentax 67, taps its 105 mm and reads the answer", async () => {
+  await openApp();
+  await tap(/^35 mm Conversion/);
+  await pickGate("Pentax 67", /^Pentax 67/);
+  await tap(/^105 mm/);
+  expect(headline()).toEqual(["51 mm", "0.49×", "45.9°"]);
+});
+
+test("check 3: 80 mm on 6×6", async () => {
+  await openApp("/conversion");
+  await pickGate("6x6", /^6×6$/);
+  await type("Focal length", "80");
+  expect(headline()).toEqual(["44 mm", "0.55×", "52.7°"]);
+});
+
+test.each([
+  ["6x6", "80", "0.55×", [44, 51, 34], [52.7, 38.6, 38.6]],
+  ["4x5", "150", "0.28×", [42, 45, 38], [54.1, 43.6, 35.1]],
+  ["6x17", "90", "0.24×", [22, 19, 39], [89.1, 86.1, 34.6]],
+  ["8x10", "12in", "0.14×", [42, 45, 38], [54.3, 43.8, 35.3]],
+])("%s with %s by all three measures", async (format, focal, crop, equivalents, angles) => {
+  await openApp(`/conversion?format=${format}&focal=${focal}`);
+  expect(result("crop-factor")).toBe(crop);
+  expect(["equivalent", "equivalent-long", "equivalent-short"].map(result)).toEqual(
+    equivalents.map((mm) => `${mm} mm`),
+  );
+  ["Diagonal", "Long side", "Short side"].forEach((basis, index) =>
+    expect(control(basis)).toHaveTextContent(`${basis}${equivalents[index]} mm${angles[index]}°`),
+  );
+});
+
+test.each([
+  ["12abc", /“abc” is not a unit/],
+  ["0", /between 1 and 2000 mm/],
+  ["-5", /between 1 and 2000 mm/],
+  ["1,000", /could mean 1 or 1000/],
+])("%s gets a message and leaves no stale result", async (text, message) => {
+  await openApp("/conversion?format=4x5&focal=150");
+  await type("Focal length", text);
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(field("Focal length")).toHaveDisplayValue(text);
+  expect([...headline(), result("equivalent-long"), result("equivalent-short")].filter(Boolean)).toEqual([]);
+});
+
+test("the unit switch re-reads what was typed, and converts what was tapped", async () => {
+  await openApp("/conversion?format=8x10");
+  await type("Focal length", "12");
+  await tap("in");
+  expect(result("angle-diagonal")).toBe("54.3°");
+  await tap("150 mm");
+  expect(field("Focal length")).toHaveDisplayValue("5.91");
+  await tap("mm");
+  expect(field("Focal length")).toHaveDisplayValue("150");
+});
+
+test("a zoom gives a range, and a fisheye no angle", async () => {
+  await openApp("/conversion?format=6x7&camera=pentax-67");
+  await tap(/^55–100 mm/);
+  expect(headline()).toEqual(["27–49 mm", "0.49×", "78.0–48.0°"]);
+  await tap(/Fisheye/);
+  expect(headline()).toEqual(["17 mm", "0.49×", undefined]);
+  expect(screen.getByText(/bends straight lines/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^[\d.]+°$/)).toBeNull();
+});
+
+test("the last camera and lens are there after a restart", async () => {
+  const devices = await openApp("/conversion");
+  await pickGate("rz 67", /^Mamiya RZ67/);
+  await tap(/^100–200 mm/);
+  await restartApp("/conversion", devices);
+  expect(control("Format or camera: Mamiya RZ67")).toBeOnTheScreen();
+  expect(result("equivalent")).toBe("48–97 mm");
+});
+
+test("an address with an unknown format gives a message, not another format's answer", async () => {
+  await openApp("/conversion?format=9x99&focal=150");
+  expect(screen.getByText(/format that is not on this device/)).toBeOnTheScreen();
+  expect(result("equivalent")).toBeUndefined();
+  await pickGate("5x4", /^4×5 in$/);
+  expect(result("equivalent")).toBe("42 mm");
+});
+
+test("a screen opened by address goes back to Home, which shows the last answer", async () => {
+  await openApp("/conversion?format=4x5&focal=150");
+  await tap("Back");
+  expect(screen.getByText("150 mm on 4×5 frames like 42 mm")).toBeOnTheScreen();
+});
