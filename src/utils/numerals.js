@@ -28,7 +28,8 @@ export function readingsOf(numeral) {
   if (fraction) {
     // The 1,000 of 1/1,000 can only be a thousand.
     const divisor = readingsOf(fraction[2]).pop();
-    return divisor ? [fraction[1] / divisor] : [];
+    // Only a part of one: 90/8 is a lens and its aperture, and 81/4 a slip for 8 1/4.
+    return divisor > 0 && divisor >= fraction[1] ? [fraction[1] / divisor] : [];
   }
 
   const readings = /^(\d+[.,]?\d*|[.,]\d+)$/.test(numeral) ? [decimal(numeral)] : [];

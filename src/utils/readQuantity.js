@@ -2,7 +2,7 @@ import { plainTyping, readingsOf } from "./numerals";
 
 export const MAX_NUMBER_LENGTH = 40;
 
-const TERM = /([\d.,](?:[\d.,/ -]*[\d.,])?) ?([a-z]+|["'%])?(?:\.(?!\d))? ?/g;
+const TERM = /([\d.,](?:[\d.,/ -]*[\d.,])?)(?: |-(?=[a-z]))?([a-z]+|["'%])?(?:\.(?!\d))? ?/g;
 
 // Drops float dust, so that 12 in is 304.8 mm and a value on a limit is inside it.
 const tidy = (value) => Number(value.toPrecision(12));
