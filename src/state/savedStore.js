@@ -26,5 +26,7 @@ export async function openSavedStore(storage, notify) {
     onFailure: () => notify("Could not save. Your change is kept until the app closes."),
   });
   store.subscribe((state, previous) => write(STORED_KEYS.filter((key) => state[key] !== previous[key])));
+  // Damage is set aside now, so that the next launch has nothing to report.
+  write(STORED_KEYS.filter((key) => unsafeKeys.get(key) === "damaged"));
   return store;
 }
