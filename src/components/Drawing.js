@@ -1,17 +1,16 @@
 import { useState } from "react";
-import { Platform, useWindowDimensions, View } from "react-native";
+import { Platform, View } from "react-native";
 import Svg, { G } from "react-native-svg";
-import { PAGE_COLUMN } from "../theme/tokens";
+import { useCardWidth } from "../hooks/useCardWidth";
 
 // SVG text in a browser would otherwise not be in the system font.
 const FONT = Platform.select({ web: "-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, sans-serif" });
 
 /** An SVG as wide as its card, with a text alternative. `children(width)` draws in points, so text keeps its size. */
 export default function Drawing({ label, height, children }) {
-  const window = useWindowDimensions();
+  const assumed = useCardWidth();
   const [measured, setMeasured] = useState(0);
-  // Until measured, assume a card on a page, so that the first frame is already right.
-  const width = measured || Math.min(window.width, PAGE_COLUMN.maxWidth) - 4 * PAGE_COLUMN.paddingHorizontal;
+  const width = measured || assumed;
   return (
     <View
       accessible

@@ -57,7 +57,7 @@ export default function Field({ label, unit, error, hint, keypad = "decimal", be
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
             className={joinClasses(
-              "relative min-h-14 w-full px-3 pb-1 font-semibold text-ink placeholder:text-muted web:outline-none",
+              "relative min-h-14 w-full px-3 pb-1 font-semibold text-ink placeholder:text-muted web:outline-none web:placeholder-shown:text-ink",
               numeric ? "text-[24px]" : "text-[18px]",
             )}
             style={{ paddingTop: labelHeight + 5 }}

@@ -6,10 +6,10 @@ import ThemedText from "./ThemedText";
 const headlineSize = (text) => (text.length > 6 ? "text-3xl" : text.length > 4 ? "text-4xl" : "text-5xl");
 
 /**
- * A value over its caption. With a `tone` it is the headline. With no value it keeps its place with a dash, and
- * drops its testID, so that nothing can read it as a result.
+ * A value over its caption. With a `tone` it is the headline, and `dense` makes room for long neighbours. With no
+ * value it keeps its place with a dash, and drops its testID, so that nothing can read it as a result.
  */
-export default function Figure({ value, unit, caption, tone, testID, className }) {
+export default function Figure({ value, unit, caption, tone, dense, testID, className }) {
   const palette = usePalette();
   const colour = { color: palette[value ? (tone ?? "ink") : "muted"] };
   return (
@@ -18,7 +18,11 @@ export default function Figure({ value, unit, caption, tone, testID, className }
         tabular
         testID={value ? testID : undefined}
         maxFontSizeMultiplier={tone ? 1.3 : undefined}
-        className={tone ? `${headlineSize(value || "")} font-black leading-[54px]` : "text-xl font-bold"}
+        className={
+          tone
+            ? `${dense ? "text-3xl" : headlineSize(value || "")} font-black leading-[54px]`
+            : `${dense ? "text-base" : "text-xl"} font-bold`
+        }
         style={colour}
       >
         {value || "–"}

@@ -8,10 +8,11 @@ import Button from "./Button";
 import CustomFormatModal from "./CustomFormatModal";
 import PickerModal from "./PickerModal";
 
-/** The one picker for formats and cameras. `onPick` gets a gate. */
+/** The one picker for formats and cameras. `onPick` gets a gate, and the option that held it. */
 export default function GatePickerModal({
   formatsOnly,
   title = formatsOnly ? "Format" : "Format or camera",
+  firstOptions,
   chosen,
   exceptFormatId,
   onPick,
@@ -23,13 +24,16 @@ export default function GatePickerModal({
   const recentGates = useSaved((state) => state.settings.recentGates);
   const [adding, setAdding] = useState(false);
   const options = useMemo(
-    () => gateOptions(customFormats, !formatsOnly).filter(({ gate }) => gate.formatId !== exceptFormatId),
-    [customFormats, formatsOnly, exceptFormatId],
+    () =>
+      [...(firstOptions ?? []), ...gateOptions(customFormats, !formatsOnly)].filter(
+        ({ gate }) => gate.formatId !== exceptFormatId,
+      ),
+    [firstOptions, customFormats, formatsOnly, exceptFormatId],
   );
 
-  function pick({ gate }) {
-    apply(noteRecentGate(gate));
-    onPick(gate);
+  function pick(option) {
+    apply(noteRecentGate(option.gate));
+    onPick(option.gate, option);
   }
 
   function pickAdded(formatId) {

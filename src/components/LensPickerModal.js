@@ -3,7 +3,7 @@ import { useCatalogueLenses } from "../hooks/useCatalogueLenses";
 import { equivalentText } from "../maths/conversionText";
 import { fitOf, FITS } from "../maths/coverage";
 import { fitText } from "../maths/coverageText";
-import { spanText } from "../utils/lensText";
+import { lensNameText } from "../utils/lensText";
 import PickerModal from "./PickerModal";
 
 function lensOptions(lenses, gate) {
@@ -17,7 +17,7 @@ function lensOptions(lenses, gate) {
     lenses
       .filter((lens) => fitOf(lens, gate) === fit)
       .map((lens) => {
-        const title = `${spanText(lens)} mm ${lens.label}`;
+        const title = lensNameText(lens);
         return {
           id: lens.id,
           title,

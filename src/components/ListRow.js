@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { usePalette } from "../hooks/usePalette";
 import { joinClasses } from "../utils/joinClasses";
 import GlyphIcon from "./GlyphIcon";
 import ThemedText from "./ThemedText";
@@ -13,6 +14,7 @@ export default function ListRow({
   subtitle,
   value,
   detail,
+  tone = "accent",
   leading,
   onPress,
   icon = onPress && "chevron-forward",
@@ -21,6 +23,7 @@ export default function ListRow({
   children,
   ...button
 }) {
+  const palette = usePalette();
   const Body = onPress ? Touchable : View;
   return (
     <View
@@ -37,7 +40,7 @@ export default function ListRow({
         </View>
         {value ? (
           <View className="max-w-[50%] items-end">
-            <ThemedText tabular className="text-right text-lg font-bold text-accent">
+            <ThemedText tabular className="text-right text-lg font-bold" style={{ color: palette[tone] }}>
               {value}
             </ThemedText>
             {detail ? (

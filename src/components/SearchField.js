@@ -16,7 +16,7 @@ export default function SearchField({ value, onChangeText, placeholder = "Search
         autoCorrect={false}
         maxLength={100}
         returnKeyType="search"
-        className="min-h-12 min-w-0 flex-1 text-[16px] font-medium text-ink placeholder:text-muted web:outline-none"
+        className="min-h-12 min-w-0 flex-1 text-[16px] font-medium text-ink placeholder:text-muted web:outline-none web:placeholder-shown:text-ink"
       />
       {value ? <IconButton icon="close-circle" tone="muted" label="Clear" onPress={() => onChangeText("")} /> : null}
     </View>

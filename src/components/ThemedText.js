@@ -15,7 +15,7 @@ const TABULAR = { fontVariant: ["tabular-nums"] };
 export default function ThemedText({ variant = "body", tabular, className, style, ...props }) {
   return (
     <Text
-      className={joinClasses(VARIANTS[variant], className)}
+      className={joinClasses("web:min-w-0", VARIANTS[variant], className)}
       style={tabular ? { ...TABULAR, ...style } : style}
       {...props}
     />

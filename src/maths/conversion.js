@@ -10,6 +10,10 @@ export const cropFactor = (frame, basis = "diagonal") => FULL_FRAME_MM[basis] / 
 
 export const equivalentFocal = (focalMm, frame, basis) => focalMm * cropFactor(frame, basis);
 
+/** The equivalents of a lens's two ends, which are the same for a prime. */
+export const equivalentRange = ({ focalMm, zoomMaxMm }, frame, basis) =>
+  [focalMm, zoomMaxMm ?? focalMm].map((mm) => equivalentFocal(mm, frame, basis));
+
 export const angleOfView = (focalMm, frame, basis) =>
   (2 * Math.atan(extentOf(frame, basis) / (2 * focalMm)) * 180) / Math.PI;
 

@@ -22,3 +22,6 @@ export function sceneText(lengthsMm, unit) {
   const shown = Math.max(...lengthsMm) < 1000 ? SMALLER_UNITS[unit] : unit;
   return `${lengthsMm.map((mm) => trimmedText(mm / LENGTH_UNITS.get(shown), 1)).join(" × ")} ${shown}`;
 }
+
+/** "105 mm SMC Pentax 67 f/2.4", or just "105 mm". */
+export const lensNameText = (lens) => [spanText(lens), "mm", lens.label].filter(Boolean).join(" ");

@@ -7,6 +7,8 @@ const fold = (text) =>
     .replace(/[\u0300-\u036f"“”″′]/g, "")
     .replace(/(\d),(\d)/g, "$1.$2")
     .replace(/(\d) ?(?:[x×*]|by) ?(?=\d)/g, "$1x")
+    // The S of Sironar-S belongs to its name; alone it would match nearly anything.
+    .replace(/([a-z])-(?=[a-z])/g, "$1")
     .replace(/[\s\-–/(),·]+/g, " ")
     .trim();
 

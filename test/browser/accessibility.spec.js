@@ -15,11 +15,16 @@ function findLayoutFaults() {
   const tiny = shown("[dir=auto], text").filter(
     (element) => Number(getComputedStyle(element).fontSize.replace("px", "")) < 12,
   );
+  const scrollsSideways = (element) =>
+    element && (getComputedStyle(element).overflowX === "auto" || scrollsSideways(element.parentElement));
+  const clipped = shown("[dir=auto]").filter(
+    (element) => element.getBoundingClientRect().right > innerWidth + 1 && !scrollsSideways(element),
+  );
   return [
+    ...clipped.map((element) => `Off the screen: ${nameOf(element)}`),
     ...small.map((element) => `Target under 44: ${nameOf(element)}`),
     ...tiny.map((element) => `Text under 12: ${nameOf(element)}`),
     ...(document.body.innerText.match(/.*\b(NaN|Infinity|undefined|null)\b.*/g) ?? []),
-    ...(document.documentElement.scrollWidth > innerWidth ? ["The page is wider than the screen"] : []),
   ];
 }
 

@@ -1,11 +1,10 @@
 import { useState } from "react";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
-import IconWell from "../../components/IconWell";
 import ListPage from "../../components/ListPage";
 import ListRow from "../../components/ListRow";
 import ScreenFrame from "../../components/ScreenFrame";
-import ToolIcon from "../../components/ToolIcon";
+import SetIcon from "../../components/SetIcon";
 import { useDefaultGate } from "../../hooks/useGate";
 import { useLensSets } from "../../hooks/useLensSets";
 import { useApply } from "../../hooks/useSaved";
@@ -36,13 +35,7 @@ export default function LensSetsScreen({ navigation }) {
     <ListRow
       title={set.name}
       subtitle={summaryOf(set)}
-      leading={
-        !reordering && (
-          <IconWell tone={seriesTone(index)}>
-            <ToolIcon name="lenses" tone={seriesTone(index)} />
-          </IconWell>
-        )
-      }
+      leading={!reordering && <SetIcon tone={seriesTone(index)} />}
       onPress={reordering ? undefined : () => openSet(set.id)}
       className="min-h-[52px]"
     >

@@ -3,12 +3,12 @@ import LensPickerModal from "../../../components/LensPickerModal";
 import ListRow from "../../../components/ListRow";
 import { fitOf } from "../../../maths/coverage";
 import { fitText } from "../../../maths/coverageText";
-import { spanText } from "../../../utils/lensText";
+import { lensNameText } from "../../../utils/lensText";
 
 function wordsFor(lens, gate) {
   if (!lens?.id) return { title: "Choose a lens by name", subtitle: "Nikkor, Fujinon, Schneider, Rodenstock…" };
   const shortfall = fitOf(lens, gate) === "uncovered" ? ` · does not cover ${gate.shortName}` : "";
-  return { title: `${spanText(lens)} mm ${lens.label}`, subtitle: fitText(lens, gate) + shortfall };
+  return { title: lensNameText(lens), subtitle: fitText(lens, gate) + shortfall };
 }
 
 export default function CatalogueLensRow({ gate, lens, onPick }) {

@@ -35,7 +35,7 @@ export default function CloseFocusPanel({ gate, lens, unit }) {
         value={focuses && equivalentOf(imageMm)}
         note={
           focuses
-            ? `Not ${equivalentOf(lens.focalMm)}, as at infinity. The image is ${trimmedText(imageMm / lens.focalMm - 1, 2)}× life size.`
+            ? `At ${trimmedText(imageMm / lens.focalMm - 1, 2)}× life size. At infinity it is ${equivalentOf(lens.focalMm)}.`
             : "A lens frames tighter as the bellows draw out."
         }
       />

@@ -1,8 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import { gateParams, takesViewLenses } from "../../../catalogues/gates";
-import Button from "../../../components/Button";
 import Disclosure from "../../../components/Disclosure";
 import ScrollPage from "../../../components/ScrollPage";
+import { lengthFieldText } from "../../../utils/inputRules";
+import ViewfinderButton from "../ViewfinderButton";
+import AddToSetButton from "./AddToSetButton";
 import AperturePanel from "./AperturePanel";
 import CloseFocusPanel from "./CloseFocusPanel";
 import CoveragePanel from "./CoveragePanel";
@@ -13,7 +14,6 @@ import LineUpCard from "./LineUpCard";
 import ScenePanel from "./ScenePanel";
 
 export default function ConvertView({ choice, basis, onBasis }) {
-  const navigation = useNavigation();
   const { gate, lens, catalogue, chooseLens } = choice;
   const straightLens = lens?.kind === "fisheye" ? null : lens;
   return (
@@ -37,12 +37,9 @@ export default function ConvertView({ choice, basis, onBasis }) {
               <CoveragePanel gate={gate} lens={lens} onPick={chooseLens} />
             </Disclosure>
           )}
-          <Button
-            variant="tinted"
-            icon="scan-outline"
-            title="See it in the viewfinder"
-            disabled={!straightLens}
-            onPress={() => navigation.navigate("Viewfinder", { ...gateParams(gate), focal: String(lens.focalMm) })}
+          <AddToSetButton gate={gate} lens={lens} />
+          <ViewfinderButton
+            params={straightLens && { ...gateParams(gate), focal: lengthFieldText(lens.focalMm, "mm") }}
           />
         </>
       )}

@@ -12,9 +12,11 @@ function describe(lens, gate) {
 
 export default function EquivalentResult({ gate, lens }) {
   const equivalent = lens && equivalentText(lens, gate);
+  const zoom = Boolean(lens?.zoomMaxMm);
   return (
     <ResultCard spoken={lens && `Like ${equivalent} mm on 35 mm`}>
       <Figure
+        dense={zoom}
         tone="accent"
         testID="equivalent"
         value={equivalent}
@@ -22,8 +24,8 @@ export default function EquivalentResult({ gate, lens }) {
         caption={lens ? `on 35 mm · ${describe(lens, gate)}` : "on 35 mm"}
       />
       <View className="flex-row flex-wrap gap-x-3 min-[360px]:gap-x-6">
-        <Figure testID="crop-factor" value={lens && `${fixedText(cropFactor(gate), 2)}×`} caption="Crop" />
-        <Figure testID="angle-diagonal" value={lens && lensAngleText(lens, gate)} caption="Diagonal" />
+        <Figure dense={zoom} testID="crop-factor" value={lens && `${fixedText(cropFactor(gate), 2)}×`} caption="Crop" />
+        <Figure dense={zoom} testID="angle-diagonal" value={lens && lensAngleText(lens, gate)} caption="Diagonal" />
       </View>
     </ResultCard>
   );

@@ -14,7 +14,7 @@ function BasisFigures({ gate, lens, basis, chosen }) {
         tabular
         testID={lens && basis !== "diagonal" ? `equivalent-${basis}` : undefined}
         maxFontSizeMultiplier={1.4}
-        className={joinClasses("text-center font-bold", lens?.zoomMaxMm ? "text-base" : "text-xl", colour)}
+        className={joinClasses("text-center font-bold", lens?.zoomMaxMm ? "text-sm" : "text-xl", colour)}
       >
         {lens ? `${equivalentText(lens, gate, basis)} mm` : "–"}
       </ThemedText>

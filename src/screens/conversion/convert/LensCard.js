@@ -3,12 +3,12 @@ import LengthField from "../../../components/LengthField";
 import GateRow from "../../../components/GateRow";
 import Notice from "../../../components/Notice";
 import { UNKNOWN_FORMAT } from "../../../utils/addressParams";
-import { mmText, spanText } from "../../../utils/lensText";
+import { lensNameText, mmText } from "../../../utils/lensText";
 import CatalogueLensRow from "./CatalogueLensRow";
 import FocalChips from "./FocalChips";
 
 function hintFor({ gate, lens, focal }) {
-  if (lens?.label && gate.camera?.kind !== "view") return `${spanText(lens)} mm ${lens.label}`;
+  if (lens?.label && gate.camera?.kind !== "view") return lensNameText(lens);
   return focal.value && focal.text.trim() !== String(focal.value) ? `That is ${mmText(focal.value)}.` : undefined;
 }
 

@@ -22,7 +22,8 @@ export default function ScenePanel({ gate, lens }) {
         note={`Width and height in landscape${lens?.zoomMaxMm ? `, at ${mmText(lens.focalMm)}` : ""}.`}
       />
       <Field
-        label="Distance from the lens"
+        label="Distance"
+        hint="From the lens to the subject."
         value={text}
         error={tooClose ? "A lens cannot focus at or inside its own focal length." : distance.error}
         onChangeText={setText}

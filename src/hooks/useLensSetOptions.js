@@ -1,0 +1,18 @@
+import { useMemo } from "react";
+import { lensCountText } from "../utils/lensText";
+import { useLensSets } from "./useLensSets";
+
+const optionOf = (set) => ({
+  id: set.id,
+  title: set.name,
+  subtitle: `${set.gate.name} · ${lensCountText(set.lenses.length)}`,
+  section: "Your lens sets",
+  gate: set.gate,
+  set,
+});
+
+/** The user's sets as a picker lists them. */
+export function useLensSetOptions() {
+  const sets = useLensSets();
+  return useMemo(() => sets.filter(({ gate }) => gate).map(optionOf), [sets]);
+}

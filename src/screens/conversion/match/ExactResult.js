@@ -1,0 +1,40 @@
+import { ScrollView, Text, View } from "react-native";
+import ResultCard from "../../../components/ResultCard";
+import ThemedText from "../../../components/ThemedText";
+import { wholeFocalText } from "../../../utils/lensText";
+import { trimmedText } from "../../../utils/numberText";
+
+export default function ExactResult({ gate, matches }) {
+  if (!matches.length) {
+    return (
+      <ResultCard className="min-h-[74px] content-center">
+        <ThemedText variant="label" className="text-muted">
+          {gate ? "Tap the focal lengths that you like." : "Choose the format to match them on."}
+        </ThemedText>
+      </ResultCard>
+    );
+  }
+  return (
+    <ResultCard
+      className="p-0"
+      spoken={`${matches.map(({ exactMm }) => wholeFocalText(exactMm)).join(", ")} mm on ${gate.name}`}
+    >
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        className="w-full"
+        contentContainerClassName="grow justify-around gap-2 p-3 min-[360px]:gap-4"
+      >
+        {matches.map(({ likedMm, exactMm }) => (
+          <View key={likedMm} accessible className="items-center">
+            <ThemedText tabular testID="match-exact" className="text-xl font-black text-accent min-[360px]:text-2xl">
+              {wholeFocalText(exactMm)}
+              <Text className="text-[13px] font-bold text-accent web:leading-none"> mm</Text>
+            </ThemedText>
+            <ThemedText variant="caption">for {trimmedText(likedMm, 1)}</ThemedText>
+          </View>
+        ))}
+      </ScrollView>
+    </ResultCard>
+  );
+}

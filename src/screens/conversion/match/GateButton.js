@@ -1,0 +1,36 @@
+import { useState } from "react";
+import { View } from "react-native";
+import GatePickerModal from "../../../components/GatePickerModal";
+import GlyphIcon from "../../../components/GlyphIcon";
+import ThemedText from "../../../components/ThemedText";
+import Touchable from "../../../components/Touchable";
+
+/** One end of the match. */
+export default function GateButton({ purpose, gate, name = gate?.name ?? "Choose", ...picker }) {
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <Touchable
+        label={`${purpose}: ${name}`}
+        className="flex-1 flex-row items-center self-stretch rounded-field bg-well py-2 pl-3 pr-2"
+        onPress={() => setPicking(true)}
+      >
+        <View className="flex-1">
+          <ThemedText variant="caption">{purpose}</ThemedText>
+          <ThemedText variant="strong" numberOfLines={2}>
+            {name}
+          </ThemedText>
+        </View>
+        <GlyphIcon name="chevron-down" tone="accent" size={16} />
+      </Touchable>
+      {picking && (
+        <GatePickerModal
+          title={`Match ${purpose.toLowerCase()}`}
+          chosen={gate}
+          onClose={() => setPicking(false)}
+          {...picker}
+        />
+      )}
+    </>
+  );
+}

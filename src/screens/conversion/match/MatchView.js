@@ -1,0 +1,59 @@
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Button from "../../../components/Button";
+import PageColumn from "../../../components/PageColumn";
+import ScrollPage from "../../../components/ScrollPage";
+import { useGate } from "../../../hooks/useGate";
+import { useApply, useSaved } from "../../../hooks/useSaved";
+import { useNotify } from "../../../hooks/useServices";
+import { newId } from "../../../state/changes";
+import { addLensSet, freeSetName } from "../../../state/lensChanges";
+import { lensCountText } from "../../../utils/lensText";
+import ExactResult from "./ExactResult";
+import NearLensesCard from "./NearLensesCard";
+import QuestionCard from "./QuestionCard";
+import { useMatches } from "./useMatches";
+
+export default function MatchView({ gate, onGate, question, onQuestion, basis, onBasis, onMode }) {
+  const apply = useApply();
+  const notify = useNotify();
+  const { bottom } = useSafeAreaInsets();
+  const lensSets = useSaved((state) => state.lensSets);
+  const from = useGate(question.from);
+  const { matches, chosenFor, choose } = useMatches({ from, liked: question.liked, gate, basis });
+  // One lens can be the nearest to two focal lengths.
+  const kit = [...new Map(matches.flatMap((match) => chosenFor(match) ?? []).map((lens) => [lens.id, lens])).values()];
+
+  function saveKit() {
+    const name = freeSetName(lensSets, gate);
+    apply(addLensSet({ id: newId(), name, gate, lenses: kit }));
+    notify(`Saved as ${name}`);
+    onMode("compare");
+  }
+
+  return (
+    <>
+      <ScrollPage answer={<ExactResult gate={gate} matches={matches} />}>
+        <QuestionCard {...{ from, gate, onGate, question, onQuestion, basis, onBasis }} />
+        {matches.map(
+          (match) =>
+            match.ranked && (
+              <NearLensesCard
+                key={match.likedMm}
+                match={match}
+                gate={gate}
+                chosenId={chosenFor(match)?.id}
+                onChoose={choose}
+              />
+            ),
+        )}
+      </ScrollPage>
+      <PageColumn className="pt-2.5" style={{ paddingBottom: Math.max(bottom, 10) }}>
+        <Button
+          title={kit.length ? `Save ${lensCountText(kit.length)} as a set` : "Choose lenses to save"}
+          disabled={!kit.length}
+          onPress={saveKit}
+        />
+      </PageColumn>
+    </>
+  );
+}

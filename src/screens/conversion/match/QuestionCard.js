@@ -1,0 +1,65 @@
+import { useState } from "react";
+import { View } from "react-native";
+import Card from "../../../components/Card";
+import Chip from "../../../components/Chip";
+import FormModal from "../../../components/FormModal";
+import GlyphIcon from "../../../components/GlyphIcon";
+import Notice from "../../../components/Notice";
+import TileGrid from "../../../components/TileGrid";
+import { useLensSetOptions } from "../../../hooks/useLensSetOptions";
+import { UNKNOWN_FORMAT } from "../../../utils/addressParams";
+import { lengthField } from "../../../utils/formFields";
+import { mmText } from "../../../utils/lensText";
+import { trimmedText } from "../../../utils/numberText";
+import BasisChoice from "../BasisChoice";
+import GateButton from "./GateButton";
+import { liking, questionFromGate, questionFromSet } from "./question";
+
+export default function QuestionCard({ from, gate, onGate, question, onQuestion, basis, onBasis }) {
+  const setOptions = useLensSetOptions();
+  const [typing, setTyping] = useState(false);
+  const { liked, offered, setName, error } = question;
+  const like = (focals) => onQuestion(liking(question, focals));
+  const toggle = (focal) => like(liked.includes(focal) ? liked.filter((other) => other !== focal) : [...liked, focal]);
+  return (
+    <Card>
+      <View className="flex-row items-center gap-1.5">
+        <GateButton
+          purpose="From"
+          gate={from}
+          name={setName}
+          firstOptions={setOptions}
+          onPick={(picked, { set }) => onQuestion(set ? questionFromSet(set) : questionFromGate(picked))}
+        />
+        <GlyphIcon name="arrow-forward" tone="muted" size={18} />
+        <GateButton purpose="To" gate={gate} onPick={(picked) => onGate(picked)} />
+      </View>
+      {!gate && <Notice tone="error">{UNKNOWN_FORMAT}</Notice>}
+      {error && <Notice tone="error">{error}</Notice>}
+      <TileGrid role="group" label="Focal lengths that you like" tileWidth={50}>
+        {offered.map((focal) => (
+          <Chip
+            key={focal}
+            role="checkbox"
+            title={trimmedText(focal, 1)}
+            label={mmText(focal)}
+            chosen={liked.includes(focal)}
+            className="px-0"
+            onPress={() => toggle(focal)}
+          />
+        ))}
+        <Chip role="button" title="Other" className="px-0" onPress={() => setTyping(true)} />
+      </TileGrid>
+      <BasisChoice basis={basis} onBasis={onBasis} />
+      {typing && (
+        <FormModal
+          title="Another lens"
+          submitTitle="Match it"
+          fields={[{ ...lengthField("focalMm", "Focal length"), autoFocus: true }]}
+          onSubmit={({ focalMm }) => like([...liked, focalMm])}
+          onClose={() => setTyping(false)}
+        />
+      )}
+    </Card>
+  );
+}
