@@ -50,7 +50,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ["android", "build", "dist", "ios", ".expo"] },
+  { ignores: ["android", "build", "**/dist", "ios", "**/.expo"] },
   expo,
   {
     rules: {
