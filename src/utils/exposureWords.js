@@ -1,0 +1,35 @@
+import { LONGEST_TIME_S } from "./exposureLimits";
+import { roundTo, trimmedText } from "./numberText";
+import { exposureText } from "./timeText";
+
+export const isPastTheClock = (seconds) => roundTo(seconds) > LONGEST_TIME_S;
+
+/** A time with its units spelt out, so that 1:49 cannot be taken for hours: 1 min 49 s. */
+export function spelledTime(seconds) {
+  const parts = exposureText(seconds).split(":");
+  if (parts.length === 1) return parts[0];
+  const units = ["h", "min", "s"].slice(-parts.length);
+  return parts.flatMap((part, index) => (Number(part) ? `${Number(part)} ${units[index]}` : [])).join(" ");
+}
+
+/** A short time as a shutter would have it: 1/56 s. Null from about a second up. */
+export function fractionText(seconds) {
+  const divisor = roundTo(1 / seconds, seconds > 0.1 ? 1 : 0);
+  return divisor > 1 ? `1/${divisor} s` : null;
+}
+
+export const factorText = (factor) => trimmedText(factor, factor < 100 ? 2 : 0);
+
+export function stopsText(stops) {
+  const rounded = roundTo(stops, 2);
+  return `${rounded} ${rounded > 0 && rounded <= 1 ? "stop" : "stops"}`;
+}
+
+/** Stops to the nearest third, without a sign: 1 1/3. */
+export function thirdsText(stops) {
+  const thirds = roundTo(Math.abs(stops) * 3);
+  return [Math.floor(thirds / 3), thirds % 3 && `${thirds % 3}/3`].filter(Boolean).join(" ") || "0";
+}
+
+/** Seconds for another tool's address. With no trailing zero, 1.5 can never be read as the thousands of 1.500. */
+export const carriedTimeText = (seconds) => String(Number(seconds.toPrecision(6)));
