@@ -1,0 +1,24 @@
+import { memo } from "react";
+import { TIME_EXAMPLES } from "../utils/exposureRules";
+import { fractionText, spelledTime } from "../utils/exposureWords";
+import Field from "./Field";
+
+function echoOf(seconds, remark) {
+  const fraction = fractionText(seconds);
+  return `That is ${[spelledTime(seconds), fraction && `or ${fraction}`, remark].filter(Boolean).join(", ")}.`;
+}
+
+/** The field for the `input` that useMeteredTime gives. It says how it read the text, ending with any `remark`. */
+export default memo(function MeteredTimeField({ input, remark }) {
+  return (
+    <Field
+      label="Metered time"
+      unit="seconds"
+      keypad="symbols"
+      value={input.text}
+      error={input.error}
+      hint={input.value ? echoOf(input.value, remark) : `Such as ${TIME_EXAMPLES}.`}
+      onChangeText={input.type}
+    />
+  );
+});

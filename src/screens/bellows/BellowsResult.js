@@ -1,0 +1,28 @@
+import { View } from "react-native";
+import CorrectedTimeCard from "../../components/CorrectedTimeCard";
+import Figure from "../../components/Figure";
+import { factorText, stopsText, thirdsText } from "../../utils/exposureWords";
+
+export default function BellowsResult({ shot: { factor, correctedS, filter } }) {
+  const stops = Math.log2(factor);
+  return (
+    <CorrectedTimeCard
+      tone="amber"
+      seconds={correctedS}
+      spoken={factor && `Factor ${factorText(factor)}, or ${stopsText(stops)}`}
+    >
+      <View className="max-w-full gap-x-3 min-[360px]:flex-row min-[360px]:flex-wrap min-[390px]:gap-x-5">
+        <Figure
+          testID="exposure-factor"
+          value={factor && `×${factorText(factor)}`}
+          caption={filter.value > 1 ? "With filter" : "Factor"}
+        />
+        <Figure
+          testID="stops"
+          value={factor && `+${thirdsText(stops)}`}
+          caption={factor ? stopsText(stops) : "Stops"}
+        />
+      </View>
+    </CorrectedTimeCard>
+  );
+}

@@ -1,0 +1,20 @@
+import { memo } from "react";
+import Field from "../../components/Field";
+import UnitSegments from "../../components/UnitSegments";
+import { factorText, stopsText } from "../../utils/exposureWords";
+
+export default memo(function FilterField({ input: { value, text, unit, error, type, switchUnit } }) {
+  return (
+    <Field
+      label="Filter"
+      placeholder="None"
+      // Stops come in thirds.
+      keypad={unit === "stops" ? "symbols" : "decimal"}
+      value={text}
+      error={error}
+      hint={value && `That is ×${factorText(value)}, or ${stopsText(Math.log2(value))}.`}
+      onChangeText={type}
+      beside={<UnitSegments label="Filter given as" units={["factor", "stops"]} value={unit} onChange={switchUnit} />}
+    />
+  );
+});

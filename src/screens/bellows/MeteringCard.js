@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import MeteredTimeField from "../../components/MeteredTimeField";
+import ThemedText from "../../components/ThemedText";
+import { nearestShutterMark } from "../../maths/bellows";
+import { carriedTimeText, factorText, spelledTime, thirdsText } from "../../utils/exposureWords";
+import FilterField from "./FilterField";
+
+function workingOf({ time, draw, filter, correctedS }) {
+  const factors = [draw.factor, filter.value].filter(Boolean).map(factorText);
+  return `${[spelledTime(time.value), ...factors].join(" × ")} = ${spelledTime(correctedS)}`;
+}
+
+function shutterAdvice(seconds) {
+  const { mark, stops } = nearestShutterMark(seconds);
+  const thirds = thirdsText(stops);
+  const aperture = thirds === "0" ? "" : `, ${stops > 0 ? "opened up" : "closed down"} ${thirds} stop`;
+  return `Nearest speed: ${mark > 1 ? `1/${mark}` : "1 s"}${aperture}`;
+}
+
+function Working({ shot }) {
+  return (
+    <View accessible className="rounded-field bg-amber-tint px-3 py-2">
+      <ThemedText tabular variant="label" className="text-center font-bold text-amber">
+        {workingOf(shot)}
+      </ThemedText>
+      {shot.correctedS < 1 && (
+        <ThemedText variant="caption" className="text-center">
+          {shutterAdvice(shot.correctedS)}
+        </ThemedText>
+      )}
+    </View>
+  );
+}
+
+export default function MeteringCard({ shot }) {
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <MeteredTimeField input={shot.time} />
+      <FilterField input={shot.filter} />
+      {shot.carriedS ? <Working shot={shot} /> : null}
+      <Button
+        variant="tinted"
+        icon="arrow-forward"
+        title="Correct for reciprocity"
+        disabled={!shot.carriedS}
+        onPress={() => navigation.navigate("Reciprocity", { time: carriedTimeText(shot.carriedS), from: "bellows" })}
+      />
+      <ThemedText variant="caption" className="-mt-1 text-center">
+        {shot.correctedS && !shot.carriedS
+          ? "Reciprocity takes times of up to 10 hours."
+          : "It comes last, after bellows and filter."}
+      </ThemedText>
+    </Card>
+  );
+}

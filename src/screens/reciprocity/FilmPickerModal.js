@@ -1,0 +1,58 @@
+import { useMemo, useState } from "react";
+import { FILMS } from "../../catalogues/films";
+import Button from "../../components/Button";
+import PickerModal from "../../components/PickerModal";
+import { useSaved } from "../../hooks/useSaved";
+import FilmProfileModal from "./FilmProfileModal";
+import { filmSummary } from "./filmText";
+import { useAddFilm } from "./useAddFilm";
+
+const MAKERS = new Map(FILMS.map(({ name, maker }) => [name, maker]));
+
+const optionOf = (film, section) => ({
+  id: film.id ?? `published ${film.name}`,
+  title: film.name,
+  subtitle: filmSummary(film),
+  // HP5 Plus is as often written HP5+.
+  keywords: [MAKERS.get(film.name), film.name, film.name.replace(/ plus/i, "+"), film.note].join(" "),
+  section,
+  film,
+});
+
+function filmOptions(profiles, unsavedOnly) {
+  const savedNames = new Set(profiles.map(({ name }) => name));
+  return [
+    ...(unsavedOnly ? [] : profiles.map((profile) => optionOf(profile, "Your films"))),
+    ...FILMS.filter(({ name }) => !savedNames.has(name)).map((film) => optionOf(film, film.maker)),
+  ];
+}
+
+/** The user's films, then the published ones, which are saved when picked. `onChoose` gets a profile's id. */
+export default function FilmPickerModal({ unsavedOnly, chosenId, onChoose, onClose }) {
+  const profiles = useSaved((state) => state.filmProfiles);
+  const options = useMemo(() => filmOptions(profiles, unsavedOnly), [profiles, unsavedOnly]);
+  const add = useAddFilm(onChoose);
+  const [entering, setEntering] = useState(false);
+
+  function chooseEntered(id) {
+    onClose();
+    onChoose(id);
+  }
+
+  return (
+    <>
+      <PickerModal
+        title={unsavedOnly ? "Published films" : "Film"}
+        placeholder="HP5, Tri-X, Fomapan…"
+        options={options}
+        chosenId={chosenId}
+        footer={
+          <Button variant="tinted" icon="create-outline" title="Enter my own" onPress={() => setEntering(true)} />
+        }
+        onPick={({ film }) => (film.id ? onChoose(film.id) : add(film))}
+        onClose={onClose}
+      />
+      {entering && <FilmProfileModal onAdded={chooseEntered} onClose={() => setEntering(false)} />}
+    </>
+  );
+}

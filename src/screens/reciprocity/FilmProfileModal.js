@@ -1,0 +1,79 @@
+import { useState } from "react";
+import Button from "../../components/Button";
+import ConfirmModal from "../../components/ConfirmModal";
+import FormModal from "../../components/FormModal";
+import ThemedText from "../../components/ThemedText";
+import { useApply } from "../../hooks/useSaved";
+import { editRecord } from "../../state/changes";
+import { removeFilmProfile } from "../../state/exposureChanges";
+import { readExponent, readNote, readThreshold } from "../../utils/exposureRules";
+import { nameField } from "../../utils/formFields";
+import { trimmedText } from "../../utils/numberText";
+import FilmTable from "./FilmTable";
+import { useAddFilm } from "./useAddFilm";
+
+function fieldsOf({ name, exponent, thresholdS = 1, note, table } = {}) {
+  const exponentField = {
+    name: "exponent",
+    label: "Exponent",
+    unit: "p",
+    read: readExponent,
+    initial: exponent && String(exponent),
+    half: true,
+  };
+  const thresholdField = {
+    name: "thresholdS",
+    label: "Threshold",
+    unit: "s",
+    keypad: "symbols",
+    read: (text) => readThreshold(text, table),
+    initial: trimmedText(thresholdS, 6),
+    half: true,
+  };
+  return [
+    nameField(name),
+    ...(table ? [thresholdField] : [exponentField, thresholdField]),
+    { name: "note", label: "Note", unit: "optional", keypad: "text", read: readNote, initial: note, optional: true },
+  ];
+}
+
+/** Edits `profile`, or adds one and gives its id to `onAdded`. */
+export default function FilmProfileModal({ profile, onAdded, onClose }) {
+  const apply = useApply();
+  const add = useAddFilm(onAdded);
+  const [deleting, setDeleting] = useState(false);
+
+  function remove() {
+    onClose();
+    apply(removeFilmProfile(profile.id));
+  }
+
+  return (
+    <>
+      <FormModal
+        title={profile ? "Edit film profile" : "New film profile"}
+        fields={fieldsOf(profile)}
+        footer={profile && <Button variant="danger" title="Delete profile" onPress={() => setDeleting(true)} />}
+        onSubmit={profile ? (typed) => apply(editRecord("filmProfiles", profile.id, typed)) : add}
+        onClose={onClose}
+      >
+        {profile?.table ? (
+          <FilmTable table={profile.table} />
+        ) : (
+          <ThemedText variant="caption">
+            Above the threshold, the metered seconds are raised to the power p, from 1.0 to 2.0. Look for it on the
+            film’s data sheet.
+          </ThemedText>
+        )}
+      </FormModal>
+      {deleting && (
+        <ConfirmModal
+          title="Delete this profile?"
+          message={`“${profile.name}” will be taken out of your films.`}
+          onConfirm={remove}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </>
+  );
+}

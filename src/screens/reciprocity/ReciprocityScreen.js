@@ -1,0 +1,64 @@
+import { useState } from "react";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import MeteredTimeField from "../../components/MeteredTimeField";
+import Notice from "../../components/Notice";
+import ScreenFrame from "../../components/ScreenFrame";
+import ScrollPage from "../../components/ScrollPage";
+import { useMeteredTime } from "../../hooks/useMeteredTime";
+import { useSaved } from "../../hooks/useSaved";
+import { useServices } from "../../hooks/useServices";
+import { reciprocityExposure } from "../../maths/reciprocity";
+import { currentShot } from "../../state/exposureChanges";
+import { paramText } from "../../utils/addressParams";
+import { carriedTimeText, isPastTheClock, spelledTime } from "../../utils/exposureWords";
+import CurveCard from "./CurveCard";
+import FilmRow from "./FilmRow";
+import FirstFilmPage from "./FirstFilmPage";
+import LinksCard from "./LinksCard";
+import RangeNotice from "./RangeNotice";
+import ReciprocityResult from "./ReciprocityResult";
+import TimeChips from "./TimeChips";
+import { useFilmChoice } from "./useFilmChoice";
+
+export default function ReciprocityScreen({ route: { params } }) {
+  const { saved } = useServices();
+  const hasProfiles = useSaved((state) => state.filmProfiles.length > 0);
+  const { film, unknown, choose } = useFilmChoice(paramText(params?.profile));
+  const time = useMeteredTime(paramText(params?.time));
+  const [shotS] = useState(() => currentShot(saved.getState())?.correctedS);
+  const [carriedText, setCarriedText] = useState(params?.from === "bellows" ? time.text : null);
+  const carried = time.text === carriedText;
+  const exposure = film && time.value ? reciprocityExposure(film, time.value) : null;
+
+  function takeShot() {
+    const text = carriedTimeText(shotS);
+    setCarriedText(text);
+    time.type(text);
+  }
+
+  return (
+    <ScreenFrame title="Reciprocity">
+      {hasProfiles ? (
+        <ScrollPage answer={<ReciprocityResult exposure={exposure} />}>
+          <Card className="pt-3">
+            <FilmRow film={film} onChoose={choose} />
+            {unknown && <Notice tone="error">The link names a film that is not on this device. Choose one.</Notice>}
+            <MeteredTimeField input={time} remark={carried && "with bellows and any filter"} />
+            <TimeChips seconds={time.value} onPick={time.type} />
+            {shotS && !time.text ? (
+              <Button variant="tinted" title={`Use ${spelledTime(shotS)} from Bellows`} onPress={takeShot} />
+            ) : null}
+            {exposure && <RangeNotice film={film} exposure={exposure} />}
+          </Card>
+          {film && (
+            <CurveCard film={film} exposure={exposure && !isPastTheClock(exposure.correctedS) ? exposure : null} />
+          )}
+          <LinksCard time={time.value && time.text} bellowsCounted={carried} />
+        </ScrollPage>
+      ) : (
+        <FirstFilmPage waitingS={time.value} onAdded={choose} />
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,13 @@
+import { useApply } from "../../hooks/useSaved";
+import { newId } from "../../state/changes";
+import { addFilmProfile } from "../../state/exposureChanges";
+
+/** Returns add(film), which saves a profile and gives its id to `onAdded`. */
+export function useAddFilm(onAdded) {
+  const apply = useApply();
+  return (film) => {
+    const id = newId();
+    apply(addFilmProfile(id, film));
+    onAdded(id);
+  };
+}
