@@ -14,7 +14,7 @@ function headlineOf(seconds, note) {
   return {
     value,
     unit,
-    caption: restated ? `${note ?? "Corrected"} · ${restated}` : (note ?? "Corrected time"),
+    caption: restated ? `${note ?? "Corrected"} · ${restated.replace(/ /g, "\u00a0")}` : (note ?? "Corrected time"),
     sentence: `Expose for ${spelledTime(seconds)}`,
   };
 }

@@ -13,7 +13,7 @@ export default memo(function MeteredTimeField({ input, remark }) {
   return (
     <Field
       label="Metered time"
-      unit="seconds"
+      unit="s"
       keypad="symbols"
       value={input.text}
       error={input.error}

@@ -51,7 +51,7 @@ test("a 5 in lens at 6 in, by a typed unit and by the switch", async () => {
 test.each([
   ["0,5", "That is 0.5 s, or 1/2 s.", "1.13 s", "Corrected time"],
   ["1/125", "That is 0.008 s, or 1/125 s.", "0.018 s", "Corrected · 1/56 s"],
-  ["1/100", "That is 0.01 s, or 1/100 s.", "0.0225 s", "Nearest speed: 1/60, opened up 1/3 stop"],
+  ["1/100", "That is 0.01 s, or 1/100 s.", "0.0225 s", "Nearest speed: 1/60, open 1/3 stop"],
   ["90", "That is 1 min 30 s.", "3:23", "Corrected · 3 min 23 s"],
   ["1:30", "That is 1 min 30 s.", "3:23", "Corrected · 3 min 23 s"],
   ["2 min", "That is 2 min.", "4:30", "Corrected · 4 min 30 s"],

@@ -11,7 +11,7 @@ export default function BellowsResult({ shot: { factor, correctedS, filter } }) 
       seconds={correctedS}
       spoken={factor && `Factor ${factorText(factor)}, or ${stopsText(stops)}`}
     >
-      <View className="max-w-full gap-x-3 min-[360px]:flex-row min-[360px]:flex-wrap min-[390px]:gap-x-5">
+      <View className="max-w-full gap-x-4 min-[390px]:flex-row min-[390px]:flex-wrap">
         <Figure
           testID="exposure-factor"
           value={factor && `×${factorText(factor)}`}

@@ -7,12 +7,13 @@ export default memo(function FilterField({ input: { value, text, unit, error, ty
   return (
     <Field
       label="Filter"
-      placeholder="None"
       // Stops come in thirds.
       keypad={unit === "stops" ? "symbols" : "decimal"}
       value={text}
       error={error}
-      hint={value && `That is ×${factorText(value)}, or ${stopsText(Math.log2(value))}.`}
+      hint={
+        value ? `That is ×${factorText(value)}, or ${stopsText(Math.log2(value))}.` : "Leave it empty if there is none."
+      }
       onChangeText={type}
       beside={<UnitSegments label="Filter given as" units={["factor", "stops"]} value={unit} onChange={switchUnit} />}
     />

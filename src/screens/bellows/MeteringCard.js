@@ -16,7 +16,7 @@ function workingOf({ time, draw, filter, correctedS }) {
 function shutterAdvice(seconds) {
   const { mark, stops } = nearestShutterMark(seconds);
   const thirds = thirdsText(stops);
-  const aperture = thirds === "0" ? "" : `, ${stops > 0 ? "opened up" : "closed down"} ${thirds} stop`;
+  const aperture = thirds === "0" ? "" : `, ${stops > 0 ? "open" : "close"} ${thirds} stop`;
   return `Nearest speed: ${mark > 1 ? `1/${mark}` : "1 s"}${aperture}`;
 }
 

@@ -19,7 +19,7 @@ function fieldsOf({ name, exponent, thresholdS = 1, note, table } = {}) {
     unit: "p",
     read: readExponent,
     initial: exponent && String(exponent),
-    half: true,
+    hint: "Metered seconds are raised to this power, such as 1.31. Look on the film’s data sheet.",
   };
   const thresholdField = {
     name: "thresholdS",
@@ -28,7 +28,7 @@ function fieldsOf({ name, exponent, thresholdS = 1, note, table } = {}) {
     keypad: "symbols",
     read: (text) => readThreshold(text, table),
     initial: trimmedText(thresholdS, 6),
-    half: true,
+    hint: "Times up to this are left as they are.",
   };
   return [
     nameField(name),
@@ -57,14 +57,7 @@ export default function FilmProfileModal({ profile, onAdded, onClose }) {
         onSubmit={profile ? (typed) => apply(editRecord("filmProfiles", profile.id, typed)) : add}
         onClose={onClose}
       >
-        {profile?.table ? (
-          <FilmTable table={profile.table} />
-        ) : (
-          <ThemedText variant="caption">
-            Above the threshold, the metered seconds are raised to the power p, from 1.0 to 2.0. Look for it on the
-            film’s data sheet.
-          </ThemedText>
-        )}
+        {profile?.table && <FilmTable table={profile.table} />}
       </FormModal>
       {deleting && (
         <ConfirmModal

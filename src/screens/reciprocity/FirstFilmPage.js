@@ -39,7 +39,7 @@ export default function FirstFilmPage({ waitingS, onAdded }) {
                   key={film.name}
                   role="button"
                   title={film.name}
-                  className="max-w-full px-2.5"
+                  className="min-w-24 max-w-full px-2.5"
                   onPress={() => add(film)}
                 />
               ))}

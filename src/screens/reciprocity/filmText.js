@@ -3,5 +3,5 @@ import { trimmedText } from "../../utils/numberText";
 
 export function filmSummary(film) {
   const model = film.table ? `Table to ${tableEndOf(film)} s` : `p = ${trimmedText(film.exponent, 3)}`;
-  return `${model} · threshold ${trimmedText(film.thresholdS, 3)}\u00a0s`;
+  return `${model} · threshold\u00a0${trimmedText(film.thresholdS, 3)}\u00a0s`;
 }
