@@ -81,6 +81,17 @@ test("a time is typed once, whichever tool comes first and by whichever way", as
   expect(result("corrected-time")).toBe("1:49");
 });
 
+test("going back from Bellows offers its newest answer in place of the bare reading", async () => {
+  await openApp("/reciprocity?time=4", { stored });
+  await tap(/^Bellows or a filter/);
+  await type("Focal length", "100");
+  await type("Bellows extension", "300");
+  await tap("Back");
+  await tap("Use 36 s from Bellows");
+  expect(result("corrected-time")).toBe("1:49");
+  expect(screen.queryByText(/from Bellows/)).toBeNull();
+});
+
 test("short times are never shortened, and show what was rounded", async () => {
   await openApp("/reciprocity", { stored });
   expect(await correct("1.3")).toBe("1.3 s");

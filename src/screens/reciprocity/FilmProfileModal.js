@@ -2,7 +2,6 @@ import { useState } from "react";
 import Button from "../../components/Button";
 import ConfirmModal from "../../components/ConfirmModal";
 import FormModal from "../../components/FormModal";
-import ThemedText from "../../components/ThemedText";
 import { useApply } from "../../hooks/useSaved";
 import { editRecord } from "../../state/changes";
 import { removeFilmProfile } from "../../state/exposureChanges";

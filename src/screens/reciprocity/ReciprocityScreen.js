@@ -1,5 +1,4 @@
 import { useState } from "react";
-import Button from "../../components/Button";
 import Card from "../../components/Card";
 import MeteredTimeField from "../../components/MeteredTimeField";
 import Notice from "../../components/Notice";
@@ -7,11 +6,10 @@ import ScreenFrame from "../../components/ScreenFrame";
 import ScrollPage from "../../components/ScrollPage";
 import { useMeteredTime } from "../../hooks/useMeteredTime";
 import { useSaved } from "../../hooks/useSaved";
-import { useServices } from "../../hooks/useServices";
 import { reciprocityExposure } from "../../maths/reciprocity";
-import { currentShot } from "../../state/exposureChanges";
 import { paramText } from "../../utils/addressParams";
-import { carriedTimeText, isPastTheClock, spelledTime } from "../../utils/exposureWords";
+import { isPastTheClock } from "../../utils/exposureWords";
+import BellowsTimeButton from "./BellowsTimeButton";
 import CurveCard from "./CurveCard";
 import FilmRow from "./FilmRow";
 import FirstFilmPage from "./FirstFilmPage";
@@ -22,17 +20,14 @@ import TimeChips from "./TimeChips";
 import { useFilmChoice } from "./useFilmChoice";
 
 export default function ReciprocityScreen({ route: { params } }) {
-  const { saved } = useServices();
   const hasProfiles = useSaved((state) => state.filmProfiles.length > 0);
   const { film, unknown, choose } = useFilmChoice(paramText(params?.profile));
   const time = useMeteredTime(paramText(params?.time));
-  const [shotS] = useState(() => currentShot(saved.getState())?.correctedS);
   const [carriedText, setCarriedText] = useState(params?.from === "bellows" ? time.text : null);
   const carried = time.text === carriedText;
   const exposure = film && time.value ? reciprocityExposure(film, time.value) : null;
 
-  function takeShot() {
-    const text = carriedTimeText(shotS);
+  function takeCarried(text) {
     setCarriedText(text);
     time.type(text);
   }
@@ -46,9 +41,7 @@ export default function ReciprocityScreen({ route: { params } }) {
             {unknown && <Notice tone="error">The link names a film that is not on this device. Choose one.</Notice>}
             <MeteredTimeField input={time} remark={carried && "with bellows and any filter"} />
             <TimeChips seconds={time.value} onPick={time.type} />
-            {shotS && !time.text ? (
-              <Button variant="tinted" title={`Use ${spelledTime(shotS)} from Bellows`} onPress={takeShot} />
-            ) : null}
+            {!carried && <BellowsTimeButton time={time} onTake={takeCarried} />}
             {exposure && <RangeNotice film={film} exposure={exposure} />}
           </Card>
           {film && (
