@@ -1,23 +1,25 @@
 import * as v from "valibot";
+import { BASE_TIME_LIMITS, N_FACTOR_LIMITS, VOLUME_LIMITS } from "../../utils/darkroomLimits";
 import { finiteField, idField, rangeField } from "./fields";
 
 const partField = v.pipe(finiteField, v.minValue(0));
+const dilution = { partA: partField, partB: v.nullish(partField), water: v.pipe(finiteField, v.gtValue(0)) };
+const volumeField = rangeField(VOLUME_LIMITS);
+const step = { id: idField, n: rangeField({ min: -2, max: 2 }) };
 
 export const DARKROOM_COLLECTIONS = {
   devProfiles: v.looseObject({
-    id: idField,
+    ...step,
     name: v.string(),
-    n: rangeField({ min: -2, max: 2 }),
-    factor: rangeField({ min: 0.3, max: 3 }),
+    factor: rangeField(N_FACTOR_LIMITS),
+    startingPoint: v.nullish(v.boolean()),
   }),
-  recipes: v.looseObject({
-    id: idField,
-    name: v.string(),
-    partA: partField,
-    partB: v.nullish(partField),
-    water: v.pipe(finiteField, v.gtValue(0)),
-    lastVolumeMl: rangeField({ min: 1, max: 10000 }),
-  }),
+  recipes: v.looseObject({ id: idField, name: v.string(), ...dilution, lastVolumeMl: volumeField }),
 };
 
-export const DARKROOM_SETTINGS = {};
+export const DARKROOM_SETTINGS = {
+  lastMix: v.nullish(v.looseObject({ ...dilution, totalMl: volumeField, sourceId: v.nullish(v.string()) }), null),
+  lastDevProfileName: v.nullish(v.string(), null),
+  lastDevStep: v.nullish(v.looseObject(step), null),
+  lastBaseTimeS: v.nullish(rangeField(BASE_TIME_LIMITS), null),
+};

@@ -1,0 +1,34 @@
+import { countText, fixedText, roundTo, trimmedText } from "./numberText";
+import { clockText, exposureText } from "./timeText";
+
+/** A number that the user gave, short of the endless decimals of a typed 1/3. */
+export const givenText = (value) => String(Number(value.toPrecision(6)));
+
+/** 1+31, or 1+1+100 with a part B. */
+export const dilutionText = ({ partA, partB, water }) =>
+  (partB ? [partA, partB, water] : [partA, water]).map(givenText).join("+");
+
+export const mixText = (totalMl, dilution) => `${givenText(totalMl)} ml at ${dilutionText(dilution)}`;
+
+/** A volume under 1 ml, as finely as a syringe is marked. */
+export function syringeText(ml) {
+  if (ml < 0.01) return "under 0.01 ml";
+  return roundTo(ml, 2) < 1 ? `${fixedText(ml, 2)} ml` : "just under 1 ml";
+}
+
+export const stepText = (n) => (n ? `N${n < 0 ? "−" : "+"}${trimmedText(Math.abs(n), 2)}` : "N");
+
+export const factorText = (factor) => `×${givenText(factor)}`;
+
+/** A clock, but for a fraction of a second, which a clock would round away. */
+export const timerText = (seconds) => (seconds > 0 && seconds < 1 ? exposureText(seconds) : clockText(seconds));
+
+/** A time with its units spelt out, so that 10 cannot pass for 10:00. */
+export function timeInWords(seconds) {
+  if (roundTo(seconds, 3) < 60) return countText(roundTo(seconds, 3), "second");
+  const counts = clockText(seconds).split(":").map(Number);
+  return ["hour", "minute", "second"]
+    .slice(-counts.length)
+    .flatMap((unit, index) => (counts[index] ? countText(counts[index], unit) : []))
+    .join(" ");
+}
