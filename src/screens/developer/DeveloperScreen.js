@@ -1,0 +1,39 @@
+import { createContext, useContext } from "react";
+import PageColumn from "../../components/PageColumn";
+import ScreenFrame from "../../components/ScreenFrame";
+import MeasuresCard from "./MeasuresCard";
+import MixCard from "./MixCard";
+import RecipeList from "./RecipeList";
+import SaveRecipeButton from "./SaveRecipeButton";
+import { useMix } from "./useMix";
+import VolumesResult from "./VolumesResult";
+
+const MixerContext = createContext(null);
+
+function Inputs() {
+  const mixer = useContext(MixerContext);
+  return (
+    <>
+      <MixCard mixer={mixer} />
+      <MeasuresCard mix={mixer.mix} />
+      <SaveRecipeButton mixer={mixer} />
+    </>
+  );
+}
+
+// The inputs head the list of recipes. They get the mix by context, so that a key press does not redraw that list.
+const INPUTS = <Inputs />;
+
+export default function DeveloperScreen({ route: { params } }) {
+  const mixer = useMix(params);
+  return (
+    <ScreenFrame title="Developer">
+      <PageColumn className="pb-2.5 pt-0.5">
+        <VolumesResult mixer={mixer} />
+      </PageColumn>
+      <MixerContext value={mixer}>
+        <RecipeList header={INPUTS} chosenId={mixer.recipe?.id} onRecall={mixer.fill} />
+      </MixerContext>
+    </ScreenFrame>
+  );
+}

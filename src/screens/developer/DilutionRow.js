@@ -1,0 +1,46 @@
+import { memo, useState } from "react";
+import { DILUTIONS } from "../../catalogues/dilutions";
+import ListRow from "../../components/ListRow";
+import PickerModal from "../../components/PickerModal";
+import { dilutionText } from "../../utils/darkroomText";
+
+const OPTIONS = DILUTIONS.map((dilution) => {
+  const { id, developer, label } = dilution;
+  const ratio = dilutionText(dilution);
+  return {
+    id,
+    title: developer,
+    subtitle: label,
+    value: ratio,
+    keywords: [developer, label, ratio, ratio.replace(/\+/g, ":")].join(" "),
+    dilution,
+  };
+});
+
+/** Names the mix, and opens the ready dilutions. */
+function DilutionRow({ dilution, recipeName, onPick }) {
+  const [picking, setPicking] = useState(false);
+  const name = recipeName ?? (dilution && [dilution.developer, dilution.label].filter(Boolean).join(" · "));
+  return (
+    <>
+      <ListRow
+        title={name ?? "Choose a developer"}
+        subtitle={name ? "Dilution in parts · B is optional" : "Or type the parts · B is optional"}
+        label={name ? `Choose a developer: ${name}` : "Choose a developer"}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <PickerModal
+          title="Ready dilutions"
+          placeholder="Pyrocat, Rodinal, 1+31…"
+          options={OPTIONS}
+          chosenId={dilution?.id}
+          onPick={(option) => onPick(option.dilution)}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export default memo(DilutionRow);

@@ -1,0 +1,55 @@
+import { View } from "react-native";
+import GlyphIcon from "../../components/GlyphIcon";
+import ThemedText from "../../components/ThemedText";
+import { hasConcentrate } from "../../maths/dilution";
+import { mixText, syringeText } from "../../utils/darkroomText";
+import { joinClasses } from "../../utils/joinClasses";
+import { PARTS } from "./parts";
+
+function dosesText(volumes) {
+  const nameOf = ({ part }) => PARTS[part].shortLabel;
+  return volumes.every(({ ml }) => ml === volumes[0].ml)
+    ? `${volumes.map(nameOf).join(", ")}: ${syringeText(volumes[0].ml)}`
+    : volumes.map((volume) => `${nameOf(volume)}: ${syringeText(volume.ml)}`).join(", ");
+}
+
+/** What to say under the volumes: a `detail`, led by a `warning` if the mix needs one. */
+export function statusOf({ fields, mix, recipe, dilution }, volumes) {
+  if (!mix) {
+    const [name, { error }] = Object.entries(fields).find(([, { sound }]) => !sound);
+    return { detail: `${error ? "Check" : "Fill in"} ${PARTS[name]?.label ?? "Total volume"} below.` };
+  }
+  if (!hasConcentrate(mix)) return { warning: "No concentrate", detail: "This is only water" };
+  const small = volumes.filter(({ syringe }) => syringe);
+  if (small.length) return { warning: "Use a syringe", detail: dosesText(small) };
+  return { detail: [mixText(mix.totalMl, mix), recipe?.name ?? dilution?.developer].filter(Boolean).join(" · ") };
+}
+
+/** Always there, so that a warning does not move the field that is being typed in. */
+export default function MixStatus({ warning, detail }) {
+  return (
+    <View
+      className={joinClasses(
+        "mt-1 w-full flex-row flex-wrap items-center gap-x-1.5 rounded-thumb px-2 py-1",
+        warning ? "bg-warning-tint" : "bg-green/10",
+      )}
+    >
+      {warning && (
+        <>
+          <GlyphIcon name="warning" tone="warning" size={15} />
+          <ThemedText variant="caption" maxFontSizeMultiplier={1.4} className="font-extrabold text-warning">
+            {warning}
+          </ThemedText>
+        </>
+      )}
+      <ThemedText
+        variant="caption"
+        numberOfLines={warning ? undefined : 1}
+        maxFontSizeMultiplier={1.4}
+        className={joinClasses("shrink", warning ? "text-warning" : "text-ink")}
+      >
+        {detail}
+      </ThemedText>
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import DeleteRecordButton from "../../components/DeleteRecordButton";
+import FormModal from "../../components/FormModal";
+import ThemedText from "../../components/ThemedText";
+import { useApply } from "../../hooks/useSaved";
+import { editRecord, removeRecord } from "../../state/changes";
+import { mixText } from "../../utils/darkroomText";
+import { nameField } from "../../utils/formFields";
+
+export default function RecipeModal({ recipe, onClose }) {
+  const apply = useApply();
+
+  function remove() {
+    onClose();
+    apply(removeRecord("recipes", recipe.id));
+  }
+
+  return (
+    <FormModal
+      title="Edit recipe"
+      submitTitle="Rename"
+      fields={[nameField(recipe.name)]}
+      footer={<DeleteRecordButton kind="recipe" name={recipe.name} onDelete={remove} />}
+      onSubmit={(fields) => apply(editRecord("recipes", recipe.id, fields))}
+      onClose={onClose}
+    >
+      <ThemedText variant="caption">Last mixed as {mixText(recipe.lastVolumeMl, recipe)}.</ThemedText>
+    </FormModal>
+  );
+}

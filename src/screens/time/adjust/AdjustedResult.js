@@ -1,0 +1,36 @@
+import { View } from "react-native";
+import Figure from "../../../components/Figure";
+import ResultCard from "../../../components/ResultCard";
+import ThemedText from "../../../components/ThemedText";
+import { factorText, stepText, timeInWords, timerText } from "../../../utils/darkroomText";
+import { roundTo } from "../../../utils/numberText";
+import { clockText } from "../../../utils/timeText";
+
+// The difference of the two times as shown, so that the three figures add up.
+function changeText(baseS, seconds) {
+  const change = roundTo(seconds) - roundTo(baseS);
+  return `${change < 0 ? "−" : "+"}${clockText(Math.abs(change))}`;
+}
+
+export default function AdjustedResult({ baseS, step }) {
+  const { n, factor, seconds, error } = step ?? {};
+  return (
+    <ResultCard tone="teal" spoken={error ?? (seconds && `${stepText(n)}: ${timeInWords(seconds)}`)}>
+      <Figure
+        tone="teal"
+        testID="adjusted-time"
+        value={seconds && timerText(seconds)}
+        caption={step ? `Time for ${stepText(n)}` : "Adjusted time"}
+      />
+      <View className="flex-row flex-wrap gap-x-3 min-[360px]:gap-x-6">
+        <Figure testID="n-factor" value={factor && factorText(factor)} caption="Factor" />
+        <Figure testID="time-change" value={seconds && changeText(baseS, seconds)} caption="Change" />
+      </View>
+      {error && (
+        <ThemedText variant="caption" role="alert" className="w-full font-bold text-error">
+          {error}
+        </ThemedText>
+      )}
+    </ResultCard>
+  );
+}

@@ -1,0 +1,49 @@
+import { memo, useMemo, useState } from "react";
+import Button from "../../../components/Button";
+import ListRow from "../../../components/ListRow";
+import PickerModal from "../../../components/PickerModal";
+import { useSetting } from "../../../hooks/useSaved";
+import { stepsText } from "../profiles/steps";
+
+function ProfilePickerModal({ profiles, chosen, onForm, onClose }) {
+  const [, chooseName] = useSetting("lastDevProfileName");
+  const options = useMemo(
+    () => profiles.map(({ id, name, steps }) => ({ id, title: name, subtitle: stepsText(steps), keywords: name })),
+    [profiles],
+  );
+
+  function startProfile() {
+    onClose();
+    onForm({});
+  }
+
+  return (
+    <PickerModal
+      title="Development profile"
+      options={options}
+      chosenId={chosen?.id}
+      footer={<Button variant="tinted" icon="add" title="New profile" onPress={startProfile} />}
+      onPick={({ title }) => chooseName(title)}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Shows the chosen profile, and opens the picker. `onForm({})` asks for a new profile. */
+function ProfilePickerRow(props) {
+  const [picking, setPicking] = useState(false);
+  const name = props.chosen?.name;
+  return (
+    <>
+      <ListRow
+        title={name ?? "Choose a profile"}
+        subtitle="Development profile"
+        label={`Development profile: ${name ?? "none"}`}
+        onPress={() => setPicking(true)}
+      />
+      {picking && <ProfilePickerModal {...props} onClose={() => setPicking(false)} />}
+    </>
+  );
+}
+
+export default memo(ProfilePickerRow);

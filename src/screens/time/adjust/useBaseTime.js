@@ -1,0 +1,29 @@
+import { useEffect, useState } from "react";
+import { useApply } from "../../../hooks/useSaved";
+import { useServices } from "../../../hooks/useServices";
+import { editSettings } from "../../../state/changes";
+import { BASE_TIME_LIMITS } from "../../../utils/darkroomLimits";
+import { readBaseTime } from "../../../utils/darkroomRules";
+import { timerText } from "../../../utils/darkroomText";
+
+/** The time to adjust: what was typed, else the calculator's answer, unrounded, else the last visit's. */
+export function useBaseTime(typed, calculatedS) {
+  const { saved } = useServices();
+  const apply = useApply();
+  const [lastS] = useState(() => saved.getState().settings.lastBaseTimeS);
+  const answerS = calculatedS >= BASE_TIME_LIMITS.min ? calculatedS : null;
+  const filledS = answerS ?? lastS;
+  const { value, error } = typed === undefined ? { value: filledS } : readBaseTime(typed);
+
+  useEffect(() => {
+    if (value) apply(editSettings({ lastBaseTimeS: value }));
+  }, [apply, value]);
+
+  return {
+    value,
+    error,
+    text: typed ?? (filledS ? timerText(filledS) : ""),
+    answerS,
+    fromCalculator: typed === undefined && answerS !== null,
+  };
+}

@@ -1,0 +1,24 @@
+import { ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { usePageScrolling } from "../../../hooks/usePageScrolling";
+import Display from "./Display";
+import Keypad from "./Keypad";
+
+// The smallest phone has this much. Only a split or sideways screen has less, and scrolls.
+const LEAST_HEIGHT = 428;
+
+export default function CalculatorView({ readout, tape, onKey }) {
+  const { bottom } = useSafeAreaInsets();
+  const page = usePageScrolling({
+    height: "100%",
+    minHeight: LEAST_HEIGHT + bottom,
+    gap: 10,
+    paddingBottom: bottom + 12,
+  });
+  return (
+    <ScrollView {...page} alwaysBounceVertical={false}>
+      <Display {...readout} tape={tape} />
+      <Keypad onKey={onKey} />
+    </ScrollView>
+  );
+}

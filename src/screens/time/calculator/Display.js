@@ -1,0 +1,71 @@
+import { memo, useRef } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import ResultCard from "../../../components/ResultCard";
+import ThemedText from "../../../components/ThemedText";
+import { timeInWords, timerText } from "../../../utils/darkroomText";
+import { joinClasses } from "../../../utils/joinClasses";
+
+// The keypad does not scroll, so the display's text can grow only so far.
+const MOST_ENLARGEMENT = 1.2;
+// A line of the sum, the answer, and an error of two lines.
+const LEAST_HEIGHT = 136;
+const TALL_WINDOW = 700;
+
+const DisplayText = ({ className, ...props }) => (
+  <ThemedText
+    tabular
+    maxFontSizeMultiplier={MOST_ENLARGEMENT}
+    className={joinClasses("text-right", className)}
+    {...props}
+  />
+);
+
+const Tape = memo(function Tape({ lines }) {
+  return <DisplayText className="pb-1 text-base text-muted">{lines.map(({ text }) => text).join("\n")}</DisplayText>;
+});
+
+export default function Display({ expression, seconds, error, tape }) {
+  const { height, fontScale } = useWindowDimensions();
+  const roll = useRef(null);
+  const tall = height >= TALL_WINDOW;
+  const showLatest = () => roll.current?.scrollToEnd({ animated: false });
+  const answered = seconds !== undefined;
+  const caption = error ?? (expression ? timeInWords(seconds) : "Type 7:30, 1:05:00 or plain seconds");
+  return (
+    <View className="flex-[3]" style={{ minHeight: LEAST_HEIGHT * Math.min(fontScale, MOST_ENLARGEMENT) }}>
+      <ResultCard
+        tone="teal"
+        spoken={expression && caption}
+        className={joinClasses("flex-1 flex-col flex-nowrap items-stretch gap-y-0", !tall && "py-2")}
+      >
+        <ScrollView
+          ref={roll}
+          tabIndex={0}
+          showsVerticalScrollIndicator={false}
+          contentContainerClassName="grow justify-end"
+          onContentSizeChange={showLatest}
+          onLayout={showLatest}
+        >
+          {tall && tape.length > 0 && <Tape lines={tape} />}
+          <DisplayText testID="time-expression" className="text-xl font-semibold">
+            {expression}
+          </DisplayText>
+        </ScrollView>
+        <DisplayText
+          testID={answered ? "time-result" : undefined}
+          allowFontScaling={false}
+          className={joinClasses(
+            "font-black",
+            tall ? "text-[56px] leading-[64px]" : "text-5xl",
+            expression && !error ? "text-teal" : "text-muted",
+          )}
+        >
+          {answered ? timerText(seconds) : "–"}
+        </DisplayText>
+        <DisplayText variant="caption" role={error && "alert"} className={error && "font-bold text-error"}>
+          {caption}
+        </DisplayText>
+      </ResultCard>
+    </View>
+  );
+}

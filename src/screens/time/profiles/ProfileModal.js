@@ -1,0 +1,77 @@
+import DeleteRecordButton from "../../../components/DeleteRecordButton";
+import FormModal from "../../../components/FormModal";
+import ThemedText from "../../../components/ThemedText";
+import { useApply } from "../../../hooks/useSaved";
+import { addDevProfile, editDevProfile, removeDevProfile } from "../../../state/devProfileChanges";
+import { readNFactor } from "../../../utils/darkroomRules";
+import { givenText, stepText } from "../../../utils/darkroomText";
+import { nameField } from "../../../utils/formFields";
+import { readName } from "../../../utils/inputRules";
+import { everyStep } from "./steps";
+import { useDevProfiles } from "./useDevProfiles";
+
+const folded = (name) => name.normalize().toLowerCase();
+
+function freeName(taken) {
+  let name = "My profile";
+  for (let copy = 2; taken.has(folded(name)); copy++) name = `My profile ${copy}`;
+  return name;
+}
+
+/** Edits all the steps of `profile`, starting at step `focusN` if given, or adds a profile. */
+export default function ProfileModal({ profile, focusN, onClose }) {
+  const apply = useApply();
+  const { profiles } = useDevProfiles();
+  const taken = new Set(profiles.flatMap(({ name }) => (name === profile?.name ? [] : folded(name))));
+  const steps = everyStep(profile?.steps ?? []);
+
+  // Under another profile's name, these factors would replace that one's.
+  function readFreeName(text) {
+    const { value, error } = readName(text);
+    return value && value !== profile?.name && taken.has(folded(value))
+      ? { error: "Another profile has this name. Edit that one, or change this name." }
+      : { value, error };
+  }
+
+  const factorFields = steps.map(({ n, factor }, index) => ({
+    name: String(index),
+    label: `${stepText(n)} factor`,
+    unit: n ? undefined : "normal development",
+    read: readNFactor,
+    initial: factor && givenText(factor),
+    optional: n !== 0,
+    half: n !== 0,
+    autoFocus: n === focusN,
+  }));
+
+  function store({ name, ...factors }) {
+    const edited = steps.flatMap((step, index) => {
+      const factor = factors[index];
+      if (!factor) return [];
+      return givenText(factor) === factorFields[index].initial ? step : { ...step, factor, startingPoint: undefined };
+    });
+    apply(profile ? editDevProfile(profile.name, { name, steps: edited }) : addDevProfile({ name, steps: edited }));
+  }
+
+  function remove() {
+    onClose();
+    apply(removeDevProfile(profile.name));
+  }
+
+  return (
+    <FormModal
+      title={profile ? "Edit profile" : "New profile"}
+      fields={[
+        { ...nameField(profile?.name ?? freeName(taken)), read: readFreeName, selectTextOnFocus: !profile },
+        ...factorFields,
+      ]}
+      footer={profile && <DeleteRecordButton kind="profile" name={profile.name} onDelete={remove} />}
+      onSubmit={store}
+      onClose={onClose}
+    >
+      <ThemedText variant="caption">
+        A factor multiplies the base time: 1.4 turns 10:00 into 14:00. Fill in only the steps that you use.
+      </ThemedText>
+    </FormModal>
+  );
+}

@@ -1,0 +1,50 @@
+import { memo } from "react";
+import { useWindowDimensions, View } from "react-native";
+import GlyphIcon from "../../../components/GlyphIcon";
+import ThemedText from "../../../components/ThemedText";
+import Touchable from "../../../components/Touchable";
+import { factorText, stepText } from "../../../utils/darkroomText";
+import { joinClasses } from "../../../utils/joinClasses";
+import { everyStep, stepKey, stepsText } from "./steps";
+
+// Five fit the narrowest phone.
+const CELL_WIDTH = 47;
+
+function ProfileRow({ profile, chosen, onEdit }) {
+  const { fontScale } = useWindowDimensions();
+  const { name, steps } = profile;
+  const notes = [chosen && "In use", steps.some((step) => step.startingPoint) && "Starting point, to be tested"].filter(
+    Boolean,
+  );
+  return (
+    <Touchable
+      label={[`Edit ${name}`, ...notes, stepsText(steps)].join(". ")}
+      className="gap-2 py-1.5"
+      onPress={() => onEdit({ profile })}
+    >
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <ThemedText variant="strong">{name}</ThemedText>
+          {notes.length > 0 && <ThemedText variant="caption">{notes.join(" · ")}</ThemedText>}
+        </View>
+        <GlyphIcon name="create-outline" tone="accent" size={22} />
+      </View>
+      <View className="flex-row flex-wrap gap-1">
+        {everyStep(steps).map((step) => (
+          <View
+            key={stepKey(step)}
+            style={{ flexBasis: CELL_WIDTH * fontScale }}
+            className={joinClasses("grow items-center rounded-thumb py-1.5", step.factor ? "bg-teal/10" : "bg-well")}
+          >
+            <ThemedText variant="caption">{stepText(step.n)}</ThemedText>
+            <ThemedText tabular variant="label" className={step.factor ? "font-bold" : "text-muted"}>
+              {step.factor ? factorText(step.factor) : "–"}
+            </ThemedText>
+          </View>
+        ))}
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(ProfileRow);

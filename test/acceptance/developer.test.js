@@ -1,0 +1,128 @@
+import { screen } from "@testing-library/react-native";
+import { fullDarkroom, SAMPLE_DARKROOM } from "../../dev/darkroomData";
+import { control, field, openApp, pick, restartApp, result, tap, type } from "../support/driveApp";
+
+const volumes = () => ["volume-a", "volume-b", "volume-water"].map(result);
+
+async function enterMix(...texts) {
+  for (const [index, label] of ["Total volume", "Part A", "Part B", "Water"].entries()) await type(label, texts[index]);
+}
+
+async function saveAs(name) {
+  await tap("Save as a recipe");
+  await type("Name", name);
+  await tap("Save");
+}
+
+test("1000 ml at 1 : 2 : 100, from Home", async () => {
+  await openApp();
+  await tap(/^Developer/);
+  await enterMix("1000", "1", "2", "100");
+  expect(volumes()).toEqual(["9.7 ml", "19.4 ml", "970.9 ml"]);
+  expect(screen.queryByText("Use a syringe")).toBeNull();
+});
+
+test("a ready dilution replaces all the parts and keeps the volume", async () => {
+  await openApp("/developer?volume=0,5 l&a=1&b=2&water=100");
+  expect(screen.getByText("That is 500 ml.")).toBeOnTheScreen();
+  await pick(/^Choose a developer/, "hc110 1:31", /^HC-110/);
+  expect(volumes()).toEqual(["15.6 ml", undefined, "484.4 ml"]);
+  expect(screen.queryByText("Use a syringe")).toBeNull();
+  await tap("1000 ml");
+  expect(result("volume-a")).toBe("31.3 ml");
+  expect(screen.getByText("HC-110 · Dilution B")).toBeOnTheScreen();
+  await type("Water", "30");
+  expect(screen.queryByText(/HC-110/)).toBeNull();
+});
+
+test("a part under 1 ml asks for a syringe, and is drawn in one", async () => {
+  await openApp("/developer?volume=500&a=1&water=500");
+  expect(result("volume-a")).toBe("1.0 ml");
+  expect(screen.getByText("Use a syringe")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Part A in a 1 ml syringe, Water in a 500 ml jug")).toBeOnTheScreen();
+  await type("Total volume", "501");
+  expect(screen.queryByText("Use a syringe")).toBeNull();
+});
+
+test("a mix with no concentrate says so", async () => {
+  await openApp("/developer?volume=500&a=0&b=0&water=100");
+  expect(volumes()).toEqual(["0.0 ml", "0.0 ml", "500.0 ml"]);
+  expect(screen.getByText("No concentrate")).toBeOnTheScreen();
+  expect(screen.queryByText("Use a syringe")).toBeNull();
+});
+
+test.each([
+  ["Total volume", "10001", /between 1 and 10,000 ml/],
+  ["Total volume", "16 oz", /US ounce/],
+  ["Total volume", "", /Fill in Total volume/],
+  ["Part A", "-1", /^Part A must be between 0/],
+  ["Part B", "two", /^Part B: That is not a number/],
+  ["Water", "0", /Water must be more than 0/],
+])("%s of “%s” gets a message, no volumes and no saving", async (label, text, message) => {
+  await openApp("/developer");
+  await type(label, text);
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(field(label)).toHaveDisplayValue(text);
+  expect(volumes().filter(Boolean)).toEqual([]);
+  expect(control("Save as a recipe")).toBeDisabled();
+});
+
+test("the last mix is there after a restart, but lends no part to an address", async () => {
+  const devices = await openApp("/developer");
+  await enterMix("760", "1", "1", "150");
+  await restartApp("/developer", devices);
+  expect(volumes()).toEqual(["5.0 ml", "5.0 ml", "750.0 ml"]);
+  await restartApp("/developer?a=1&water=19", devices);
+  expect(volumes()).toEqual(["38.0 ml", undefined, "722.0 ml"]);
+});
+
+test("a recipe is saved, renamed and deleted", async () => {
+  const { storage } = await openApp("/developer?volume=500&a=1&water=31");
+  await saveAs(" ");
+  expect(screen.getByText("Name is needed.")).toBeOnTheScreen();
+  await type("Name", "Small tank");
+  await tap("Save");
+  expect(storage.read("recipes")).toEqual([
+    { id: expect.any(String), name: "Small tank", partA: 1, partB: null, water: 31, lastVolumeMl: 500 },
+  ]);
+  await tap("Edit Small tank");
+  await type("Name", "Steel tank");
+  await tap("Rename");
+  expect(screen.getByText("500 ml at 1+31 · Steel tank")).toBeOnTheScreen();
+  await tap("Edit Steel tank");
+  await tap("Delete recipe");
+  await tap("Delete");
+  expect(storage.read("recipes")).toEqual([]);
+  expect(screen.queryByText(/Steel tank/)).toBeNull();
+  expect(result("volume-a")).toBe("15.6 ml");
+});
+
+test("a recipe comes back with the volume that it was last mixed at", async () => {
+  const devices = await openApp("/developer", { stored: SAMPLE_DARKROOM });
+  await tap("Tri-X in HC-110 B");
+  await type("Total volume", "320");
+  await tap("PMK for 8×10 trays");
+  expect(field("Total volume")).toHaveDisplayValue("1500");
+  await restartApp("/developer", devices);
+  await tap("Tri-X in HC-110 B");
+  expect(volumes()).toEqual(["10.0 ml", undefined, "310.0 ml"]);
+});
+
+test("working out another mix, or saving a copy, leaves a recipe as it was", async () => {
+  const { storage } = await openApp("/developer", { stored: SAMPLE_DARKROOM });
+  await tap("Tri-X in HC-110 B");
+  await enterMix("900", "1", "", "63");
+  await tap("Rodinal stand");
+  await type("Total volume", "1200");
+  await saveAs("Large tank");
+  expect(storage.read("recipes")).toEqual([
+    ...SAMPLE_DARKROOM.recipes,
+    expect.objectContaining({ name: "Large tank", water: 100, lastVolumeMl: 1200 }),
+  ]);
+});
+
+test("one recipe among 500 is found by search", async () => {
+  await openApp("/developer", { stored: fullDarkroom(500) });
+  await pick("Find a recipe", "recipe 30 280", "Recipe 30");
+  expect(volumes()).toEqual(["5.5 ml", undefined, "274.5 ml"]);
+});

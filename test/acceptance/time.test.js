@@ -1,0 +1,187 @@
+import { screen } from "@testing-library/react-native";
+import { SAMPLE_DARKROOM } from "../../dev/darkroomData";
+import { keyNames } from "../../dev/keyNames";
+import { control, field, openApp, pick, restartApp, result, results, tap, type } from "../support/driveApp";
+
+const stored = { ...SAMPLE_DARKROOM, settings: { lastDevProfileName: "HP5 in Pyrocat" } };
+
+async function press(keys) {
+  for (const name of keyNames(keys)) await tap(name);
+}
+
+describe("the calculator", () => {
+  test("7:30 + 1:45 is 9:15 as it is typed, with a haptic for each key", async () => {
+    const { haptics } = await openApp();
+    await tap(/^Time Calculator/);
+    await press("7:30 + 1:45");
+    expect(result("time-result")).toBe("9:15");
+    expect(haptics.light).toHaveBeenCalledTimes(9);
+    await press("× 1.5 ⌫ 4 =");
+    expect(["time-expression", "time-result"].map(result)).toEqual(["7:30 + (1:45 × 1.4) =", "9:57"]);
+  });
+
+  test("below zero is an error that keeps the previous value, until cleared", async () => {
+    await openApp("/time");
+    await press("1:00 − 2:00 =");
+    expect(screen.getByText("A time cannot be below zero.")).toBeOnTheScreen();
+    expect(result("time-result")).toBe("1:00");
+    await press("C");
+    expect(screen.queryByText(/below zero/)).toBeNull();
+    expect(result("time-result")).toBe("0:00");
+  });
+});
+
+describe("N adjust", () => {
+  test("a new profile N+1 with factor 1.4 turns 10:00 into 14:00", async () => {
+    const { storage } = await openApp("/time");
+    await tap("N adjust");
+    await tap("New profile");
+    await type("Name", "N+1");
+    await type("N+1 factor", "1.4");
+    await tap("Save");
+    await type("Base time", "10:00");
+    expect(["adjusted-time", "n-factor", "time-change"].map(result)).toEqual(["14:00", "×1.4", "+4:00"]);
+    expect(storage.read("devProfiles")).toContainEqual({ id: expect.any(String), name: "N+1", n: 1, factor: 1.4 });
+  });
+
+  test("a starting point is one tap, shows every step, and asks to be tested", async () => {
+    await openApp("/time?base=10 min");
+    await tap("Add Conventional film");
+    expect(results("step-time")).toEqual(["6:00", "7:00", "10:00", "14:00", "20:00"]);
+    await tap(/^N−1,/);
+    expect(["adjusted-time", "time-change"].map(result)).toEqual(["7:00", "−3:00"]);
+    expect(screen.getByText(/starting point\. Test it/)).toBeOnTheScreen();
+    await tap("Development Profiles");
+    await tap(/^Edit Conventional film/);
+    await type("N−1 factor", "0.75");
+    await tap("Save");
+    await tap("Back");
+    expect(result("adjusted-time")).toBe("7:30");
+    expect(screen.queryByText(/starting point\. Test it/)).toBeNull();
+  });
+
+  test("it takes the calculator's result unrounded, and never over a typed base unasked", async () => {
+    await openApp("/time", { stored });
+    await press("10:01 ÷ 2 =");
+    await tap("N adjust");
+    await tap(/^N−1,/);
+    // 300.5 s × 0.75 is 225.4 s. From the rounded 5:01 it would be 3:46.
+    expect(result("adjusted-time")).toBe("3:45");
+    await type("Base time", "8:00");
+    await tap("Calculator");
+    await press("4:00");
+    await tap("N adjust");
+    expect(result("adjusted-time")).toBe("6:00");
+    await tap("Use the result, 4:00");
+    expect(result("adjusted-time")).toBe("3:00");
+  });
+
+  test("a bare 10 is plainly seconds, and one tap makes it minutes", async () => {
+    await openApp("/time?base=10", { stored });
+    expect(screen.getByText("That is 10 seconds, not minutes.")).toBeOnTheScreen();
+    expect(result("adjusted-time")).toBe("0:14");
+    await tap("Use 10 min");
+    expect(result("adjusted-time")).toBe("14:00");
+  });
+
+  test.each([
+    ["0,5", "That is 0.5 seconds.", "0.7 s"],
+    ["1/125", "That is 0.008 seconds.", "0.0112 s"],
+    ["90", "That is 1 minute 30 seconds.", "2:06"],
+    ["1:30", "That is 1 minute 30 seconds.", "2:06"],
+    ["10 s", "That is 10 seconds.", "0:14"],
+    ["6 MIN", "That is 6 minutes.", "8:24"],
+    ["1:75", "Seconds must be under 60.", undefined],
+    ["100:00:00", /must be between .* and 99:59:59/, undefined],
+    ["80 h", "The longest time is 99:59:59.", undefined],
+  ])("a base of %s: %s", async (text, message, adjusted) => {
+    await openApp("/time?base=5:00", { stored });
+    await type("Base time", text);
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(result("adjusted-time")).toBe(adjusted);
+  });
+
+  test("the profile, step and base are there after a restart", async () => {
+    const devices = await openApp("/time?base=10:00", { stored });
+    await pick(/^Development profile:/, "fp4", "FP4 in Rodinal");
+    await tap(/^N−1,/);
+    await restartApp("/time?mode=adjust", devices);
+    expect(control("Development profile: FP4 in Rodinal")).toBeOnTheScreen();
+    expect(result("adjusted-time")).toBe("8:00");
+  });
+
+  test("a missing step is added where it is missed", async () => {
+    await openApp("/time?base=10:00", { stored: { ...stored, settings: { lastDevProfileName: "FP4 in Rodinal" } } });
+    await tap("Add a factor for N+2");
+    await type("N+2 factor", "1,75");
+    await tap("Save");
+    expect(results("step-time")).toEqual(["8:00", "10:00", "13:00", "17:30"]);
+  });
+});
+
+describe("Development Profiles", () => {
+  test("renaming the profile in use keeps it chosen, and deleting it empties the picker", async () => {
+    const { storage } = await openApp("/time?base=10:00", { stored });
+    await tap("Development Profiles");
+    await tap(/^Edit HP5/);
+    await type("Name", "HP5 in PMK");
+    await type("N−2 factor", "");
+    await tap("Save");
+    await tap("Back");
+    expect(control("Development profile: HP5 in PMK")).toBeOnTheScreen();
+    expect(results("step-time")).toEqual(["7:30", "10:00", "14:00", "19:00"]);
+
+    await tap("Development Profiles");
+    await tap(/^Edit HP5/);
+    await tap("Delete profile");
+    await tap("Delete");
+    await tap("Back");
+    expect(control("Development profile: none")).toBeOnTheScreen();
+    expect(result("adjusted-time")).toBeUndefined();
+    expect(storage.read("settings").lastDevProfileName).toBeNull();
+    expect(storage.read("devProfiles").map(({ name }) => name)).toEqual(["FP4 in Rodinal", "FP4 in Rodinal"]);
+  });
+
+  test.each([
+    ["N+1 factor", "3.1", /between 0.3 and 3/],
+    ["N−2 factor", "0.29", /between 0.3 and 3/],
+    ["N factor", "", /N factor is needed/],
+    ["Name", " hp5 in pyrocat", /Another profile has this name/],
+    ["Name", "x".repeat(61), /60 characters/],
+  ])("%s of “%s” is refused, and stays to be corrected", async (label, text, message) => {
+    const { storage } = await openApp("/development-profiles", { stored });
+    await tap("New profile");
+    await type(label, text);
+    await tap("Save");
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(field(label).props.value).toBe(text);
+    expect(storage.read("devProfiles")).toEqual(stored.devProfiles);
+  });
+
+  test("factors on the limits survive a restart", async () => {
+    const devices = await openApp("/development-profiles");
+    await tap("New profile");
+    await type("N−2 factor", "0.3");
+    await type("N+2 factor", "3");
+    await tap("Save");
+    await restartApp("/time?base=10:00", devices);
+    expect(results("step-time")).toEqual(["3:00", "10:00", "30:00"]);
+  });
+
+  test("stored half steps and repeated steps are all shown, and survive an edit", async () => {
+    const devProfiles = [
+      { id: "half", name: "Tests", n: 0.5, factor: 1.2 },
+      { id: "first", name: "Tests", n: 1, factor: 1.4 },
+      { id: "second", name: "Tests", n: 1, factor: 1.5 },
+    ];
+    const { storage } = await openApp("/time?base=10:00", { stored: { devProfiles } });
+    await pick("Development profile: none", "tests", "Tests");
+    await tap(/^N\+1, ×1.5/);
+    expect(result("adjusted-time")).toBe("15:00");
+    await tap("Add a factor for N−1");
+    await type("N−1 factor", "0.8");
+    await tap("Save");
+    expect(results("step-time")).toEqual(["8:00", "10:00", "12:00", "14:00", "15:00"]);
+    expect(storage.read("devProfiles")).toEqual(expect.arrayContaining(devProfiles));
+  });
+});
