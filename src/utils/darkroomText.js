@@ -10,10 +10,10 @@ export const dilutionText = ({ partA, partB, water }) =>
 
 export const mixText = (totalMl, dilution) => `${givenText(totalMl)} ml at ${dilutionText(dilution)}`;
 
-/** A volume under 1 ml, as finely as a syringe is marked. */
+/** The ml in a syringe, as finely as it is marked, but never rounded to nothing or to a full 1. */
 export function syringeText(ml) {
-  if (ml < 0.01) return "under 0.01 ml";
-  return roundTo(ml, 2) < 1 ? `${fixedText(ml, 2)} ml` : "just under 1 ml";
+  if (ml < 0.005) return "<0.01";
+  return roundTo(ml, 2) < 1 ? fixedText(ml, 2) : fixedText(Math.min(ml, 0.999), 3);
 }
 
 export const stepText = (n) => (n ? `N${n < 0 ? "−" : "+"}${trimmedText(Math.abs(n), 2)}` : "N");

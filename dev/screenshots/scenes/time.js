@@ -34,6 +34,7 @@ module.exports = [
       await type(page, "Base time", "10");
     },
   },
+  { name: "time-adjust-stand", address: "/time?base=1 h", stored },
   { name: "time-adjust-error", address: "/time?base=1:75", stored: SAMPLE_DARKROOM },
   {
     name: "time-adjust-too-long",

@@ -1,4 +1,4 @@
-import { createContext, useContext } from "react";
+import { createContext, useContext, useDeferredValue } from "react";
 import PageColumn from "../../components/PageColumn";
 import ScreenFrame from "../../components/ScreenFrame";
 import MeasuresCard from "./MeasuresCard";
@@ -12,10 +12,12 @@ const MixerContext = createContext(null);
 
 function Inputs() {
   const mixer = useContext(MixerContext);
+  // The figures are painted first, and the drawing follows.
+  const drawnMix = useDeferredValue(mixer.mix);
   return (
     <>
       <MixCard mixer={mixer} />
-      <MeasuresCard mix={mixer.mix} />
+      <MeasuresCard mix={drawnMix} />
       <SaveRecipeButton mixer={mixer} />
     </>
   );

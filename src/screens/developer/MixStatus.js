@@ -6,12 +6,10 @@ import { mixText, syringeText } from "../../utils/darkroomText";
 import { joinClasses } from "../../utils/joinClasses";
 import { PARTS } from "./parts";
 
-function dosesText(volumes) {
-  const nameOf = ({ part }) => PARTS[part].shortLabel;
-  return volumes.every(({ ml }) => ml === volumes[0].ml)
-    ? `${volumes.map(nameOf).join(", ")}: ${syringeText(volumes[0].ml)}`
-    : volumes.map((volume) => `${nameOf(volume)}: ${syringeText(volume.ml)}`).join(", ");
-}
+// A third dose would take a second line.
+const MOST_DOSES = 2;
+
+const doseText = ({ part, ml }) => `${PARTS[part].shortLabel} ${syringeText(ml)}`;
 
 /** What to say under the volumes: a `detail`, led by a `warning` if the mix needs one. */
 export function statusOf({ fields, mix, recipe, dilution }, volumes) {
@@ -20,8 +18,8 @@ export function statusOf({ fields, mix, recipe, dilution }, volumes) {
     return { detail: `${error ? "Check" : "Fill in"} ${PARTS[name]?.label ?? "Total volume"} below.` };
   }
   if (!hasConcentrate(mix)) return { warning: "No concentrate", detail: "This is only water" };
-  const small = volumes.filter(({ syringe }) => syringe);
-  if (small.length) return { warning: "Use a syringe", detail: dosesText(small) };
+  const doses = volumes.filter(({ syringe }) => syringe).map(doseText);
+  if (doses.length) return { warning: "Use a syringe", detail: `${doses.slice(0, MOST_DOSES).join(", ")} ml` };
   return { detail: [mixText(mix.totalMl, mix), recipe?.name ?? dilution?.developer].filter(Boolean).join(" · ") };
 }
 

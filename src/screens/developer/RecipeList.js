@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from "react";
+import { createContext, memo, useContext, useMemo, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import GlyphIcon from "../../components/GlyphIcon";
 import IconButton from "../../components/IconButton";
@@ -9,10 +9,13 @@ import ToolIcon from "../../components/ToolIcon";
 import { useSaved } from "../../hooks/useSaved";
 import { mixText } from "../../utils/darkroomText";
 import RecipeModal from "./RecipeModal";
+import RecipePickerModal from "./RecipePickerModal";
 import RecipesHeading from "./RecipesHeading";
 
-const RecipeRow = memo(function RecipeRow({ id, chosen, onRecall, onEdit }) {
-  const recipe = useSaved((state) => state.recipes.find((each) => each.id === id));
+const ChosenIdContext = createContext(undefined);
+
+const RecipeRow = memo(function RecipeRow({ place, chosen, onRecall, onEdit }) {
+  const recipe = useSaved((state) => state.recipes[place]);
   return (
     <ListRow
       title={recipe.name}
@@ -32,25 +35,35 @@ const RecipeRow = memo(function RecipeRow({ id, chosen, onRecall, onEdit }) {
   );
 });
 
-/** The page: `header`, then the recipes, newest first. Each row watches its own recipe, whose volume follows typing. */
+const MarkedRow = ({ id, ...row }) => <RecipeRow {...row} chosen={id === useContext(ChosenIdContext)} />;
+
+/** The page: `header`, then the recipes, newest first. */
 function RecipeList({ header, chosenId, onRecall }) {
   const ids = useSaved(useShallow((state) => state.recipes.map(({ id }) => id)));
-  const items = useMemo(() => ids.map((id) => ({ id })).reverse(), [ids]);
   const [editing, setEditing] = useState(null);
-  return (
-    <>
+  const [searching, setSearching] = useState(false);
+  // Each row watches its own recipe and the choice, so the list is redrawn only when a recipe comes or goes.
+  const page = useMemo(
+    () => (
       <ListPage
         header={
           <>
             {header}
-            <RecipesHeading count={ids.length} chosenId={chosenId} onRecall={onRecall} />
+            <RecipesHeading count={ids.length} onSearch={() => setSearching(true)} />
           </>
         }
-        items={items}
-        renderRow={({ id }) => <RecipeRow id={id} chosen={id === chosenId} onRecall={onRecall} onEdit={setEditing} />}
+        items={ids.map((id, place) => ({ id, place })).reverse()}
+        renderRow={(item) => <MarkedRow {...item} onRecall={onRecall} onEdit={setEditing} />}
       />
+    ),
+    [header, ids, onRecall],
+  );
+  return (
+    <ChosenIdContext value={chosenId}>
+      {page}
       {editing && <RecipeModal recipe={editing} onClose={() => setEditing(null)} />}
-    </>
+      {searching && <RecipePickerModal chosenId={chosenId} onRecall={onRecall} onClose={() => setSearching(false)} />}
+    </ChosenIdContext>
   );
 }
 

@@ -1,32 +1,10 @@
-import { useMemo, useState } from "react";
 import { View } from "react-native";
 import IconButton from "../../components/IconButton";
-import PickerModal from "../../components/PickerModal";
 import ThemedText from "../../components/ThemedText";
-import { useSaved } from "../../hooks/useSaved";
-import { mixText } from "../../utils/darkroomText";
 
 const MOST_WITHOUT_SEARCH = 8;
 
-function RecipePickerModal({ onRecall, ...picker }) {
-  const recipes = useSaved((state) => state.recipes);
-  const options = useMemo(
-    () =>
-      recipes
-        .map((recipe) => ({
-          id: recipe.id,
-          title: recipe.name,
-          subtitle: mixText(recipe.lastVolumeMl, recipe),
-          recipe,
-        }))
-        .reverse(),
-    [recipes],
-  );
-  return <PickerModal {...picker} title="Recipes" options={options} onPick={({ recipe }) => onRecall(recipe)} />;
-}
-
-export default function RecipesHeading({ count, chosenId, onRecall }) {
-  const [searching, setSearching] = useState(false);
+export default function RecipesHeading({ count, onSearch }) {
   return (
     <View className="flex-row items-center gap-3 pl-1 pt-2">
       <View className="flex-1">
@@ -38,15 +16,8 @@ export default function RecipesHeading({ count, chosenId, onRecall }) {
         </ThemedText>
       </View>
       {count > MOST_WITHOUT_SEARCH && (
-        <IconButton
-          icon="search"
-          tone="accent"
-          label="Find a recipe"
-          className="bg-card"
-          onPress={() => setSearching(true)}
-        />
+        <IconButton icon="search" tone="accent" label="Find a recipe" className="bg-card" onPress={onSearch} />
       )}
-      {searching && <RecipePickerModal chosenId={chosenId} onRecall={onRecall} onClose={() => setSearching(false)} />}
     </View>
   );
 }

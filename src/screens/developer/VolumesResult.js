@@ -1,9 +1,9 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import ResultCard from "../../components/ResultCard";
 import ThemedText from "../../components/ThemedText";
+import { useCardWidth } from "../../hooks/useCardWidth";
 import { usePalette } from "../../hooks/usePalette";
 import { splitMix } from "../../maths/dilution";
-import { PAGE_COLUMN } from "../../theme/tokens";
 import { fixedText } from "../../utils/numberText";
 import MixStatus, { statusOf } from "./MixStatus";
 import { PARTS } from "./parts";
@@ -23,7 +23,7 @@ function fittingSize(volumes, room) {
 
 export default function VolumesResult({ mixer }) {
   const palette = usePalette();
-  const room = Math.min(useWindowDimensions().width, PAGE_COLUMN.maxWidth) - 4 * PAGE_COLUMN.paddingHorizontal;
+  const room = useCardWidth();
   const { mix } = mixer;
   const volumes = mix ? splitMix(mix).map((volume) => ({ ...volume, text: fixedText(volume.ml, 1) })) : NO_VOLUMES;
   const status = statusOf(mixer, volumes);

@@ -6,6 +6,8 @@ import { factorText, stepText, timeInWords, timerText } from "../../../utils/dar
 import { roundTo } from "../../../utils/numberText";
 import { clockText } from "../../../utils/timeText";
 
+const HOUR_S = 3600;
+
 // The difference of the two times as shown, so that the three figures add up.
 function changeText(baseS, seconds) {
   const change = roundTo(seconds) - roundTo(baseS);
@@ -14,17 +16,19 @@ function changeText(baseS, seconds) {
 
 export default function AdjustedResult({ baseS, step }) {
   const { n, factor, seconds, error } = step ?? {};
+  const dense = Math.max(baseS, seconds ?? 0) >= HOUR_S;
   return (
     <ResultCard tone="teal" spoken={error ?? (seconds && `${stepText(n)}: ${timeInWords(seconds)}`)}>
       <Figure
+        dense={dense}
         tone="teal"
         testID="adjusted-time"
         value={seconds && timerText(seconds)}
         caption={step ? `Time for ${stepText(n)}` : "Adjusted time"}
       />
       <View className="flex-row flex-wrap gap-x-3 min-[360px]:gap-x-6">
-        <Figure testID="n-factor" value={factor && factorText(factor)} caption="Factor" />
-        <Figure testID="time-change" value={seconds && changeText(baseS, seconds)} caption="Change" />
+        <Figure dense={dense} testID="n-factor" value={factor && factorText(factor)} caption="Factor" />
+        <Figure dense={dense} testID="time-change" value={seconds && changeText(baseS, seconds)} caption="Change" />
       </View>
       {error && (
         <ThemedText variant="caption" role="alert" className="w-full font-bold text-error">

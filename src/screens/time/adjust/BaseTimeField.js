@@ -27,7 +27,7 @@ export default function BaseTimeField({ base, onType }) {
     <>
       <Field
         label="Base time"
-        unit="m:ss"
+        unit={inMinutes ? "s" : "m:ss"}
         keypad="symbols"
         value={text}
         error={error}

@@ -36,7 +36,7 @@ export default function ProfileModal({ profile, focusN, onClose }) {
   const factorFields = steps.map(({ n, factor }, index) => ({
     name: String(index),
     label: `${stepText(n)} factor`,
-    unit: n ? undefined : "normal development",
+    unit: n ? undefined : "normal",
     read: readNFactor,
     initial: factor && givenText(factor),
     optional: n !== 0,

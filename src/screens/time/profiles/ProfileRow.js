@@ -1,17 +1,17 @@
 import { memo } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import GlyphIcon from "../../../components/GlyphIcon";
 import ThemedText from "../../../components/ThemedText";
+import TileGrid from "../../../components/TileGrid";
 import Touchable from "../../../components/Touchable";
 import { factorText, stepText } from "../../../utils/darkroomText";
 import { joinClasses } from "../../../utils/joinClasses";
 import { everyStep, stepKey, stepsText } from "./steps";
 
 // Five fit the narrowest phone.
-const CELL_WIDTH = 47;
+const CELL_WIDTH = 50;
 
 function ProfileRow({ profile, chosen, onEdit }) {
-  const { fontScale } = useWindowDimensions();
   const { name, steps } = profile;
   const notes = [chosen && "In use", steps.some((step) => step.startingPoint) && "Starting point, to be tested"].filter(
     Boolean,
@@ -29,11 +29,11 @@ function ProfileRow({ profile, chosen, onEdit }) {
         </View>
         <GlyphIcon name="create-outline" tone="accent" size={22} />
       </View>
-      <View className="flex-row flex-wrap gap-1">
+      <TileGrid role="none" tileWidth={CELL_WIDTH}>
         {everyStep(steps).map((step) => (
           <View
             key={stepKey(step)}
-            style={{ flexBasis: CELL_WIDTH * fontScale }}
+
             className={joinClasses("grow items-center rounded-thumb py-1.5", step.factor ? "bg-teal/10" : "bg-well")}
           >
             <ThemedText variant="caption">{stepText(step.n)}</ThemedText>
@@ -42,7 +42,7 @@ function ProfileRow({ profile, chosen, onEdit }) {
             </ThemedText>
           </View>
         ))}
-      </View>
+      </TileGrid>
     </Touchable>
   );
 }
