@@ -1,4 +1,4 @@
-import { countText, fixedText, roundTo, trimmedText } from "./numberText";
+import { fixedText, roundTo, trimmedText } from "./numberText";
 import { clockText, exposureText } from "./timeText";
 
 /** A number that the user gave, short of the endless decimals of a typed 1/3. */
@@ -18,17 +18,7 @@ export function syringeText(ml) {
 
 export const stepText = (n) => (n ? `N${n < 0 ? "−" : "+"}${trimmedText(Math.abs(n), 2)}` : "N");
 
-export const factorText = (factor) => `×${givenText(factor)}`;
+export const multiplierText = (factor) => `×${givenText(factor)}`;
 
 /** A clock, but for a fraction of a second, which a clock would round away. */
 export const timerText = (seconds) => (seconds > 0 && seconds < 1 ? exposureText(seconds) : clockText(seconds));
-
-/** A time with its units spelt out, so that 10 cannot pass for 10:00. */
-export function timeInWords(seconds) {
-  if (roundTo(seconds, 3) < 60) return countText(roundTo(seconds, 3), "second");
-  const counts = clockText(seconds).split(":").map(Number);
-  return ["hour", "minute", "second"]
-    .slice(-counts.length)
-    .flatMap((unit, index) => (counts[index] ? countText(counts[index], unit) : []))
-    .join(" ");
-}

@@ -85,12 +85,12 @@ describe("N adjust", () => {
   });
 
   test.each([
-    ["0,5", "That is 0.5 seconds.", "0.7 s"],
-    ["1/125", "That is 0.008 seconds.", "0.0112 s"],
-    ["90", "That is 1 minute 30 seconds.", "2:06"],
-    ["1:30", "That is 1 minute 30 seconds.", "2:06"],
-    ["10 s", "That is 10 seconds.", "0:14"],
-    ["6 MIN", "That is 6 minutes.", "8:24"],
+    ["0,5", "That is 0.5 s.", "0.7 s"],
+    ["1/125", "That is 0.008 s.", "0.0112 s"],
+    ["90", "That is 90 seconds, not minutes.", "2:06"],
+    ["1:30", "That is 1 min 30 s.", "2:06"],
+    ["10 s", "That is 10 s.", "0:14"],
+    ["6 MIN", "That is 6 min.", "8:24"],
     ["1:75", "Seconds must be under 60.", undefined],
     ["100:00:00", /must be between .* and 99:59:59/, undefined],
     ["80 h", "The longest time is 99:59:59.", undefined],

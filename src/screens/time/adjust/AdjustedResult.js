@@ -2,7 +2,8 @@ import { View } from "react-native";
 import Figure from "../../../components/Figure";
 import ResultCard from "../../../components/ResultCard";
 import ThemedText from "../../../components/ThemedText";
-import { factorText, stepText, timeInWords, timerText } from "../../../utils/darkroomText";
+import { multiplierText, stepText, timerText } from "../../../utils/darkroomText";
+import { spelledTime } from "../../../utils/exposureWords";
 import { roundTo } from "../../../utils/numberText";
 import { clockText } from "../../../utils/timeText";
 
@@ -18,7 +19,7 @@ export default function AdjustedResult({ baseS, step }) {
   const { n, factor, seconds, error } = step ?? {};
   const dense = Math.max(baseS, seconds ?? 0) >= HOUR_S;
   return (
-    <ResultCard tone="teal" spoken={error ?? (seconds && `${stepText(n)}: ${timeInWords(seconds)}`)}>
+    <ResultCard tone="teal" spoken={error ?? (seconds && `${stepText(n)}: ${spelledTime(seconds)}`)}>
       <Figure
         dense={dense}
         tone="teal"
@@ -27,7 +28,7 @@ export default function AdjustedResult({ baseS, step }) {
         caption={step ? `Time for ${stepText(n)}` : "Adjusted time"}
       />
       <View className="flex-row flex-wrap gap-x-3 min-[360px]:gap-x-6">
-        <Figure dense={dense} testID="n-factor" value={factor && factorText(factor)} caption="Factor" />
+        <Figure dense={dense} testID="n-factor" value={factor && multiplierText(factor)} caption="Factor" />
         <Figure dense={dense} testID="time-change" value={seconds && changeText(baseS, seconds)} caption="Change" />
       </View>
       {error && (

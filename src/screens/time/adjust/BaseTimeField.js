@@ -1,7 +1,9 @@
 import Button from "../../../components/Button";
 import Field from "../../../components/Field";
 import { readBaseTime } from "../../../utils/darkroomRules";
-import { givenText, timeInWords, timerText } from "../../../utils/darkroomText";
+import { givenText, timerText } from "../../../utils/darkroomText";
+import { spelledTime } from "../../../utils/exposureWords";
+import { countText, roundTo } from "../../../utils/numberText";
 
 // A bare number is seconds, but film develops for minutes: up to a long stand, such a number is likely a slip.
 const LIKELY_MINUTES = { min: 1, max: 120 };
@@ -15,8 +17,10 @@ function likelyMeant({ text, value }) {
 
 function echoOf({ value, fromCalculator }, doubtful) {
   if (!value) return "Your normal time, such as 7:30 or 10 min.";
-  if (fromCalculator) return `From the calculator: ${timeInWords(value)}.`;
-  return `That is ${timeInWords(value)}${doubtful && value < 60 ? ", not minutes" : ""}.`;
+  if (fromCalculator) return `From the calculator: ${spelledTime(value)}.`;
+  return doubtful
+    ? `That is ${countText(roundTo(value, 3), "second")}, not minutes.`
+    : `That is ${spelledTime(value)}.`;
 }
 
 /** `onType(undefined)` hands the field back to the calculator. */

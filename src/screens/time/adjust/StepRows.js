@@ -2,7 +2,8 @@ import { View } from "react-native";
 import GlyphIcon from "../../../components/GlyphIcon";
 import ThemedText from "../../../components/ThemedText";
 import Touchable from "../../../components/Touchable";
-import { factorText, stepText, timeInWords, timerText } from "../../../utils/darkroomText";
+import { multiplierText, stepText, timerText } from "../../../utils/darkroomText";
+import { spelledTime } from "../../../utils/exposureWords";
 import { joinClasses } from "../../../utils/joinClasses";
 import { stepKey } from "../profiles/steps";
 
@@ -12,19 +13,19 @@ const LONGEST_BAR_PERCENT = 36;
 
 function StepRow({ step, longestFactor, chosen, onChoose }) {
   const { n, factor, seconds, error } = step;
-  const outcome = error ?? (seconds && timeInWords(seconds));
+  const outcome = error ?? (seconds && spelledTime(seconds));
   return (
     <Touchable
       role="radio"
       aria-checked={chosen}
-      label={[stepText(n), factorText(factor), outcome].filter(Boolean).join(", ")}
+      label={[stepText(n), multiplierText(factor), outcome].filter(Boolean).join(", ")}
       haptic="light"
       className={joinClasses(ROW, chosen ? "border-accent bg-accent-tint" : "bg-card")}
       onPress={() => onChoose({ id: stepKey(step), n })}
     >
       <View className="min-w-12">
         <ThemedText variant="heading">{stepText(n)}</ThemedText>
-        <ThemedText variant="caption">{factorText(factor)}</ThemedText>
+        <ThemedText variant="caption">{multiplierText(factor)}</ThemedText>
       </View>
       <View
         className={joinClasses("h-3 rounded-full", chosen ? "bg-teal" : "bg-teal/40")}

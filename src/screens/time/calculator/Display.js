@@ -2,7 +2,8 @@ import { memo, useRef } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import ResultCard from "../../../components/ResultCard";
 import ThemedText from "../../../components/ThemedText";
-import { timeInWords, timerText } from "../../../utils/darkroomText";
+import { timerText } from "../../../utils/darkroomText";
+import { spelledTime } from "../../../utils/exposureWords";
 import { joinClasses } from "../../../utils/joinClasses";
 
 // The keypad does not scroll, so the display's text can grow only so far.
@@ -30,7 +31,7 @@ export default function Display({ expression, seconds, error, tape }) {
   const tall = height >= TALL_WINDOW;
   const showLatest = () => roll.current?.scrollToEnd({ animated: false });
   const answered = seconds !== undefined;
-  const caption = error ?? (expression ? timeInWords(seconds) : "Type 7:30, 1:05:00 or plain seconds");
+  const caption = error ?? (expression ? spelledTime(seconds) : "Type 7:30, 1:05:00 or plain seconds");
   return (
     <View className="flex-[3]" style={{ minHeight: LEAST_HEIGHT * Math.min(fontScale, MOST_ENLARGEMENT) }}>
       <ResultCard

@@ -4,7 +4,7 @@ import GlyphIcon from "../../../components/GlyphIcon";
 import ThemedText from "../../../components/ThemedText";
 import TileGrid from "../../../components/TileGrid";
 import Touchable from "../../../components/Touchable";
-import { factorText, stepText } from "../../../utils/darkroomText";
+import { multiplierText, stepText } from "../../../utils/darkroomText";
 import { joinClasses } from "../../../utils/joinClasses";
 import { everyStep, stepKey, stepsText } from "./steps";
 
@@ -38,7 +38,7 @@ function ProfileRow({ profile, chosen, onEdit }) {
           >
             <ThemedText variant="caption">{stepText(step.n)}</ThemedText>
             <ThemedText tabular variant="label" className={step.factor ? "font-bold" : "text-muted"}>
-              {step.factor ? factorText(step.factor) : "–"}
+              {step.factor ? multiplierText(step.factor) : "–"}
             </ThemedText>
           </View>
         ))}

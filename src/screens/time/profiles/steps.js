@@ -1,5 +1,5 @@
 import { N_STEPS } from "../../../catalogues/nFactors";
-import { factorText, stepText } from "../../../utils/darkroomText";
+import { multiplierText, stepText } from "../../../utils/darkroomText";
 
 /** A profile's steps, with a blank for each whole step that it lacks. N is the base time unless the profile has its own. */
 export function everyStep(steps) {
@@ -27,5 +27,5 @@ export function stepInUse(steps, last) {
 export const stepsText = (steps) =>
   steps
     .filter(({ n, factor }) => n || factor !== 1 || steps.length === 1)
-    .map(({ n, factor }) => `${stepText(n)}\u00a0${factorText(factor)}`)
+    .map(({ n, factor }) => `${stepText(n)}\u00a0${multiplierText(factor)}`)
     .join(" · ");
