@@ -4,6 +4,7 @@ const { parseArgs } = require("node:util");
 const { chromium } = require("@playwright/test");
 const { launchOptions } = require("../browser/chromium");
 const { serve } = require("../browser/serve");
+const { drawLargeText, reportLargeText } = require("./largeText");
 const { SCENES, SIZES, stage } = require("./staging");
 
 const FOLDER = "build/screenshots";
@@ -17,17 +18,6 @@ const { values: flags, positionals: prefixes } = parseArgs({
     "large-text": { type: "boolean" },
   },
 });
-
-// Browsers have no system text size, so this doubles all but the icons, and large type less, as phones do.
-function enlargeText() {
-  const sizes = [...document.querySelectorAll("[dir=auto], [dir=auto] span, input")]
-    .map((element) => [element, getComputedStyle(element)])
-    .filter(([, style]) => !/ionicons/i.test(style.fontFamily))
-    .map(([element, style]) => [element, Number(style.fontSize.replace("px", ""))]);
-  for (const [element, size] of sizes) {
-    Object.assign(element.style, { fontSize: `${size * (size >= 32 ? 1.3 : 2)}px`, lineHeight: "1.3" });
-  }
-}
 
 async function saveSheets(browser, name, shots, { width, height }) {
   const perSheet = Math.floor(SHEET.width / (width + 12)) * Math.floor(SHEET.height / (height + 32));
@@ -57,11 +47,18 @@ async function main() {
   for (const size of flags.size.split(",")) {
     for (const colorScheme of flags.scheme.split(",")) {
       const variant = `${size}-${colorScheme}${flags["large-text"] ? "-large" : ""}`;
-      const options = { browser, baseURL: server.url, viewport: SIZES[size], colorScheme, deviceScaleFactor: 2 };
+      const options = {
+        browser,
+        baseURL: server.url,
+        viewport: SIZES[size],
+        colorScheme,
+        deviceScaleFactor: 2,
+        onContext: flags["large-text"] && reportLargeText,
+      };
       const shots = [];
       for (const scene of scenes) {
         const png = await stage(scene, options, async (page) => {
-          if (flags["large-text"]) await page.evaluate(enlargeText).then(() => page.waitForTimeout(200));
+          if (flags["large-text"]) await drawLargeText(page).then(() => page.waitForTimeout(200));
           return page.screenshot({ path: `${FOLDER}/${scene.name}-${variant}.png` });
         });
         shots.push({ title: scene.name, png });

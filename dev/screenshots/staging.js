@@ -26,7 +26,7 @@ async function stage(scene, { browser, onContext, ...contextOptions }, inspect) 
     ...contextOptions,
   });
   try {
-    onContext?.(context);
+    await onContext?.(context);
     const page = await context.newPage();
     await openApp(page, scene.address, scene.stored);
     await page.getByRole("button").first().waitFor();

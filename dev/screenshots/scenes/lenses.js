@@ -59,7 +59,10 @@ module.exports = [
   {
     name: "set-lens-error",
     ...FIELD_KIT,
-    act: (page) => tap(page, /^150 mm/).then(() => type(page, "Focal length", "12abc")),
+    act: (page) =>
+      tap(page, /^150 mm/)
+        .then(() => type(page, "Focal length", "12abc"))
+        .then(() => tap(page, "Save")),
   },
   {
     name: "set-discard",
