@@ -17,7 +17,7 @@ export default function ConfirmModal({
 }) {
   return (
     <Overlay label={title} onClose={onClose}>
-      <View className="m-auto max-h-[85%] w-[88%] max-w-[340px] rounded-card bg-card">
+      <View className="m-auto max-h-[85%] w-[88%] max-w-[340px] rounded-card border border-thumb bg-card">
         <ScrollView keyboardShouldPersistTaps="handled" className="grow-0" contentContainerClassName="gap-2.5 p-5">
           <View className="items-center gap-2 pb-2">
             <IconWell round tone="error" size={56}>

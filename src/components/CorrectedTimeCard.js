@@ -1,6 +1,5 @@
-import { LONGEST_TIME_S } from "../utils/exposureLimits";
-import { fractionText, isPastTheClock, spelledTime } from "../utils/exposureWords";
-import { clockText, exposureText } from "../utils/timeText";
+import { fractionText } from "../utils/exposureWords";
+import { clockText, exposureText, isPastTheClock, LONGEST_TIME_S, spelledTime } from "../utils/timeText";
 import Figure from "./Figure";
 import ResultCard from "./ResultCard";
 

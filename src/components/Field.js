@@ -29,7 +29,7 @@ export default function Field({ label, unit, error, hint, keypad = "decimal", be
           className={joinClasses(
             "flex-1 rounded-field border-2 border-track bg-well",
             focused && "border-accent bg-card",
-            error && "border-error",
+            (error || input["aria-invalid"]) && "border-error",
           )}
         >
           {/* The input lies over its label, so that the whole box is one target. */}

@@ -7,6 +7,7 @@ import SheetModal from "./SheetModal";
 
 function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
   const [typed, setTyped] = useState({});
+  const [current, setCurrent] = useState();
   const [attempted, setAttempted] = useState(false);
 
   const entries = fields.map(({ name, read, initial, optional, half, ...props }) => {
@@ -19,6 +20,7 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
   function type(name, text) {
     const next = { ...typed, [name]: text };
     setTyped(next);
+    setCurrent(name);
     onEdit(fields.some((field) => field.name in next && next[field.name] !== (field.initial ?? "")));
   }
 
@@ -37,7 +39,8 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
             {...props}
             className={half ? "grow basis-2/5" : "w-full"}
             value={text}
-            error={attempted ? fault : error}
+            // What is still being typed may yet come right, as 0 does on its way to 0.7.
+            error={attempted ? fault : name !== current && error}
             onChangeText={(next) => type(name, next)}
           />
         ))}

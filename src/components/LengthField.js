@@ -1,16 +1,21 @@
+import { mmText } from "../utils/lensText";
 import Field from "./Field";
 import UnitSegments from "./UnitSegments";
 
+const echoOf = ({ value, text }) => (value && text.trim() !== String(value) ? `That is ${mmText(value)}.` : null);
+
 /** A field with a mm or inch switch, for the `input` that useLengthInput gives. */
-export default function LengthField({ input, ...field }) {
+export default function LengthField({ label, input, hint, ...field }) {
   return (
     <Field
       // Inches come in fractions.
       keypad={input.unit === "in" ? "symbols" : "decimal"}
+      label={label}
       value={input.text}
+      hint={hint || echoOf(input)}
       error={input.error}
       onChangeText={input.type}
-      beside={<UnitSegments value={input.unit} onChange={input.switchUnit} />}
+      beside={<UnitSegments label={`Unit of ${label.toLowerCase()}`} value={input.unit} onChange={input.switchUnit} />}
       {...field}
     />
   );

@@ -9,7 +9,7 @@ export default function ListPage({ items, renderRow, header, footer }) {
       {...usePageScrolling()}
       data={items}
       initialNumToRender={14}
-      windowSize={7}
+      windowSize={3}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
       renderItem={({ item, index }) => (

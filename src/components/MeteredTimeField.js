@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { TIME_EXAMPLES } from "../utils/exposureRules";
-import { fractionText, spelledTime } from "../utils/exposureWords";
+import { fractionText } from "../utils/exposureWords";
+import { spelledTime } from "../utils/timeText";
 import Field from "./Field";
 
 function echoOf(seconds, remark) {

@@ -1,7 +1,7 @@
 import Segments from "./Segments";
 
 /** The unit switch that sits beside a field. */
-export default function UnitSegments({ units = ["mm", "in"], label = "Unit", value, onChange }) {
+export default function UnitSegments({ units = ["mm", "in"], label, value, onChange }) {
   return (
     <Segments
       compact

@@ -1,4 +1,4 @@
-import { LONGEST_TIME_S } from "../utils/exposureLimits";
+import { LONGEST_TIME_S } from "../utils/timeText";
 import { readDuration } from "../utils/inputRules";
 import { roundTo } from "../utils/numberText";
 

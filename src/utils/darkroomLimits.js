@@ -1,4 +1,4 @@
-import { LONGEST_TIME_S } from "./exposureLimits";
+import { LONGEST_TIME_S } from "./timeText";
 
 export const VOLUME_LIMITS = { min: 1, max: 10000 };
 export const N_FACTOR_LIMITS = { min: 0.3, max: 3 };

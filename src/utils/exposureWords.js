@@ -1,16 +1,4 @@
-import { LONGEST_TIME_S } from "./exposureLimits";
 import { roundTo, trimmedText } from "./numberText";
-import { exposureText } from "./timeText";
-
-export const isPastTheClock = (seconds) => roundTo(seconds) > LONGEST_TIME_S;
-
-/** A time with its units spelt out, so that 1:49 cannot be taken for hours: 1 min 49 s. */
-export function spelledTime(seconds) {
-  const parts = exposureText(seconds).split(":");
-  if (parts.length === 1) return parts[0];
-  const units = ["h", "min", "s"].slice(-parts.length);
-  return parts.flatMap((part, index) => (Number(part) ? `${Number(part)} ${units[index]}` : [])).join(" ");
-}
 
 /** A short time as a shutter would have it: 1/56 s. Null from about a second up. */
 export function fractionText(seconds) {

@@ -16,6 +16,10 @@ export const readLength = (text, name, unit = "mm") =>
     example: unit === "in" ? "6, 8 1/4 or 150 mm" : "150, 15 cm or 6 in",
   });
 
+export const readFocal = (text, unit) => readLength(text, "Focal length", unit);
+
+export const readExtension = (text, unit) => readLength(text, "Bellows extension", unit);
+
 /** A distance or a size in the scene, in mm. */
 export const readDistance = (text, name, unit = "m") =>
   readQuantity(text, {

@@ -1,5 +1,8 @@
 import { roundTo } from "./numberText";
 
+// 99:59:59
+export const LONGEST_TIME_S = 359999;
+
 const twoDigits = (value) => String(value).padStart(2, "0");
 
 /** m:ss or h:mm:ss, rounded once so that 119.6 s is 2:00. */
@@ -14,4 +17,14 @@ export function clockText(seconds) {
 export function exposureText(seconds) {
   const rounded = seconds > 0 ? roundTo(seconds, 2 - Math.floor(Math.log10(seconds))) : 0;
   return rounded < 60 ? `${rounded} s` : clockText(seconds);
+}
+
+export const isPastTheClock = (seconds) => roundTo(seconds) > LONGEST_TIME_S;
+
+/** A time with its units spelt out, so that 1:49 cannot be taken for hours: 1 min 49 s. */
+export function spelledTime(seconds) {
+  const parts = exposureText(seconds).split(":");
+  if (parts.length === 1) return parts[0];
+  const units = ["h", "min", "s"].slice(-parts.length);
+  return parts.flatMap((part, index) => (Number(part) ? `${Number(part)} ${units[index]}` : [])).join(" ");
 }

@@ -53,3 +53,13 @@ test("the formulas sheet names the sizes used", async () => {
   await tap("How this is worked out");
   expect(screen.getByText(/Pentax 67 is 70 × 55 mm, with a diagonal of 89 mm/)).toBeOnTheScreen();
 });
+
+test("one tap carries a close focus to Bellows, with a telephoto's optical extension", async () => {
+  await openApp("/conversion?format=4x5&camera=wista-45dx");
+  await pick(/^Choose a lens/, "fujinon-t 400", /Fujinon-T/);
+  await tap("Aperture and close focus");
+  await type("Bellows extension", "300");
+  await tap("Work out the exposure");
+  // 40 mm past its 260 mm flange distance: (440 ÷ 400)².
+  expect(result("exposure-factor")).toBe("×1.21");
+});

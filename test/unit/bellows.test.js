@@ -2,7 +2,8 @@ import fc from "fast-check";
 import { bellowsDraw, nearestShutterMark } from "../../src/maths/bellows";
 import { railFor } from "../../src/screens/bellows/cameraOutline";
 import { readFilter, readMeteredTime } from "../../src/utils/exposureRules";
-import { carriedTimeText, fractionText, isPastTheClock, spelledTime, thirdsText } from "../../src/utils/exposureWords";
+import { carriedTimeText, fractionText, thirdsText } from "../../src/utils/exposureWords";
+import { isPastTheClock, spelledTime } from "../../src/utils/timeText";
 
 const anyLength = fc.integer({ min: 100, max: 200000 }).map((hundredths) => hundredths / 100);
 

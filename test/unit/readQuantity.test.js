@@ -1,8 +1,7 @@
 import fc from "fast-check";
-import { readDistance, readDuration, readLength, readName } from "../../src/utils/inputRules";
+import { readDistance, readDuration, readFocal, readName } from "../../src/utils/inputRules";
 import { clockText, exposureText } from "../../src/utils/timeText";
 
-const readFocal = (text, unit) => readLength(text, "Focal length", unit);
 const readTime = (text) => readDuration(text, { name: "Time", min: 0.001, max: 359999, range: "0.001 s and 99:59:59" });
 
 describe("lengths", () => {

@@ -5,7 +5,7 @@ import { meteredStepFor, PLOT, plotOf } from "../../src/screens/reciprocity/curv
 import { addFilmProfile } from "../../src/state/exposureChanges";
 import { decodeStored } from "../../src/state/storageFormat";
 import { readExponent, readThreshold } from "../../src/utils/exposureRules";
-import { isPastTheClock } from "../../src/utils/exposureWords";
+import { isPastTheClock } from "../../src/utils/timeText";
 import published from "../fixtures/publishedReciprocity.json";
 
 const named = (name) => FILMS.find((film) => film.name === name);

@@ -2,18 +2,15 @@ import Card from "../../components/Card";
 import LengthField from "../../components/LengthField";
 import ThemedText from "../../components/ThemedText";
 import { measuringHint, tooShortText } from "../../maths/closeFocusText";
-import { mmText } from "../../utils/lensText";
 import BellowsDrawing from "./BellowsDrawing";
 import SavedLensRow from "./SavedLensRow";
-
-const echoOf = ({ value, text }) => (value && text.trim() !== String(value) ? `That is ${mmText(value)}.` : null);
 
 export default function DrawCard({ shot: { lens, focal, chooseLens, extension, draw } }) {
   const tooShort = Boolean(draw) && !draw.factor;
   return (
     <Card className="py-3">
       <SavedLensRow lens={lens?.id ? lens : null} onPick={chooseLens} />
-      <LengthField label="Focal length" input={focal} hint={echoOf(focal)} />
+      <LengthField label="Focal length" input={focal} />
       <LengthField
         label="Bellows extension"
         input={extension}

@@ -5,7 +5,8 @@ import Card from "../../components/Card";
 import MeteredTimeField from "../../components/MeteredTimeField";
 import ThemedText from "../../components/ThemedText";
 import { nearestShutterMark } from "../../maths/bellows";
-import { carriedTimeText, factorText, spelledTime, thirdsText } from "../../utils/exposureWords";
+import { carriedTimeText, factorText, thirdsText } from "../../utils/exposureWords";
+import { spelledTime } from "../../utils/timeText";
 import FilterField from "./FilterField";
 
 function workingOf({ time, draw, filter, correctedS }) {

@@ -8,10 +8,7 @@ import { currentShot, rememberBellows } from "../../state/exposureChanges";
 import { paramText } from "../../utils/addressParams";
 import { METERED_LIMITS } from "../../utils/exposureLimits";
 import { readFilter } from "../../utils/exposureRules";
-import { readLength } from "../../utils/inputRules";
-
-const readFocal = (text, unit) => readLength(text, "Focal length", unit);
-const readExtension = (text, unit) => readLength(text, "Bellows extension", unit);
+import { readExtension, readFocal } from "../../utils/inputRules";
 
 // An address gives millimetres, whichever unit the field was left in.
 function startingLength(read, param, lastMm, unit) {

@@ -8,9 +8,7 @@ import { useServices } from "../../hooks/useServices";
 import { standardFocalFor } from "../../maths/usualFocals";
 import { editSettings } from "../../state/changes";
 import { choiceInAddress, paramText } from "../../utils/addressParams";
-import { readLength } from "../../utils/inputRules";
-
-const readFocal = (text, unit) => readLength(text, "Focal length", unit);
+import { readFocal } from "../../utils/inputRules";
 
 function startingFocal(typed, last, gate) {
   if (typed === undefined) return { mm: last?.focalMm ?? standardFocalFor(gate), unit: last?.unit ?? "mm" };

@@ -1,5 +1,5 @@
 import { createContext, useContext, useDeferredValue } from "react";
-import PageColumn from "../../components/PageColumn";
+import PinnedAnswer from "../../components/PinnedAnswer";
 import ScreenFrame from "../../components/ScreenFrame";
 import MeasuresCard from "./MeasuresCard";
 import MixCard from "./MixCard";
@@ -16,6 +16,9 @@ function Inputs() {
   const drawnMix = useDeferredValue(mixer.mix);
   return (
     <>
+      <PinnedAnswer inline>
+        <VolumesResult mixer={mixer} />
+      </PinnedAnswer>
       <MixCard mixer={mixer} />
       <MeasuresCard mix={drawnMix} />
       <SaveRecipeButton mixer={mixer} />
@@ -30,9 +33,9 @@ export default function DeveloperScreen({ route: { params } }) {
   const mixer = useMix(params);
   return (
     <ScreenFrame title="Developer">
-      <PageColumn className="pb-2.5 pt-0.5">
+      <PinnedAnswer>
         <VolumesResult mixer={mixer} />
-      </PageColumn>
+      </PinnedAnswer>
       <MixerContext value={mixer}>
         <RecipeList header={INPUTS} chosenId={mixer.recipe?.id} onRecall={mixer.fill} />
       </MixerContext>

@@ -1,12 +1,10 @@
-import { useState } from "react";
-import Button from "../../components/Button";
-import ConfirmModal from "../../components/ConfirmModal";
+import DeleteRecordButton from "../../components/DeleteRecordButton";
 import FormModal from "../../components/FormModal";
 import { useApply } from "../../hooks/useSaved";
 import { editRecord, removeRecord } from "../../state/changes";
 import { addLenses } from "../../state/lensChanges";
 import { lengthField, nameField } from "../../utils/formFields";
-import { spanText } from "../../utils/lensText";
+import { lensNameText } from "../../utils/lensText";
 
 // What the catalogue said of a lens no longer holds once its focal length changes.
 const NO_CATALOGUE_FACTS = { zoomMaxMm: undefined, kind: undefined, flangeMm: undefined };
@@ -14,7 +12,6 @@ const NO_CATALOGUE_FACTS = { zoomMaxMm: undefined, kind: undefined, flangeMm: un
 /** Edits `lens`, or adds one to the set. */
 export default function LensModal({ set, lens, onClose }) {
   const apply = useApply();
-  const [deleting, setDeleting] = useState(false);
 
   const store = (typed) =>
     apply(
@@ -29,25 +26,15 @@ export default function LensModal({ set, lens, onClose }) {
   }
 
   return (
-    <>
-      <FormModal
-        title={lens ? "Edit lens" : "Add a lens"}
-        fields={[
-          { ...lengthField("focalMm", "Focal length", lens?.focalMm), autoFocus: !lens },
-          { ...nameField(lens?.label), name: "label", label: "Label", unit: "optional", optional: true },
-        ]}
-        footer={lens && <Button variant="danger" title="Delete lens" onPress={() => setDeleting(true)} />}
-        onSubmit={store}
-        onClose={onClose}
-      />
-      {deleting && (
-        <ConfirmModal
-          title={`Delete the ${spanText(lens)} mm?`}
-          message={`It will be taken out of “${set.name}”.`}
-          onConfirm={remove}
-          onClose={() => setDeleting(false)}
-        />
-      )}
-    </>
+    <FormModal
+      title={lens ? "Edit lens" : "Add a lens"}
+      fields={[
+        { ...lengthField("focalMm", "Focal length", lens?.focalMm), autoFocus: !lens },
+        { ...nameField(lens?.label), name: "label", label: "Label", unit: "optional", optional: true },
+      ]}
+      footer={lens && <DeleteRecordButton kind="lens" name={lensNameText(lens)} onDelete={remove} />}
+      onSubmit={store}
+      onClose={onClose}
+    />
   );
 }

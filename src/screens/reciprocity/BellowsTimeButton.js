@@ -1,7 +1,8 @@
 import Button from "../../components/Button";
 import { useSaved } from "../../hooks/useSaved";
 import { currentShot } from "../../state/exposureChanges";
-import { carriedTimeText, spelledTime } from "../../utils/exposureWords";
+import { carriedTimeText } from "../../utils/exposureWords";
+import { spelledTime } from "../../utils/timeText";
 
 /** Offers the latest answer from Bellows while the field is empty, or still holds the reading that it came from. */
 export default function BellowsTimeButton({ time, onTake }) {

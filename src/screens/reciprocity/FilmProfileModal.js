@@ -1,6 +1,4 @@
-import { useState } from "react";
-import Button from "../../components/Button";
-import ConfirmModal from "../../components/ConfirmModal";
+import DeleteRecordButton from "../../components/DeleteRecordButton";
 import FormModal from "../../components/FormModal";
 import { useApply } from "../../hooks/useSaved";
 import { editRecord } from "../../state/changes";
@@ -40,7 +38,6 @@ function fieldsOf({ name, exponent, thresholdS = 1, note, table } = {}) {
 export default function FilmProfileModal({ profile, onAdded, onClose }) {
   const apply = useApply();
   const add = useAddFilm(onAdded);
-  const [deleting, setDeleting] = useState(false);
 
   function remove() {
     onClose();
@@ -48,24 +45,14 @@ export default function FilmProfileModal({ profile, onAdded, onClose }) {
   }
 
   return (
-    <>
-      <FormModal
-        title={profile ? "Edit film profile" : "New film profile"}
-        fields={fieldsOf(profile)}
-        footer={profile && <Button variant="danger" title="Delete profile" onPress={() => setDeleting(true)} />}
-        onSubmit={profile ? (typed) => apply(editRecord("filmProfiles", profile.id, typed)) : add}
-        onClose={onClose}
-      >
-        {profile?.table && <FilmTable table={profile.table} />}
-      </FormModal>
-      {deleting && (
-        <ConfirmModal
-          title="Delete this profile?"
-          message={`“${profile.name}” will be taken out of your films.`}
-          onConfirm={remove}
-          onClose={() => setDeleting(false)}
-        />
-      )}
-    </>
+    <FormModal
+      title={profile ? "Edit film profile" : "New film profile"}
+      fields={fieldsOf(profile)}
+      footer={profile && <DeleteRecordButton kind="profile" name={profile.name} onDelete={remove} />}
+      onSubmit={profile ? (typed) => apply(editRecord("filmProfiles", profile.id, typed)) : add}
+      onClose={onClose}
+    >
+      {profile?.table && <FilmTable table={profile.table} />}
+    </FormModal>
   );
 }

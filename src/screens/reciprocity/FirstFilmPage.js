@@ -7,7 +7,7 @@ import Chip from "../../components/Chip";
 import EmptyState from "../../components/EmptyState";
 import ScrollPage from "../../components/ScrollPage";
 import ThemedText from "../../components/ThemedText";
-import { spelledTime } from "../../utils/exposureWords";
+import { spelledTime } from "../../utils/timeText";
 import FilmProfileModal from "./FilmProfileModal";
 import { useAddFilm } from "./useAddFilm";
 

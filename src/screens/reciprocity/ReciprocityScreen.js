@@ -8,7 +8,7 @@ import { useMeteredTime } from "../../hooks/useMeteredTime";
 import { useSaved } from "../../hooks/useSaved";
 import { reciprocityExposure } from "../../maths/reciprocity";
 import { paramText } from "../../utils/addressParams";
-import { isPastTheClock } from "../../utils/exposureWords";
+import { isPastTheClock } from "../../utils/timeText";
 import BellowsTimeButton from "./BellowsTimeButton";
 import CurveCard from "./CurveCard";
 import FilmRow from "./FilmRow";

@@ -3,29 +3,20 @@ import { View } from "react-native";
 import Button from "../../../components/Button";
 import LengthField from "../../../components/LengthField";
 import { useLengthInput } from "../../../hooks/useLengthInput";
-import { imageDistance, infinityDraw } from "../../../maths/closeFocus";
+import { bellowsDraw } from "../../../maths/bellows";
+import { imageDistance } from "../../../maths/closeFocus";
+import { measuringHint, tooShortText } from "../../../maths/closeFocusText";
 import { equivalentText } from "../../../maths/conversionText";
-import { lengthFieldText, readLength } from "../../../utils/inputRules";
+import { lengthFieldText, readExtension } from "../../../utils/inputRules";
 import { trimmedText } from "../../../utils/numberText";
 import PanelAnswer from "./PanelAnswer";
-
-const readExtension = (text, unit) => readLength(text, "Bellows extension", unit);
-
-function measuringHint(lens) {
-  if (lens?.flangeMm) return `From film to lens board. This telephoto needs about ${lens.flangeMm} mm at infinity.`;
-  if (lens && infinityDraw(lens) === null)
-    return "For a telephoto: its focal length, plus how far you racked out from infinity.";
-  return "From the film to the middle of the lens.";
-}
 
 export default function CloseFocusPanel({ gate, lens, unit }) {
   const navigation = useNavigation();
   const draw = useLengthInput(readExtension, { text: "", unit });
-  const imageMm = lens && draw.value && imageDistance(lens, draw.value);
-  const focuses = Boolean(imageMm) && draw.value >= (infinityDraw(lens) ?? lens.focalMm);
-  const tooShort = lens?.flangeMm
-    ? `This lens needs about ${lens.flangeMm} mm to focus at all.`
-    : "Extension shorter than focal length";
+  const measured = Boolean(lens && draw.value);
+  const imageMm = measured && imageDistance(lens, draw.value);
+  const focuses = measured && Boolean(bellowsDraw(lens, draw.value).factor);
   const equivalentOf = (focalMm) => `${equivalentText({ focalMm }, gate)} mm`;
   return (
     <View className="mt-1 gap-3 border-t border-track pt-4">
@@ -42,7 +33,7 @@ export default function CloseFocusPanel({ gate, lens, unit }) {
       <LengthField
         label="Bellows extension"
         input={draw}
-        error={imageMm && !focuses ? tooShort : draw.error}
+        error={measured && !focuses ? tooShortText(lens) : draw.error}
         hint={measuringHint(lens)}
       />
       <Button

@@ -1,7 +1,7 @@
 import { FULL_FRAME } from "../../../catalogues/formats";
 import { standardFocalFor, usualFocalsFor } from "../../../maths/usualFocals";
 import { paramText } from "../../../utils/addressParams";
-import { readLength } from "../../../utils/inputRules";
+import { readFocal } from "../../../utils/inputRules";
 
 // A question is { from, liked, offered }: a gate's choice, the focal lengths liked on it, and those shown as chips.
 
@@ -42,7 +42,7 @@ export function questionInAddress(params) {
   const none = { ...CLASSIC, liked: [] };
   const texts = like.split(",", MAX_LIKED + 1);
   if (texts.length > MAX_LIKED) return { ...none, error: TOO_MANY };
-  const readings = texts.map((text) => readLength(text, "Focal length"));
+  const readings = texts.map((text) => readFocal(text));
   const bad = readings.findIndex(({ error }) => error);
   if (bad >= 0) return { ...none, error: `Lens ${bad + 1} in the link: ${readings[bad].error}` };
   return liking(

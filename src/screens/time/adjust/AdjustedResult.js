@@ -3,9 +3,8 @@ import Figure from "../../../components/Figure";
 import ResultCard from "../../../components/ResultCard";
 import ThemedText from "../../../components/ThemedText";
 import { multiplierText, stepText, timerText } from "../../../utils/darkroomText";
-import { spelledTime } from "../../../utils/exposureWords";
 import { roundTo } from "../../../utils/numberText";
-import { clockText } from "../../../utils/timeText";
+import { clockText, spelledTime } from "../../../utils/timeText";
 
 const HOUR_S = 3600;
 

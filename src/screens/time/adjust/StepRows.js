@@ -3,7 +3,7 @@ import GlyphIcon from "../../../components/GlyphIcon";
 import ThemedText from "../../../components/ThemedText";
 import Touchable from "../../../components/Touchable";
 import { multiplierText, stepText, timerText } from "../../../utils/darkroomText";
-import { spelledTime } from "../../../utils/exposureWords";
+import { spelledTime } from "../../../utils/timeText";
 import { joinClasses } from "../../../utils/joinClasses";
 import { stepKey } from "../profiles/steps";
 

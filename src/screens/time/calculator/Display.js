@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import ResultCard from "../../../components/ResultCard";
 import ThemedText from "../../../components/ThemedText";
 import { timerText } from "../../../utils/darkroomText";
-import { spelledTime } from "../../../utils/exposureWords";
+import { spelledTime } from "../../../utils/timeText";
 import { joinClasses } from "../../../utils/joinClasses";
 
 // The keypad does not scroll, so the display's text can grow only so far.
