@@ -1,0 +1,1 @@
+export const REAR_CAMERA_NAMES = { ultraWide: "Ultra-wide", main: "Main", telephoto: "Telephoto" };
