@@ -1,0 +1,66 @@
+import { createStore } from "zustand";
+import { exifTime, withExif } from "./exif";
+import { createLocator } from "./locator";
+import { printPlan } from "./printPlan";
+import { createShooter } from "./shooter";
+
+const fileName = (takenAt, serial) =>
+  `Swingback-${exifTime(takenAt).replace(/:/g, "").replace(" ", "-")}-${String(serial).padStart(3, "0")}.jpg`;
+
+/**
+ * Turns shutter presses into photos in the gallery. Shooting and saving are separate lines, so a picture never waits
+ * for the one before to be saved; between the two it is a file, so a long burst takes no more memory than a short one.
+ * `status` holds the optics of the presses still `unshot`, and the counts of photos `pending` and `saved` in this burst.
+ */
+export function createCaptureQueue({ photos, gallery, location }, notify) {
+  const status = createStore(() => ({ unshot: [], pending: 0, saved: 0 }));
+  const shooter = createShooter(photos.discard);
+  const locate = createLocator(location);
+  let saving = Promise.resolve();
+  let serial = 0;
+  let galleryAnswer;
+  let toldOfNoPlace = false;
+
+  async function save(shot, view, { takenAt, fix }) {
+    try {
+      galleryAnswer ??= await gallery.ask();
+      if (!galleryAnswer.granted) return "refused";
+      const place = await fix;
+      const jpeg = await photos.print(shot, printPlan(shot, view));
+      await gallery.add(withExif(jpeg, { takenAt, lens: view.lens, place }), fileName(takenAt, ++serial));
+      if (fix && !place && !toldOfNoPlace) {
+        toldOfNoPlace = true;
+        notify("Location unavailable. Saved without it.");
+      }
+      return "saved";
+    } finally {
+      photos.discard(shot);
+    }
+  }
+
+  function finish(outcome) {
+    if (outcome !== "saved") notify("Photo not saved");
+    if (outcome === "refused") notify("Let Swingback add photos in your phone’s settings.");
+    status.setState(({ pending, saved }) => ({ pending: pending - 1, saved: saved + Number(outcome === "saved") }));
+    if (!status.getState().pending) galleryAnswer = null;
+  }
+
+  /** `view` is what was on screen: { optic, aspect, share }, and any of mirror, matrix and lens (see exif.js). */
+  function press(view, geotag) {
+    const moment = { takenAt: new Date(), fix: geotag ? locate() : null };
+    status.setState(({ unshot, pending, saved }) => ({
+      unshot: [...unshot, view.optic],
+      pending: pending + 1,
+      saved: pending ? saved : 0,
+    }));
+    const shot = shooter.shoot(view.optic.id);
+    const advance = () => status.setState(({ unshot }) => ({ unshot: unshot.slice(1) }));
+    shot.then(advance, advance);
+    saving = saving
+      .then(async () => save(await shot, view, moment))
+      .catch(() => "failed")
+      .then(finish);
+  }
+
+  return { status, press, attach: shooter.attach };
+}

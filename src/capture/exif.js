@@ -1,0 +1,94 @@
+import piexif from "piexifjs";
+import { equivalentFocal } from "../maths/conversion";
+import { mmText } from "../utils/lensText";
+
+const { ExifIFD, GPSIFD, ImageIFD } = piexif;
+const APP0 = 0xe0;
+const APP1 = 0xe1;
+const APP15 = 0xef;
+
+// piexif takes one character for each byte. A lone surrogate has no UTF-8, so it becomes the replacement character.
+const utf8 = (text) =>
+  encodeURIComponent(
+    [...text].map((letter) => (/^[\ud800-\udfff]$/.test(letter) ? "\ufffd" : letter)).join(""),
+  ).replace(/%(..)/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+
+const asciiJson = (value) =>
+  JSON.stringify(value).replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`);
+
+/** The local time as EXIF writes it: 2027:01:31 17:05:09. */
+export const exifTime = (date) =>
+  new Date(date - date.getTimezoneOffset() * 60000).toISOString().slice(0, 19).replace(/-/g, ":").replace("T", " ");
+
+// Rounded once, so that seconds never come out as 60.
+function degreesMinutesSeconds(angle) {
+  const thousandths = Math.round(Math.abs(angle) * 3600000);
+  return [
+    [Math.floor(thousandths / 3600000), 1],
+    [Math.floor(thousandths / 60000) % 60, 1],
+    [thousandths % 60000, 1000],
+  ];
+}
+
+const placeTags = ({ latitude, longitude }) => ({
+  [GPSIFD.GPSVersionID]: [2, 3, 0, 0],
+  [GPSIFD.GPSLatitudeRef]: latitude < 0 ? "S" : "N",
+  [GPSIFD.GPSLatitude]: degreesMinutesSeconds(latitude),
+  [GPSIFD.GPSLongitudeRef]: longitude < 0 ? "W" : "E",
+  [GPSIFD.GPSLongitude]: degreesMinutesSeconds(longitude),
+});
+
+const lensTags = ({ gate, focalMm, label }) => ({
+  [ExifIFD.FocalLength]: [Math.round(focalMm * 100), 100],
+  [ExifIFD.FocalLengthIn35mmFilm]: Math.round(equivalentFocal(focalMm, gate)),
+  [ExifIFD.UserComment]: `ASCII\0\0\0${asciiJson({ formatId: gate.formatId, cameraId: gate.cameraId, focalMm })}`,
+  ...(label && { [ExifIFD.LensModel]: utf8(label) }),
+});
+
+const captionOf = ({ gate, focalMm }) =>
+  [gate.camera?.name, gate.formatName, mmText(focalMm)].filter(Boolean).join(", ");
+
+function exifSegment({ takenAt, lens, place }) {
+  const body = piexif.dump({
+    "0th": {
+      [ImageIFD.Orientation]: 1,
+      [ImageIFD.Software]: "Swingback",
+      [ImageIFD.DateTime]: exifTime(takenAt),
+      ...(lens && { [ImageIFD.ImageDescription]: utf8(captionOf(lens)) }),
+    },
+    Exif: {
+      [ExifIFD.ExifVersion]: "0230",
+      [ExifIFD.DateTimeOriginal]: exifTime(takenAt),
+      [ExifIFD.SubSecTimeOriginal]: String(takenAt.getMilliseconds()).padStart(3, "0"),
+      ...(lens && lensTags(lens)),
+    },
+    ...(place && { GPS: placeTags(place) }),
+  });
+  const length = body.length + 2;
+  return [0xff, APP1, length >> 8, length & 0xff, ...Array.from(body, (byte) => byte.charCodeAt(0))];
+}
+
+/**
+ * A JPEG with these tags in place of any that it had: `takenAt`, and optionally `lens` ({ gate, focalMm, label }) and
+ * `place`. The segment is spliced in, because piexif.insert would turn the whole photo into a string.
+ */
+export function withExif(jpeg, tags) {
+  if (jpeg[0] !== 0xff || jpeg[1] !== 0xd8) throw new Error("Not a JPEG");
+  const before = [jpeg.subarray(0, 2)];
+  const after = [];
+  let at = 2;
+  while (jpeg[at + 1] >= APP0 && jpeg[at + 1] <= APP15) {
+    const end = at + 2 + jpeg[at + 2] * 256 + jpeg[at + 3];
+    if (jpeg[at + 1] !== APP1) (jpeg[at + 1] === APP0 ? before : after).push(jpeg.subarray(at, end));
+    at = end;
+  }
+
+  const parts = [...before, exifSegment(tags), ...after, jpeg.subarray(at)];
+  const tagged = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let written = 0;
+  for (const part of parts) {
+    tagged.set(part, written);
+    written += part.length;
+  }
+  return tagged;
+}

@@ -1,0 +1,58 @@
+import { createElement, useEffect } from "react";
+
+export const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 4, 0, 0, 0xff, 0xd9);
+
+const MAIN = { id: "main", equivalentMm: 26 };
+const ULTRA_WIDE = { id: "ultraWide", equivalentMm: 13 };
+export const PHONES = {
+  unknown: [{ ...MAIN, assumed: true }],
+  single: [MAIN],
+  dual: [ULTRA_WIDE, MAIN],
+  triple: [ULTRA_WIDE, MAIN, { id: "telephoto", equivalentMm: 77 }],
+};
+
+const allow = () => jest.fn(async () => ({ granted: true }));
+
+/** src/device/cameraKit for a 12 MP phone held upright. `saved` is its gallery and `files` its temporary files. */
+export function fakeCameraKit(cameras = PHONES.single) {
+  let printed;
+  let shots = 0;
+  const kit = {
+    saved: [],
+    files: new Set(),
+    shotSize: { width: 3000, height: 4000 },
+    /** Every exposure waits for this, so a test can hold the camera up or make it fail. */
+    expose: jest.fn(async () => {}),
+    async shoot(opticId) {
+      await kit.expose();
+      const uri = `file:///cache/${++shots}.jpg`;
+      kit.files.add(uri);
+      return { ...kit.shotSize, uri, opticId };
+    },
+    CameraFeed({ optic: { id }, look, onReport, onSteady }) {
+      useEffect(() => onReport({ cameras, aspect: 3 / 4 }), [onReport]);
+      useEffect(() => onSteady(() => kit.shoot(id)), [id, onSteady]);
+      return createElement("View", { testID: "feed", opticId: id, look, onReport });
+    },
+    cameraPermission: { ask: allow(), check: allow() },
+    photos: {
+      print: jest.fn(async (shot, plan) => {
+        printed = { shot, ...plan };
+        return EMPTY_JPEG;
+      }),
+      discard: (shot) => kit.files.delete(shot.uri),
+    },
+    gallery: { ask: allow(), add: jest.fn(async (jpeg, name) => kit.saved.push({ ...printed, jpeg, name })) },
+    location: { ask: allow(), find: jest.fn(async () => ({ latitude: -1.4558, longitude: -48.5039 })) },
+  };
+  return kit;
+}
+
+/** Makes a mock wait until the returned function is called. */
+export function holdUp(mock) {
+  const original = mock.getMockImplementation();
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  mock.mockImplementation((...args) => released.then(() => original(...args)));
+  return async () => release();
+}
