@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup";
 import "./seedProperties";
 
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);

@@ -1,1 +1,6 @@
-export const VIEWFINDER_ROUTES = [];
+import { cameraRoute } from "./cameraRoute";
+
+export const VIEWFINDER_ROUTES = [
+  cameraRoute("Viewfinder", "viewfinder", "Viewfinder"),
+  cameraRoute("Calibration", "calibration", "Calibration"),
+];

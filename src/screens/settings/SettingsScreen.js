@@ -4,8 +4,10 @@ import ScreenFrame from "../../components/ScreenFrame";
 import ScrollPage from "../../components/ScrollPage";
 import { useDefaultGate } from "../../hooks/useGate";
 import { useApply } from "../../hooks/useSaved";
+import { editSettings, together } from "../../state/changes";
 import { chooseDefaultFormat } from "../../state/formatChanges";
 import AboutCard from "./AboutCard";
+import CameraCards from "./CameraCards";
 import CustomFormats from "./CustomFormats";
 
 export default function SettingsScreen() {
@@ -20,10 +22,13 @@ export default function SettingsScreen() {
             purpose="Default format"
             gate={defaultGate}
             inset
-            onPick={({ formatId }) => apply(chooseDefaultFormat(formatId))}
+            onPick={({ formatId }) =>
+              apply(together(chooseDefaultFormat(formatId), editSettings({ lastFraming: null })))
+            }
           />
           <CustomFormats />
         </Card>
+        <CameraCards />
         <AboutCard />
       </ScrollPage>
     </ScreenFrame>

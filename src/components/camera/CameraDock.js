@@ -1,0 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import PageColumn from "../PageColumn";
+import DockIcon from "./DockIcon";
+
+/** Within reach of a thumb: a row of DockButtons (`children`) over Back, the `shutter` and one more `action`. */
+export default function CameraDock({ turns, shutter, action, children }) {
+  const navigation = useNavigation();
+  return (
+    <PageColumn className="gap-3 py-3" style={{ maxWidth: 480 }}>
+      {children ? <View className="flex-row gap-2">{children}</View> : null}
+      <View className="h-20 flex-row items-center justify-around">
+        <DockIcon icon="chevron-back" label="Back" turns={turns} onPress={navigation.goBack} />
+        <View className="w-20">{shutter}</View>
+        <View className="w-14">{action}</View>
+      </View>
+    </PageColumn>
+  );
+}

@@ -1,0 +1,28 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { PaletteContext } from "../../hooks/usePalette";
+import { PALETTES } from "../../theme/tokens";
+import ThemedText from "../ThemedText";
+
+/** The black page under a camera, in either appearance. Its `title` is only for screen readers. */
+export default function CameraPage({ title, children }) {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const focused = useIsFocused();
+  return (
+    <View
+      role="main"
+      className="flex-1 justify-end overflow-hidden bg-black"
+      style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
+    >
+      {focused && <StatusBar style="light" />}
+      {title ? (
+        <ThemedText role="heading" className="absolute h-px w-px overflow-hidden text-white" style={{ top }}>
+          {title}
+        </ThemedText>
+      ) : null}
+      <PaletteContext value={PALETTES.dark}>{children}</PaletteContext>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback } from "react";
+import { View } from "react-native";
+import { useCameraKit } from "../../hooks/useCameraKit";
+import { useCaptureQueue, useShooting } from "../../hooks/useCaptureQueue";
+import { useInForeground } from "../../hooks/useInForeground";
+import CameraMessage from "./CameraMessage";
+import DockButton from "./DockButton";
+
+/**
+ * The camera's picture through `optic`, at `size`, under its `children`. It shows the centred `source` share of the
+ * picture, with `mirror`, through the 4×5 matrix in `colour.current`, which is read afresh for every frame.
+ */
+export default function LiveView({ camera, optic, size, source, mirror, colour, label, children }) {
+  const { CameraFeed } = useCameraKit();
+  const { attach } = useCaptureQueue();
+  const focused = useIsFocused();
+  const inForeground = useInForeground();
+  // Android counts a permission question as the background, and a burst has to outlast one.
+  const shooting = useShooting();
+  const offer = useCallback((shoot) => attach({ opticId: optic.id, shoot }), [attach, optic.id]);
+
+  if (camera.failed) {
+    return (
+      <CameraMessage title="The camera did not start" message="Close any other app that is using it.">
+        <DockButton lit title="Try again" onPress={() => camera.report({ failed: false, cameras: null })} />
+      </CameraMessage>
+    );
+  }
+  return (
+    <>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        testID="live-view"
+        className="absolute inset-0 items-center justify-center overflow-hidden"
+      >
+        {((focused && inForeground) || shooting) && (
+          <CameraFeed
+            size={size}
+            optic={optic}
+            look={{ source, mirror, colour }}
+            onReport={camera.report}
+            onSteady={offer}
+          />
+        )}
+      </View>
+      {camera.ready && children}
+    </>
+  );
+}

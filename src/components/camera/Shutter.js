@@ -1,0 +1,52 @@
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useCaptureQueue, useCaptureStatus } from "../../hooks/useCaptureQueue";
+import { useSetting } from "../../hooks/useSaved";
+import { countText } from "../../utils/numberText";
+import GlyphIcon from "../GlyphIcon";
+import ThemedText from "../ThemedText";
+import Touchable from "../Touchable";
+import { levelled } from "./levelled";
+
+const TICK_MS = 1500;
+
+/** How many photos the burst that has just ended saved, for a moment; otherwise 0. */
+function useJustSaved({ status }) {
+  const [count, setCount] = useState(0);
+  useEffect(() => status.subscribe(({ pending, saved }) => setCount(pending ? 0 : saved)), [status]);
+  useEffect(() => {
+    const timer = count ? setTimeout(() => setCount(0), TICK_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [count]);
+  return count;
+}
+
+/** Queues a photo of what `viewNow()` describes (see captureQueue.js), and counts those still pending. */
+export default function Shutter({ camera, viewNow }) {
+  const queue = useCaptureQueue();
+  const pending = useCaptureStatus((status) => status.pending);
+  const justSaved = useJustSaved(queue);
+  const [geotag] = useSetting("geotag");
+  useAnnouncement(justSaved ? `${countText(justSaved, "photo")} saved` : null);
+
+  return (
+    <Touchable
+      label="Shutter"
+      accessibilityHint={pending ? `Saving ${countText(pending, "photo")}` : undefined}
+      haptic="medium"
+      disabled={!camera.ready}
+      className="h-20 w-20 rounded-full border-[5px] border-white p-1"
+      onPress={() => queue.press({ aspect: camera.aspect, ...viewNow() }, geotag)}
+    >
+      <View className="flex-1 items-center justify-center rounded-full bg-white" style={levelled(camera.turns)}>
+        {pending > 0 && (
+          <ThemedText tabular testID="pending-count" variant="title" maxFontSizeMultiplier={1.3} className="text-black">
+            {pending}
+          </ThemedText>
+        )}
+        {!pending && justSaved > 0 && <GlyphIcon name="checkmark" tone="on-accent" size={28} />}
+      </View>
+    </Touchable>
+  );
+}

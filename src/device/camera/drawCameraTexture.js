@@ -1,0 +1,51 @@
+import { AppState, PixelRatio } from "react-native";
+import { createPainter } from "./painter";
+
+// expo-gl does not say when a frame arrives. This gap gives the camera's 30 a second on 60, 90 and 120 Hz displays.
+const FRAME_GAP_MS = 28;
+
+// iOS runs no GL behind a system question: drawing would pile up, and a query would block until it is answered.
+const mayUseGl = () => AppState.currentState === "active";
+
+/** Draws a CameraView into a GLView until the returned function is called. */
+export function drawCameraTexture({ gl, glView, cameraView, latest, onFlowing, onUndrawable }) {
+  let texture, request, stopped;
+  let paintedAt = -Infinity;
+  const release = () => glView.destroyObjectAsync(texture).catch(() => {});
+
+  function keepPainting(paint) {
+    request = requestAnimationFrame((now) => {
+      keepPainting(paint);
+      if (now - paintedAt < FRAME_GAP_MS || !mayUseGl()) return;
+      paintedAt = now;
+      const { look, size } = latest.current;
+      const [width, height] = [size.width, size.height].map((side) => PixelRatio.getPixelSizeForLayoutSize(side));
+      gl.bindTexture(gl.TEXTURE_2D, texture);
+      paint(look, { width, height });
+      gl.endFrameEXP();
+    });
+  }
+
+  // On both platforms the name becomes a texture with the first frame, so long as nothing here binds it sooner.
+  function awaitFirstFrame(paint) {
+    request = requestAnimationFrame(() => {
+      if (!mayUseGl() || !gl.isTexture(texture)) return awaitFirstFrame(paint);
+      keepPainting(paint);
+      return onFlowing();
+    });
+  }
+
+  async function start() {
+    const paint = createPainter(gl, { arrivesMirrored: true });
+    texture = await glView.createCameraTextureAsync(cameraView);
+    if (stopped) release();
+    else awaitFirstFrame(paint);
+  }
+
+  start().catch(() => stopped || onUndrawable());
+  return () => {
+    stopped = true;
+    cancelAnimationFrame(request);
+    if (texture) release();
+  };
+}

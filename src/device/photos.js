@@ -1,0 +1,30 @@
+import { File } from "expo-file-system";
+import { FlipType, ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { JPEG_QUALITY } from "./jpegQuality";
+import { recolour } from "./recolour";
+import { removeFile } from "./removeFile";
+
+async function cropped(uri, { x, y, width, height }, mirror) {
+  const context = ImageManipulator.manipulate(uri);
+  let image, file;
+  try {
+    context.crop({ originX: x, originY: y, width, height });
+    if (mirror) context.flip(mirror === "x" ? FlipType.Horizontal : FlipType.Vertical);
+    image = await context.renderAsync();
+    file = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return await new File(file.uri).bytes();
+  } finally {
+    image?.release();
+    context.release();
+    if (file) removeFile(file.uri);
+  }
+}
+
+export const photos = {
+  /** The bytes of a JPEG: a shot cropped in pixels, mirrored along "x" or "y" if asked, and passed through `matrix`. */
+  async print(shot, { crop, mirror, matrix }) {
+    const jpeg = await cropped(shot.uri, crop, mirror);
+    return matrix ? recolour(jpeg, matrix) : jpeg;
+  },
+  discard: (shot) => removeFile(shot.uri),
+};

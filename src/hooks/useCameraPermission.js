@@ -1,0 +1,25 @@
+import { useCallback, useEffect, useState } from "react";
+import { AppState } from "react-native";
+
+const UNANSWERED = { granted: false, canAskAgain: true };
+
+/** Asks once, and looks again whenever the user comes back, perhaps from the system's settings. */
+export function useCameraPermission(permission) {
+  const [answer, setAnswer] = useState(null);
+  const ask = useCallback(() => permission.ask().then(setAnswer, () => setAnswer(UNANSWERED)), [permission]);
+  const answered = Boolean(answer);
+
+  useEffect(() => {
+    if (permission) ask();
+  }, [permission, ask]);
+
+  useEffect(() => {
+    if (!answered) return undefined;
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") permission.check().then(setAnswer, () => {});
+    });
+    return () => subscription.remove();
+  }, [answered, permission]);
+
+  return [answer, ask];
+}

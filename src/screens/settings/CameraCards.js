@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { REAR_CAMERA_NAMES } from "../../catalogues/rearCameraNames";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import ListRow from "../../components/ListRow";
+import Segments from "../../components/Segments";
+import SwitchRow from "../../components/SwitchRow";
+import { useApply, useSetting } from "../../hooks/useSaved";
+import { forgetCalibration } from "../../state/cameraChanges";
+import { mmText } from "../../utils/lensText";
+
+const MASK_STYLES = [
+  { value: "dim", title: "Dim" },
+  { value: "hide", title: "Hide" },
+];
+
+export default function CameraCards() {
+  const navigation = useNavigation();
+  const apply = useApply();
+  const [geotag, setGeotag] = useSetting("geotag");
+  const [maskStyle, setMaskStyle] = useSetting("maskStyle");
+  const [calibrations] = useSetting("calibrations");
+  return (
+    <>
+      <Card title="Photos">
+        <SwitchRow
+          title="Geotagging"
+          subtitle="Write where you stood into each photo"
+          value={geotag}
+          onChange={setGeotag}
+        />
+      </Card>
+      <Card title="Viewfinder">
+        <ListRow title="Mask style" subtitle="Outside the frame">
+          <Segments compact label="Mask style" options={MASK_STYLES} value={maskStyle} onChange={setMaskStyle} />
+        </ListRow>
+        <ListRow
+          title="Calibration"
+          subtitle="Measure this phone’s cameras for exact framing"
+          onPress={() => navigation.navigate("Calibration")}
+        />
+        {Object.entries(REAR_CAMERA_NAMES)
+          .filter(([id]) => calibrations[id])
+          .map(([id, name]) => (
+            <ListRow key={id} title={`${name} camera`} subtitle={`Measured as ${mmText(calibrations[id])}`}>
+              <Button
+                variant="quiet"
+                title="Reset"
+                label={`Reset ${name} camera`}
+                onPress={() => apply(forgetCalibration(id))}
+              />
+            </ListRow>
+          ))}
+      </Card>
+    </>
+  );
+}

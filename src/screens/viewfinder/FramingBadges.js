@@ -1,0 +1,49 @@
+import { useState } from "react";
+import CornerBadge from "../../components/camera/CornerBadge";
+import GatePickerModal from "../../components/GatePickerModal";
+import { equivalentText } from "../../maths/conversionText";
+import { areaText, mmText } from "../../utils/lensText";
+import FocalPickerModal from "./FocalPickerModal";
+
+// A screen reader offers the hold as an action.
+const holdTo = (label, open) => ({
+  onLongPress: open,
+  accessibilityHint: "Moves to the next one",
+  accessibilityActions: [{ name: "longpress", label }],
+  onAccessibilityAction: open,
+});
+
+function sourceText({ gate, set, ownsLenses }) {
+  if (gate.camera && gate.cameraId !== set?.cameraId) return gate.name;
+  return ownsLenses || set?.formatId === gate.formatId ? set.name : areaText(gate);
+}
+
+/** The format and the focal length. A tap moves to the next, and a hold opens the picker. */
+export default function FramingBadges({ framing }) {
+  const [picking, setPicking] = useState(null);
+  const { gate, focalMm, lens } = framing;
+  const close = () => setPicking(null);
+  return (
+    <>
+      <CornerBadge
+        name="Format"
+        testID="format-label"
+        title={gate.formatName}
+        subtitle={sourceText(framing)}
+        onPress={framing.nextFormat}
+        {...holdTo("Choose a format", () => setPicking("format"))}
+      />
+      <CornerBadge
+        end
+        name="Lens"
+        testID="focal-label"
+        title={mmText(focalMm)}
+        subtitle={lens?.kind === "fisheye" ? "fisheye" : `like ${equivalentText({ focalMm }, gate)} mm`}
+        onPress={framing.nextLens}
+        {...holdTo("Choose a lens", () => setPicking("lens"))}
+      />
+      {picking === "format" && <GatePickerModal chosen={gate} onPick={framing.chooseGate} onClose={close} />}
+      {picking === "lens" && <FocalPickerModal framing={framing} onClose={close} />}
+    </>
+  );
+}

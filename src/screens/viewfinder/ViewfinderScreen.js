@@ -1,0 +1,98 @@
+import { useState } from "react";
+import { View } from "react-native";
+import CameraAccess from "../../components/camera/CameraAccess";
+import CameraDock from "../../components/camera/CameraDock";
+import CameraPage from "../../components/camera/CameraPage";
+import DockIcon from "../../components/camera/DockIcon";
+import LevelLayer from "../../components/camera/LevelLayer";
+import LiveView from "../../components/camera/LiveView";
+import PinchArea from "../../components/camera/PinchArea";
+import Shutter from "../../components/camera/Shutter";
+import { useCamera } from "../../hooks/useCamera";
+import { useLeaveAfterShots } from "../../hooks/useLeaveAfterShots";
+import { useSetting } from "../../hooks/useSaved";
+import { useStageSize } from "../../hooks/useStageSize";
+import { MONO_MATRIX } from "../../maths/colourMatrix";
+import { mmText } from "../../utils/lensText";
+import FrameMask from "./FrameMask";
+import FramingBadges from "./FramingBadges";
+import FramingHints from "./FramingHints";
+import SetPickerModal from "./SetPickerModal";
+import { useFramePlan } from "./useFramePlan";
+import { useFraming } from "./useFraming";
+import ViewButtons from "./ViewButtons";
+
+function Viewfinder({ route, navigation }) {
+  const camera = useCamera();
+  const framing = useFraming(route.params);
+  const [stage, measureStage] = useStageSize();
+  const plan = useFramePlan(framing, camera, stage);
+  const leave = useLeaveAfterShots();
+  const [mono] = useSetting("monoView");
+  const [pickingSet, setPickingSet] = useState(false);
+
+  const { gate, focalMm, lens } = framing;
+  const { turns } = camera;
+  const matrix = mono ? MONO_MATRIX : null;
+  const usableSets = framing.sets.filter((set) => set.gate);
+  const open = (name, params) => leave(() => navigation.navigate(name, params));
+  const editSets = () => open("LensSets");
+  const viewNow = () => ({ optic: plan.optic, share: plan.share, matrix, lens: { gate, focalMm, label: lens?.label } });
+
+  return (
+    <CameraPage title="Viewfinder">
+      <View className="flex-1 pt-[70px]">
+        <PinchArea className="flex-1" onLayout={measureStage} onPinch={framing.pinch} onPinchEnd={framing.endPinch}>
+          {stage && (
+            <LiveView
+              label={`The scene through ${mmText(focalMm)} on ${gate.shortName}`}
+              camera={camera}
+              optic={plan.running}
+              size={stage}
+              source={plan.layout.source}
+              colour={{ current: matrix }}
+            >
+              <FrameMask stage={stage} frame={plan.layout.frame} overflows={plan.overflows} />
+            </LiveView>
+          )}
+        </PinchArea>
+        <LevelLayer
+          turns={turns}
+          badges={<FramingBadges framing={framing} />}
+          hints={<FramingHints framing={framing} camera={camera} plan={plan} open={open} />}
+        />
+      </View>
+      <CameraDock
+        turns={turns}
+        shutter={<Shutter camera={camera} viewNow={viewNow} />}
+        action={
+          <DockIcon
+            icon="disc-outline"
+            label="Lens sets"
+            turns={turns}
+            onPress={usableSets.length ? () => setPickingSet(true) : editSets}
+          />
+        }
+      >
+        <ViewButtons turns={turns} square={gate.widthMm === gate.heightMm} />
+      </CameraDock>
+      {pickingSet && (
+        <SetPickerModal
+          sets={usableSets}
+          chosenId={framing.set?.id}
+          onPick={framing.chooseSet}
+          onEdit={editSets}
+          onClose={() => setPickingSet(false)}
+        />
+      )}
+    </CameraPage>
+  );
+}
+
+export default function ViewfinderScreen(props) {
+  return (
+    <CameraAccess>
+      <Viewfinder {...props} />
+    </CameraAccess>
+  );
+}

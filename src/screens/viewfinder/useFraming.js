@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { nextFormatId } from "../../catalogues/formatCycle";
+import { choiceOf } from "../../catalogues/gates";
+import { useDefaultGate, useGate } from "../../hooks/useGate";
+import { useLensSets } from "../../hooks/useLensSets";
+import { useApply } from "../../hooks/useSaved";
+import { useServices } from "../../hooks/useServices";
+import { cropFactor, normalFocal } from "../../maths/conversion";
+import { nextStop, settledStop } from "../../maths/lensStops";
+import { usualFocalsFor } from "../../maths/usualFocals";
+import { editSettings } from "../../state/changes";
+import { clamp } from "../../utils/clamp";
+import { LENGTH_LIMITS } from "../../utils/inputRules";
+import { chosenStop, openingChoice, ownSet } from "./framingChoice";
+
+// The 35 mm equivalents between which a pinch moves.
+const PINCH_RANGE = [10, 800];
+
+function pinched(focalMm, scale, gate) {
+  const [shortest, longest] = PINCH_RANGE.map((mm) =>
+    clamp(mm / cropFactor(gate), LENGTH_LIMITS.min, LENGTH_LIMITS.max),
+  );
+  return clamp(focalMm * scale, Math.min(focalMm, shortest), Math.max(focalMm, longest));
+}
+
+const usualLenses = (gate) =>
+  [...new Set([...usualFocalsFor(gate), normalFocal(gate)])]
+    .filter((focalMm) => focalMm <= LENGTH_LIMITS.max)
+    .sort((a, b) => a - b)
+    .map((focalMm) => ({ focalMm }));
+
+/** The format, lens set and focal length being looked through, and every way to change them. No set is ever edited. */
+export function useFraming(params) {
+  const { saved, devices } = useServices();
+  const apply = useApply();
+  const sets = useLensSets();
+  const defaultGate = useDefaultGate();
+  const [choice, setChoice] = useState(() => openingChoice(params, sets, saved.getState()));
+  const [pinchScale, setPinchScale] = useState(null);
+
+  const gate = useGate(choice) ?? ownSet(sets, defaultGate)?.gate ?? defaultGate;
+  const chosenSet = sets.find(({ id }) => id === choice.setId);
+  const set = chosenSet ?? ownSet(sets, gate);
+  const owned = set?.lenses ?? [];
+  const lenses = owned.length ? owned : usualLenses(gate);
+  const stop = chosenStop(choice, owned, gate);
+  const exactMm = pinchScale ? pinched(stop.focalMm, pinchScale, gate) : stop.focalMm;
+
+  function choose(nextGate, nextSet, { focalMm, lensId } = {}) {
+    const lastFraming = { ...choiceOf(nextGate), focalMm: focalMm && Math.min(focalMm, LENGTH_LIMITS.max), lensId };
+    setChoice({ ...lastFraming, setId: nextSet?.id });
+    apply(editSettings({ lastFraming, lastLensSetId: nextSet?.id ?? null }));
+  }
+
+  function chooseGate(nextGate, own = ownSet(sets, nextGate)) {
+    if (own && own !== set) choose(nextGate, own);
+    else choose(nextGate, set, owned.length ? stop : undefined);
+  }
+
+  return {
+    gate,
+    set,
+    sets,
+    lenses,
+    ownsLenses: owned.length > 0,
+    lens: pinchScale ? undefined : owned.find(({ id }) => id === stop.lensId),
+    // The picture follows a pinch exactly, and the label in whole millimetres.
+    exactMm,
+    focalMm: pinchScale ? Math.round(exactMm) : exactMm,
+    problem: choice.problem,
+    chooseGate,
+    chooseSet: (nextSet) => choose(nextSet.gate, nextSet),
+    chooseStop: (next) => choose(gate, set, next),
+    nextLens: () => choose(gate, set, nextStop(lenses, stop)),
+    nextFormat() {
+      const format = { formatId: nextFormatId(gate.formatId, sets, saved.getState().customFormats) };
+      const own = set?.formatId === format.formatId ? set : ownSet(sets, format);
+      chooseGate(own?.gate ?? format, own);
+    },
+    pinch: setPinchScale,
+    endPinch(scale) {
+      const settled = settledStop(owned, pinched(stop.focalMm, scale, gate));
+      if (settled.lensId) devices.haptics.light();
+      setPinchScale(null);
+      choose(gate, set, settled);
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import { act, screen } from "@testing-library/react-native";
+import { fakeCameraKit, PHONES } from "../fakes/fakeCameraKit";
+import { control, result, tap, type } from "../support/driveApp";
+import {
+  feed,
+  gesture,
+  layOut,
+  openCamera,
+  pressShutter,
+  STAGE,
+  storedSets,
+  styleOf,
+  turnOf,
+} from "../support/driveCamera";
+
+const near = (...values) => values.map((value) => expect.closeTo(value, 2));
+
+function liveShare() {
+  const { left, top } = styleOf("frame");
+  const { source } = feed().look;
+  return [(1 - (2 * left) / STAGE.width) * source.width, (1 - (2 * top) / STAGE.height) * source.height];
+}
+
+async function savedShare(kit) {
+  await pressShutter();
+  const { crop, shot } = kit.saved.at(-1);
+  return [crop.width / shot.width, crop.height / shot.height];
+}
+
+test.each([
+  ["format=6x6&focal=80", false, [0.701, 0.526], false],
+  ["format=4x5&focal=150", true, [0.634, 0.601], false],
+  ["format=4x5&focal=150", false, [0.801, 0.476], false],
+  ["format=6x17&focal=120", true, [0.467, 1], true],
+])("%s (portrait: %s) shows and saves the same share of a 26 mm camera", async (query, portrait, share, tooWide) => {
+  const { kit } = await openCamera(`/viewfinder?${query}`);
+  if (portrait) await tap("Turn frame");
+  expect(liveShare()).toEqual(near(...share));
+  expect(await savedShare(kit)).toEqual(near(...share));
+  expect(Boolean(screen.queryByText("Wider than device"))).toBe(tooWide);
+});
+
+test("held sideways, a landscape frame stays landscape and the labels turn with it", async () => {
+  const { kit } = await openCamera("/viewfinder?format=6x17&focal=150");
+  expect(screen.getByText("Hold the phone sideways to fit it")).toBeOnTheScreen();
+  await act(async () => feed().onReport({ turns: 1 }));
+  kit.shotSize = { width: 4000, height: 3000 };
+  expect(screen.queryByText("Wider than device")).toBeNull();
+  expect(liveShare()).toEqual(near(0.374, 0.841));
+  expect(await savedShare(kit)).toEqual(near(0.841, 0.374));
+
+  for (const text of ["6×17", "150 mm", "Add lenses", "Mono"]) expect(turnOf(screen.getByText(text))).toBe("90deg");
+});
+
+test.each([
+  ["single", ["main", "main", "main", "main"], 2],
+  ["dual", ["ultraWide", "ultraWide", "main", "main"], 1],
+  ["triple", ["ultraWide", "ultraWide", "main", "telephoto"], 1],
+])("a %s camera phone uses the longest that holds each lens", async (phone, expected, tooWideCount) => {
+  const kit = fakeCameraKit(PHONES[phone]);
+  await openCamera("/viewfinder", { kit, stored: storedSets({ field: ["4x5", [47, 90, 150, 450]] }) });
+  for (const [index, opticId] of expected.entries()) {
+    expect(feed().opticId).toBe(opticId);
+    expect(Boolean(screen.queryByText("Wider than device"))).toBe(index < tooWideCount);
+    expect(await savedShare(kit)).toEqual(near(...liveShare()));
+    await tap(/^Lens:/);
+  }
+});
+
+test("a pinch that hovers where two cameras meet does not flip between them", async () => {
+  await openCamera("/viewfinder?format=4x5&focal=100", { kit: fakeCameraKit(PHONES.dual) });
+  const seen = [];
+  // The main camera holds 120 mm of film from 120.2 mm.
+  for (const scale of [1.18, 1.24, 1.18, 1.35, 1.24, 1.35, 1.18]) {
+    await gesture("onUpdate", { scale });
+    seen.push(`${feed().opticId} ${styleOf("frame").left}`);
+  }
+  expect(seen.join()).toBe("ultraWide 23,ultraWide 23,ultraWide 23,main 23,main 23,main 23,ultraWide 23");
+});
+
+test("a calibration replaces the assumed camera, and can be reset", async () => {
+  const { kit, storage } = await openCamera("/viewfinder?format=6x6&focal=80", { kit: fakeCameraKit(PHONES.unknown) });
+  await tap(/^Approximate/);
+  await layOut({ width: 400, height: 300 });
+  await type("Width", "176");
+  await type("Distance", "2 m");
+  await gesture("onUpdate", { x: 40 });
+  // 1.76 m fills 0.8 of the short side at 2 m, so the diagonal takes in 1.1 ÷ 0.6, and 43.27 ÷ 1.833 is 23.6.
+  expect(result("calibrated-equivalent")).toBe("23.6 mm");
+  await tap("Save calibration");
+  await tap("Back");
+  expect(screen.queryByText("Approximate")).toBeNull();
+  expect((await savedShare(kit))[0]).toBeCloseTo(56 / 80 / 1.1, 3);
+
+  for (const name of ["Back", "Settings", "Reset Main camera"]) await tap(name);
+  expect(storage.read("settings").calibrations).toEqual({});
+});
+
+test("each camera has its own calibration, and a slip of the unit is refused", async () => {
+  const stored = { settings: { calibrations: { main: 24 } } };
+  const { storage } = await openCamera("/calibration", { kit: fakeCameraKit(PHONES.triple), stored });
+  await tap("Ultra-wide");
+  expect(feed().opticId).toBe("ultraWide");
+  await type("Width", "90");
+  await type("Distance", "100 in");
+  expect(screen.getByText(/should be near 13 mm/)).toBeOnTheScreen();
+  expect(control("Save calibration")).toBeDisabled();
+  await type("Distance", "100");
+  await tap("Save calibration");
+  expect(storage.read("settings").calibrations).toEqual({ main: 24, ultraWide: 14.42 });
+});

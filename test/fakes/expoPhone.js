@@ -1,0 +1,143 @@
+// Stand-ins for the Expo packages under src/device, written from their native source. They show that our side keeps
+// to what that source expects, and nothing of how a phone behaves.
+import { Component, useEffect } from "react";
+import { View } from "react-native";
+import { EMPTY_JPEG } from "./fakeCameraKit";
+
+export const phone = {};
+
+const permission = () => {
+  const answer = { granted: false, canAskAgain: true };
+  return {
+    get: jest.fn(async () => ({ ...answer })),
+    request: jest.fn(async () => Object.assign(answer, { granted: true })),
+  };
+};
+
+// Constants stand for themselves, and every call is recorded.
+function recordingGl() {
+  const calls = {
+    getProgramParameter: jest.fn(() => true),
+    getUniformLocation: (_, name) => name,
+    isTexture: () => phone.framesArrive,
+  };
+  return new Proxy(calls, { get: (_, name) => (/^[A-Z]/.test(String(name)) ? name : (calls[name] ??= jest.fn())) });
+}
+
+export const resetPhone = () =>
+  Object.assign(phone, {
+    report: undefined,
+    lensNames: [],
+    framesArrive: true,
+    awake: 0,
+    files: new Map(),
+    fileCount: 0,
+    assets: [],
+    edits: [],
+    unreleased: new Set(),
+    textures: new Set(),
+    gl: recordingGl(),
+    permissions: { camera: permission(), gallery: permission(), location: permission() },
+    shoot: jest.fn(async () => ({ uri: newFile(), width: 3000, height: 4000 })),
+    locationOn: true,
+    locate: jest.fn(async () => ({ coords: { latitude: 57.1, longitude: -3.7 } })),
+  });
+
+function newFile() {
+  const uri = `file:///cache/${++phone.fileCount}.jpg`;
+  phone.files.set(uri, EMPTY_JPEG);
+  return uri;
+}
+
+function shared(object) {
+  phone.unreleased.add(object);
+  return Object.assign(object, { release: () => phone.unreleased.delete(object) });
+}
+
+class CameraView extends Component {
+  takePictureAsync = (options) => phone.shoot(options);
+  getAvailableLensesAsync = async () => phone.lensNames;
+  render() {
+    return <View testID="camera-view" {...this.props} />;
+  }
+}
+
+class GLView extends Component {
+  componentDidMount() {
+    this.props.onContextCreate(phone.gl);
+  }
+  async createCameraTextureAsync(camera) {
+    if (!(camera instanceof CameraView)) throw new Error("Expected a camera view");
+    const texture = { id: 1 };
+    phone.textures.add(texture);
+    return texture;
+  }
+  destroyObjectAsync = async (texture) => phone.textures.delete(texture);
+  render() {
+    return <View testID="gl-view" />;
+  }
+}
+
+class File {
+  constructor(...parts) {
+    this.uri = parts.join("/");
+  }
+  bytes = async () => phone.files.get(this.uri);
+  write = (bytes) => phone.files.set(this.uri, bytes);
+  delete() {
+    if (!phone.files.delete(this.uri)) throw new Error("No such file");
+  }
+}
+
+export const PACKAGES = {
+  camera: {
+    CameraView,
+    Camera: {
+      getCameraPermissionsAsync: () => phone.permissions.camera.get(),
+      requestCameraPermissionsAsync: () => phone.permissions.camera.request(),
+    },
+  },
+  gl: { GLView },
+  fileSystem: { File, Paths: { cache: "file:///cache" } },
+  imageManipulator: {
+    FlipType: { Horizontal: "horizontal", Vertical: "vertical" },
+    SaveFormat: { JPEG: "jpeg" },
+    ImageManipulator: {
+      manipulate: () =>
+        shared({
+          crop: (rectangle) => phone.edits.push(rectangle),
+          flip: (way) => phone.edits.push(way),
+          renderAsync: async () => shared({ saveAsync: async () => ({ uri: newFile() }) }),
+        }),
+    },
+  },
+  keepAwake: {
+    useKeepAwake: function useKeepAwake() {
+      useEffect(() => {
+        phone.awake += 1;
+        return () => void (phone.awake -= 1);
+      }, []);
+    },
+  },
+  location: {
+    Accuracy: { High: 4 },
+    getForegroundPermissionsAsync: () => phone.permissions.location.get(),
+    requestForegroundPermissionsAsync: () => phone.permissions.location.request(),
+    hasServicesEnabledAsync: async () => phone.locationOn,
+    getCurrentPositionAsync: (options) => phone.locate(options),
+  },
+  mediaLibrary: {
+    getPermissionsAsync: (...scope) => phone.permissions.gallery.get(...scope),
+    requestPermissionsAsync: (...scope) => phone.permissions.gallery.request(...scope),
+    Asset: { create: async (uri) => phone.assets.push(phone.files.get(uri)) },
+  },
+  sensors: {
+    Accelerometer: {
+      setUpdateInterval() {},
+      addListener(listener) {
+        phone.tilt = listener;
+        return { remove: () => (phone.tilt = null) };
+      },
+    },
+  },
+};

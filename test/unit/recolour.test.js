@@ -1,0 +1,32 @@
+import { MONO_MATRIX } from "../../src/maths/colourMatrix";
+
+// The same Skia calls, on its WebAssembly build, which draws real pixels here.
+jest.mock("@shopify/react-native-skia", () => ({
+  ...require("@shopify/react-native-skia/lib/commonjs/skia/types"),
+  Skia: require("@shopify/react-native-skia/lib/commonjs/skia/web").JsiSkApi(global.CanvasKit),
+}));
+
+beforeAll(() => require("@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb").LoadSkiaWeb());
+
+const INVERSION = [-1, 0, 0, 0, 1, 0, -1, 0, 0, 1, 0, 0, -1, 0, 1, 0, 0, 0, 1, 0];
+
+test.each([
+  ["mono", MONO_MATRIX, [117, 117, 117]],
+  ["an inversion", INVERSION, [55, 155, 215]],
+])("Skia passes a JPEG through %s", (_, matrix, expected) => {
+  const { AlphaType, ColorType, ImageFormat, Skia } = require("@shopify/react-native-skia");
+  const { recolour } = require("../../src/device/recolour");
+  const surface = Skia.Surface.Make(48, 32);
+  surface.getCanvas().clear(Skia.Color("rgb(200, 100, 40)"));
+  const jpeg = recolour(surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, 100), matrix);
+
+  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(jpeg));
+  const pixel = image.readPixels(47, 31, {
+    width: 1,
+    height: 1,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  expect([jpeg[0], jpeg[1], image.width(), image.height()]).toEqual([0xff, 0xd8, 48, 32]);
+  expected.forEach((value, channel) => expect(Math.abs(pixel[channel] - value)).toBeLessThanOrEqual(2));
+});
