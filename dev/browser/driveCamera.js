@@ -1,0 +1,34 @@
+const { control } = require("./drive");
+
+/** Presses the shutter in one quick burst, does `meanwhile`, and returns the downloads once all have begun. */
+async function takePhotos(page, count = 1, meanwhile) {
+  const downloads = [];
+  await control(page, "Shutter").click({ trial: true });
+  const all = page.waitForEvent("download", {
+    predicate: (download) => downloads.push(download) === count,
+    timeout: 100000,
+  });
+  await control(page, "Shutter").evaluate((shutter, presses) => {
+    for (let press = 0; press < presses; press++) shutter.click();
+  }, count);
+  await meanwhile?.();
+  await all;
+  return downloads;
+}
+
+/** Puts two fingers on the live view. They can then be moved to a `spread` in points, and lifted. */
+async function twoFingers(page, startingSpread) {
+  const session = await page.context().newCDPSession(page);
+  const { x, y, width, height } = await page.getByTestId("live-view").boundingBox();
+  const touch = (type, spread) =>
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: spread
+        ? [-1, 1].map((side, id) => ({ id, x: x + (width + side * spread) / 2, y: y + height / 2 }))
+        : [],
+    });
+  await touch("touchStart", startingSpread);
+  return { spread: (spread) => touch("touchMove", spread), lift: () => touch("touchEnd") };
+}
+
+module.exports = { takePhotos, twoFingers };

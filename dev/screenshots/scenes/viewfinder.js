@@ -1,0 +1,87 @@
+const { control, tap, type } = require("../../browser/drive");
+const { hillsVideo } = require("../../browser/videos");
+const { LONG_NAMES, SAMPLE_KIT } = require("../../sampleData");
+
+const FIELD_LENS = "/viewfinder?set=field&focal=150";
+const LONG_KIT = {
+  customFormats: [{ id: "own", name: LONG_NAMES[0], widthMm: 90, heightMm: 60, group: "medium", createdAt: "" }],
+  lensSets: [{ id: "long", name: LONG_NAMES[1], formatId: "own", order: 0 }],
+  lenses: [{ id: "fish", setId: "long", focalMm: 37.5, kind: "fisheye", label: LONG_NAMES[2], order: 0 }],
+};
+
+const hold = (page, name) => control(page, name).click({ delay: 800 });
+
+async function reloadWith(page, script) {
+  await page.addInitScript(script);
+  await page.reload();
+}
+
+const live = (name, address, stored, act) => ({
+  name: `viewfinder-${name}`,
+  address,
+  stored,
+  video: hillsVideo,
+  async act(page) {
+    await page.getByTestId("frame").waitFor();
+    await act?.(page);
+  },
+});
+
+const calibration = (name, width, distance) => ({
+  name: `viewfinder-calibration-${name}`,
+  address: "/calibration",
+  video: hillsVideo,
+  async act(page) {
+    await type(page, "Width", width);
+    await type(page, "Distance", distance);
+    await page.waitForFunction(() => document.querySelector("video")?.currentTime > 0);
+  },
+});
+
+module.exports = [
+  live("empty", "/viewfinder"),
+  live("mono", FIELD_LENS, { ...SAMPLE_KIT, settings: { monoView: true, calibrations: { main: 26 } } }),
+  live("portrait-hidden", FIELD_LENS, { ...SAMPLE_KIT, settings: { maskStyle: "hide", portraitFrame: true } }),
+  live("too-wide", "/viewfinder?format=6x17&focal=150"),
+  live("long-names", "/viewfinder?set=long", LONG_KIT),
+  live("bad-link", "/viewfinder?format=6x6&focal=wide", SAMPLE_KIT),
+  live("no-location", FIELD_LENS, { ...SAMPLE_KIT, settings: { geotag: true } }, async (page) => {
+    await tap(page, "Shutter");
+    await page.getByText(/^Location unavailable/).waitFor();
+  }),
+  live("lenses", FIELD_LENS, SAMPLE_KIT, (page) => hold(page, /^Lens:/)),
+  live("focal-error", "/viewfinder", {}, async (page) => {
+    await hold(page, /^Lens:/);
+    await tap(page, "Try another focal length");
+    await type(page, "Focal length", "9000");
+  }),
+  live("sets", FIELD_LENS, SAMPLE_KIT, (page) => tap(page, "Lens sets")),
+  live("plain", FIELD_LENS, SAMPLE_KIT, async (page) => {
+    await page.evaluate(() =>
+      document.querySelector("canvas").getContext("webgl").getExtension("WEBGL_lose_context").loseContext(),
+    );
+    await page.getByText("Plain preview").waitFor();
+  }),
+  {
+    name: "viewfinder-busy",
+    address: "/viewfinder",
+    async act(page) {
+      await reloadWith(page, () => (navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error("In use"))));
+      await control(page, "Try again").waitFor();
+    },
+  },
+  {
+    name: "viewfinder-denied",
+    address: "/viewfinder",
+    permissions: [],
+    act: (page) => control(page, "Open settings").waitFor(),
+  },
+  calibration("empty", "", ""),
+  calibration("filled", "102", "200"),
+  calibration("error", "102", "2"),
+  {
+    name: "viewfinder-settings",
+    address: "/settings",
+    stored: { settings: { geotag: true, calibrations: { main: 25.5 } } },
+  },
+];
