@@ -1,4 +1,4 @@
-import { JPEG_QUALITY } from "./jpegQuality";
+import { drawnJpeg } from "./drawnJpeg";
 
 function recolour(context, m) {
   const image = context.getImageData(0, 0, context.canvas.width, context.canvas.height);
@@ -19,14 +19,13 @@ function recolour(context, m) {
 export const photos = {
   async print(shot, { crop: { x, y, width, height }, mirror, matrix }) {
     const bitmap = await createImageBitmap(shot.blob, x, y, width, height);
-    const context = new OffscreenCanvas(width, height).getContext("2d", { alpha: false, willReadFrequently: true });
-    if (mirror === "x") context.setTransform(-1, 0, 0, 1, width, 0);
-    if (mirror === "y") context.setTransform(1, 0, 0, -1, 0, height);
-    context.drawImage(bitmap, 0, 0);
-    bitmap.close();
-    if (matrix) recolour(context, matrix);
-    const blob = await context.canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
-    return new Uint8Array(await blob.arrayBuffer());
+    return drawnJpeg(bitmap, (context) => {
+      if (mirror === "x") context.setTransform(-1, 0, 0, 1, width, 0);
+      if (mirror === "y") context.setTransform(1, 0, 0, -1, 0, height);
+      context.drawImage(bitmap, 0, 0);
+      bitmap.close();
+      if (matrix) recolour(context, matrix);
+    });
   },
   discard: (shot) => void delete shot.blob,
 };

@@ -55,6 +55,8 @@ export function createPainter(gl, { arrivesMirrored }) {
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MIN_FILTER, gl.LINEAR);
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_S, gl.CLAMP_TO_EDGE);
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_T, gl.CLAMP_TO_EDGE);
+    // It also replaces the view's framebuffer whenever the view is resized.
+    gl.bindFramebuffer(gl.FRAMEBUFFER, null);
     gl.viewport(0, 0, pixels.width, pixels.height);
     gl.uniform2f(reach, Boolean(mirror) === arrivesMirrored ? source.width : -source.width, -source.height);
     const matrix = colour?.current ?? UNCHANGED;
