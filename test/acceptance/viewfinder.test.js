@@ -58,6 +58,14 @@ test("a lens added to an empty set is in the viewfinder on return", async () => 
   expect(screen.queryByText("Add lenses")).toBeNull();
 });
 
+test("so is the first lens of a set for another format", async () => {
+  await openCamera("/viewfinder", { stored: storedSets({ bare: ["6x6", []] }) });
+  for (const name of ["Add lenses", /^bare/, "Add a lens"]) await tap(name);
+  await type("Focal length", "50");
+  for (const name of [/^(Save|Add)/, "Back", "Back"]) await tap(name);
+  expect(labels()).toEqual(["6×6", "50 mm"]);
+});
+
 test("the format cycle holds the major formats, and those with a set or made by the user", async () => {
   const customFormats = [{ id: "own", name: "Pinhole", widthMm: 90, heightMm: 60, group: "medium", createdAt: "" }];
   await openCamera("/viewfinder", { stored: { ...storedSets({ pano: ["xpan", [45]] }), customFormats } });

@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { fakeCameraKit, holdUp, PHONES } from "../fakes/fakeCameraKit";
+import { fakeCameraKit, feed, holdUp, PHONES } from "../fakes/fakeCameraKit";
 import { control, result, tap } from "../support/driveApp";
-import { feed, layOut, openCamera, pressShutter, setAppState, storedSets } from "../support/driveCamera";
+import { layOut, openCamera, pressShutter, setAppState, storedSets } from "../support/driveCamera";
 import { readTags } from "../support/readTags";
 
 const SQUARE = "/viewfinder?format=6x6&focal=80";

@@ -1,17 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
-import { fakeCameraKit, PHONES } from "../fakes/fakeCameraKit";
+import { fakeCameraKit, feed, PHONES } from "../fakes/fakeCameraKit";
 import { control, result, tap, type } from "../support/driveApp";
-import {
-  feed,
-  gesture,
-  layOut,
-  openCamera,
-  pressShutter,
-  STAGE,
-  storedSets,
-  styleOf,
-  turnOf,
-} from "../support/driveCamera";
+import { gesture, layOut, openCamera, pressShutter, STAGE, storedSets, styleOf, turnOf } from "../support/driveCamera";
 
 const near = (...values) => values.map((value) => expect.closeTo(value, 2));
 
@@ -67,15 +57,17 @@ test.each([
   }
 });
 
-test("a pinch that hovers where two cameras meet does not flip between them", async () => {
+test("a pinch that hovers where two cameras meet neither flips between them nor moves the frame", async () => {
   await openCamera("/viewfinder?format=4x5&focal=100", { kit: fakeCameraKit(PHONES.dual) });
   const seen = [];
+  const frame = styleOf("frame");
   // The main camera holds 120 mm of film from 120.2 mm.
   for (const scale of [1.18, 1.24, 1.18, 1.35, 1.24, 1.35, 1.18]) {
     await gesture("onUpdate", { scale });
-    seen.push(`${feed().opticId} ${styleOf("frame").left}`);
+    seen.push(feed().opticId);
+    expect(styleOf("frame")).toEqual(frame);
   }
-  expect(seen.join()).toBe("ultraWide 23,ultraWide 23,ultraWide 23,main 23,main 23,main 23,ultraWide 23");
+  expect(seen.join()).toBe("ultraWide,ultraWide,ultraWide,main,main,main,ultraWide");
 });
 
 test("a calibration replaces the assumed camera, and can be reset", async () => {

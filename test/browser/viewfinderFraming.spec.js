@@ -7,7 +7,7 @@ import { bytesOf, pixelsOf, test } from "./filmedTest";
 
 const SIDEWAYS = { width: 1280, height: 960 };
 const UPRIGHT = { width: 960, height: 1280 };
-// Clear of the frame's own white line.
+// Clear of the frame's own white line, and of the seams between the chart's colours.
 const INSET = 4;
 
 /** The share of the camera's picture that an image holds, judged only by how large the chart's square is in it. */
@@ -19,8 +19,8 @@ function shareIn({ width, height, at }, camera) {
     );
   const square = CHART_SQUARE * Math.min(camera.width, camera.height);
   return [
-    (width / run(width, (x) => at(x, height / 2))) * (square / camera.width),
-    (height / run(height, (y) => at(width / 2, y))) * (square / camera.height),
+    (width / run(width, (x) => at(x, height / 2 - INSET))) * (square / camera.width),
+    (height / run(height, (y) => at(width / 2 - INSET, y))) * (square / camera.height),
   ];
 }
 
@@ -64,7 +64,8 @@ for (const [camera, query, share, { turn, tooWide } = {}] of [
   });
 }
 
-test.use({ filming: { video: () => chartVideo(UPRIGHT) } });
+// Wide enough that one pixel of a screenshot is well under 1% of a panoramic frame.
+test.use({ viewport: { width: 720, height: 1000 }, filming: { video: () => chartVideo(UPRIGHT) } });
 
 test("mono is neutral, and is saved as it is shown", async ({ page }) => {
   await openApp(page, "/viewfinder");
@@ -75,8 +76,8 @@ test("mono is neutral, and is saved as it is shown", async ({ page }) => {
   expect(saved[1][0] - saved[2][0]).toBeGreaterThan(30);
 });
 
-test("without WebGL the plain preview says so, and frames just as truly", async ({ page }) => {
-  await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+test("when the shader fails, the plain preview says so, and frames just as truly", async ({ page }) => {
+  await page.addInitScript(() => (WebGLRenderingContext.prototype.linkProgram = () => {}));
   await openApp(page, "/viewfinder?format=6x6&focal=80");
   await expect(page.getByText("Plain preview")).toBeVisible();
   await expectShare(page, UPRIGHT, [0.701, 0.526]);

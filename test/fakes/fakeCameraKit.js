@@ -1,4 +1,4 @@
-import { createElement, useEffect } from "react";
+import { useEffect } from "react";
 
 export const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 4, 0, 0, 0xff, 0xd9);
 
@@ -10,6 +10,11 @@ export const PHONES = {
   dual: [ULTRA_WIDE, MAIN],
   triple: [ULTRA_WIDE, MAIN, { id: "telephoto", equivalentMm: 77 }],
 };
+
+const feeds = [];
+
+/** What the running CameraFeed was last given, or undefined while the camera is off. */
+export const feed = () => feeds.at(-1);
 
 const allow = () => jest.fn(async () => ({ granted: true }));
 
@@ -32,7 +37,11 @@ export function fakeCameraKit(cameras = PHONES.single) {
     CameraFeed({ optic: { id }, look, onReport, onSteady }) {
       useEffect(() => onReport({ cameras, aspect: 3 / 4 }), [onReport]);
       useEffect(() => onSteady(() => kit.shoot(id)), [id, onSteady]);
-      return createElement("View", { testID: "feed", opticId: id, look, onReport });
+      useEffect(() => {
+        feeds.push({ opticId: id, look, onReport });
+        return () => feeds.pop();
+      });
+      return null;
     },
     cameraPermission: { ask: allow(), check: allow() },
     photos: {

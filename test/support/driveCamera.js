@@ -7,7 +7,7 @@ import { control, openApp, result } from "./driveApp";
 
 export const STAGE = { width: 390, height: 600 };
 
-/** Jest lays nothing out, so this gives a size to every view that asks for one. */
+/** Jest lays nothing out, so this gives a size to every view that useStageSize measures. */
 export const layOut = (layout = STAGE) =>
   act(async () =>
     screen.root
@@ -22,9 +22,6 @@ export async function openCamera(address, { kit = fakeCameraKit(), ...options } 
 }
 
 export const labels = () => ["format-label", "focal-label"].map(result);
-
-/** What the fake CameraFeed was given, or undefined while the camera is off. */
-export const feed = () => screen.queryByTestId("feed", { includeHiddenElements: true })?.props;
 
 export const styleOf = (testID) => StyleSheet.flatten(screen.getByTestId(testID).props.style);
 

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
 import { useSetting } from "../../hooks/useSaved";
 
 const SHADES = { dim: "rgba(0, 0, 0, 0.6)", hide: "black" };
@@ -8,8 +8,8 @@ const LINE = 1.5;
 export default function FrameMask({ stage, frame, overflows }) {
   const [maskStyle] = useSetting("maskStyle");
   const shade = { position: "absolute", backgroundColor: SHADES[maskStyle] };
-  // Whole points, or the shades would show seams where they meet.
-  const [x, y] = ["width", "height"].map((side) => Math.round((stage[side] - frame[side]) / 2));
+  // Whole pixels, or the shades would show seams where they meet.
+  const [x, y] = ["width", "height"].map((side) => PixelRatio.roundToNearestPixel((stage[side] - frame[side]) / 2));
   const [upright, level] = [overflows.width, overflows.height].map((open) => (open ? 0 : LINE));
   return (
     <View className="absolute inset-0" style={{ pointerEvents: "none" }}>

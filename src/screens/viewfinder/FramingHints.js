@@ -9,8 +9,7 @@ export default function FramingHints({ framing, camera, plan, open }) {
       : "Hold the phone upright to fit it";
 
   function addLenses() {
-    // Without a focal length of its own, the view takes up the first lens that is added.
-    framing.chooseStop();
+    framing.expectLenses();
     if (set?.formatId === gate.formatId) open("LensSet", { id: set.id });
     else open("LensSets");
   }

@@ -41,7 +41,8 @@ function Viewfinder({ route, navigation }) {
 
   return (
     <CameraPage title="Viewfinder">
-      <View className="flex-1 pt-[70px]">
+      {/* Room for the badges, which held sideways lie at both ends. */}
+      <View className={turns % 2 ? "flex-1 py-[35px]" : "flex-1 pt-[70px]"}>
         <PinchArea className="flex-1" onLayout={measureStage} onPinch={framing.pinch} onPinchEnd={framing.endPinch}>
           {stage && (
             <LiveView

@@ -35,12 +35,15 @@ export function useFraming(params) {
   const apply = useApply();
   const sets = useLensSets();
   const defaultGate = useDefaultGate();
-  const [choice, setChoice] = useState(() => openingChoice(params, sets, saved.getState()));
+  const [made, setChoice] = useState(() => openingChoice(params, sets, saved.getState()));
   const [pinchScale, setPinchScale] = useState(null);
 
+  const filled = sets.filter((each) => each.gate && each.lenses.length);
+  const added = made.filledBefore && filled.find(({ id }) => !made.filledBefore.includes(id));
+  const choice = added ? { ...choiceOf(added), setId: added.id } : made;
   const gate = useGate(choice) ?? ownSet(sets, defaultGate)?.gate ?? defaultGate;
   const chosenSet = sets.find(({ id }) => id === choice.setId);
-  const set = chosenSet ?? ownSet(sets, gate);
+  const set = chosenSet?.lenses.length || chosenSet?.formatId === gate.formatId ? chosenSet : ownSet(sets, gate);
   const owned = set?.lenses ?? [];
   const lenses = owned.length ? owned : usualLenses(gate);
   const stop = chosenStop(choice, owned, gate);
@@ -77,6 +80,8 @@ export function useFraming(params) {
       const own = set?.formatId === format.formatId ? set : ownSet(sets, format);
       chooseGate(own?.gate ?? format, own);
     },
+    // Whichever set gets its first lens next takes over, whatever its format.
+    expectLenses: () => setChoice({ ...choice, filledBefore: filled.map(({ id }) => id) }),
     pinch: setPinchScale,
     endPinch(scale) {
       const settled = settledStop(owned, pinched(stop.focalMm, scale, gate));
