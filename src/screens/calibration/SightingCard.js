@@ -58,7 +58,7 @@ export default function SightingCard({ widthMm, distanceMm }) {
           onChange={setCameraId}
         />
       )}
-      <View className="-mx-4 aspect-[4/3] bg-black" onLayout={measureStage}>
+      <View className="-mx-4 bg-black" style={{ aspectRatio: 4 / 3 }} onLayout={measureStage}>
         {stage && (
           <LiveView
             label="The camera’s view, between two lines"
