@@ -14,7 +14,7 @@ export default function DockButton({ title, brief = title, icon, on, lit = on, t
       haptic="light"
       {...(on !== undefined && { role: "switch", "aria-checked": on })}
       className={joinClasses(
-        "h-12 flex-1 items-center justify-center rounded-field px-1",
+        "min-h-12 flex-1 items-center justify-center rounded-field px-1",
         lit ? "bg-night-accent" : "bg-night-card",
       )}
       {...button}
@@ -22,9 +22,12 @@ export default function DockButton({ title, brief = title, icon, on, lit = on, t
       <View className="max-w-full items-center" style={levelled(turns)}>
         {sideways && <GlyphIcon name={icon} size={18} tone={lit ? "on-accent" : "ink"} />}
         <ThemedText
-          numberOfLines={1}
           maxFontSizeMultiplier={1.15}
-          className={joinClasses("font-bold", sideways ? "text-2xs" : "text-sm", lit ? "text-black" : "text-white")}
+          className={joinClasses(
+            "text-center font-bold",
+            sideways ? "text-2xs" : "text-sm",
+            lit ? "text-black" : "text-white",
+          )}
         >
           {sideways ? brief : title}
         </ThemedText>

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import CameraAccess from "../../components/camera/CameraAccess";
 import Card from "../../components/Card";
 import Field from "../../components/Field";
@@ -11,10 +11,24 @@ import { useSetting } from "../../hooks/useSaved";
 import { readDistance } from "../../utils/inputRules";
 import SightingCard from "./SightingCard";
 
+// With larger text than this, a label and its unit no longer fit half a row.
+const SIDE_BY_SIDE_SCALE = 1.3;
+
 function useDistanceField(label, unit) {
+  const { fontScale } = useWindowDimensions();
   const [text, setText] = useState("");
   const { value, error } = readDistance(text, label, unit);
-  return [value, { label, unit, error, value: text, onChangeText: setText, className: "grow basis-2/5" }];
+  return [
+    value,
+    {
+      label,
+      unit,
+      error,
+      value: text,
+      onChangeText: setText,
+      className: fontScale > SIDE_BY_SIDE_SCALE ? "w-full" : "grow basis-2/5",
+    },
+  ];
 }
 
 function Calibration() {
