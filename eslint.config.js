@@ -27,7 +27,6 @@ const DEVICE_PACKAGES = [
   "expo-keep-awake",
   "expo-location",
   "expo-media-library",
-  "expo-screen-orientation",
   "expo-sensors",
 ];
 

@@ -14,7 +14,7 @@ function Toast({ message, onExpire }) {
     return () => clearTimeout(timer);
   }, [message, onExpire]);
   return (
-    <View className="max-w-full rounded-sheet border border-white/20 bg-black/85 px-5 py-3">
+    <View className="max-w-full rounded-sheet border border-white/20 bg-night-card px-5 py-3">
       <ThemedText variant="label" className="text-center text-white">
         {message}
       </ThemedText>

@@ -1,37 +1,40 @@
 import { deferred } from "../components/deferred";
 import ConversionScreen from "../screens/conversion/ConversionScreen";
 import HomeScreen from "../screens/home/HomeScreen";
-import { DARKROOM_ROUTES } from "./routes/darkroomRoutes";
-import { EXPOSURE_ROUTES } from "./routes/exposureRoutes";
-import { NEGATIVE_ROUTES } from "./routes/negativeRoutes";
-import { VIEWFINDER_ROUTES } from "./routes/viewfinderRoutes";
+
+const lazyRoute = (name, path, title, importScreen) => ({ name, path, title, component: deferred(importScreen) });
+
+/** The route to the screen that cameraScreens.js exports under this name. */
+const cameraRoute = (name, path, title) => ({
+  ...lazyRoute(name, path, title, async () => ({ default: (await import("./cameraScreens"))[name] })),
+  options: { contentStyle: { backgroundColor: "black" } },
+});
 
 // Paths are public: docs/addresses.md lists them.
 export const ROUTES = [
   { name: "Home", path: "", title: "Swingback", component: HomeScreen },
   { name: "Conversion", path: "conversion", title: "35 mm Conversion", component: ConversionScreen },
-  {
-    name: "LensSets",
-    path: "lens-sets",
-    title: "Lens Sets",
-    component: deferred(() => import("../screens/lensSets/LensSetsScreen")),
-  },
-  {
-    name: "LensSet",
-    path: "lens-set",
-    title: "Lens Set",
-    component: deferred(() => import("../screens/lensSets/LensSetScreen")),
-  },
-  {
-    name: "Settings",
-    path: "settings",
-    title: "Settings",
-    component: deferred(() => import("../screens/settings/SettingsScreen")),
-  },
-  ...EXPOSURE_ROUTES,
-  ...DARKROOM_ROUTES,
-  ...VIEWFINDER_ROUTES,
-  ...NEGATIVE_ROUTES,
+  lazyRoute("Bellows", "bellows", "Bellows Extension", () => import("../screens/bellows/BellowsScreen")),
+  lazyRoute("Reciprocity", "reciprocity", "Reciprocity", () => import("../screens/reciprocity/ReciprocityScreen")),
+  lazyRoute(
+    "FilmProfiles",
+    "film-profiles",
+    "Film Profiles",
+    () => import("../screens/reciprocity/FilmProfilesScreen"),
+  ),
+  lazyRoute("Developer", "developer", "Developer", () => import("../screens/developer/DeveloperScreen")),
+  lazyRoute("Time", "time", "Time Calculator", () => import("../screens/time/TimeScreen")),
+  lazyRoute(
+    "DevProfiles",
+    "development-profiles",
+    "Development Profiles",
+    () => import("../screens/time/DevProfilesScreen"),
+  ),
+  lazyRoute("LensSets", "lens-sets", "Lens Sets", () => import("../screens/lensSets/LensSetsScreen")),
+  lazyRoute("LensSet", "lens-set", "Lens Set", () => import("../screens/lensSets/LensSetScreen")),
+  lazyRoute("Settings", "settings", "Settings", () => import("../screens/settings/SettingsScreen")),
+  cameraRoute("Viewfinder", "viewfinder", "Viewfinder"),
+  cameraRoute("Calibration", "calibration", "Calibration"),
 ];
 
 export const LINKING = {

@@ -29,7 +29,7 @@ export const removeCustomFormat = (id, heir) =>
 
 // The remembered choices go too, or the new default would never be seen.
 export const chooseDefaultFormat = (formatId) =>
-  editSettings({ defaultFormatId: formatId, lastConversion: null, lastLensSetId: null });
+  editSettings({ defaultFormatId: formatId, lastConversion: null, lastFraming: null, lastLensSetId: null });
 
 const RECENT_GATES = 4;
 

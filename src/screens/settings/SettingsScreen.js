@@ -4,7 +4,6 @@ import ScreenFrame from "../../components/ScreenFrame";
 import ScrollPage from "../../components/ScrollPage";
 import { useDefaultGate } from "../../hooks/useGate";
 import { useApply } from "../../hooks/useSaved";
-import { editSettings, together } from "../../state/changes";
 import { chooseDefaultFormat } from "../../state/formatChanges";
 import AboutCard from "./AboutCard";
 import CameraCards from "./CameraCards";
@@ -22,9 +21,7 @@ export default function SettingsScreen() {
             purpose="Default format"
             gate={defaultGate}
             inset
-            onPick={({ formatId }) =>
-              apply(together(chooseDefaultFormat(formatId), editSettings({ lastFraming: null })))
-            }
+            onPick={({ formatId }) => apply(chooseDefaultFormat(formatId))}
           />
           <CustomFormats />
         </Card>
