@@ -26,7 +26,7 @@ export default function AppShell({ devices }) {
   }, [devices]);
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: palette.page }}>
       <StatusBar style="auto" />
       {services && (
         <ServicesContext value={services}>

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCalmMotion } from "../hooks/useCalmMotion";
 import { usePalette } from "../hooks/usePalette";
 import { PALETTES } from "../theme/tokens";
+import DrawnLater from "./DrawnLater";
 import FaultBoundary from "./FaultBoundary";
 import { LINKING, ROUTES } from "./routes";
 
@@ -11,7 +12,7 @@ const Stack = createNativeStackNavigator();
 // Keyed by its parameters, a screen reads them once, as initial state, and starts afresh when a new address arrives.
 const guardedScreen = ({ route, navigation, children }) => (
   <FaultBoundary key={JSON.stringify(route.params)} onLeave={() => navigation.reset({ routes: [{ name: "Home" }] })}>
-    {children}
+    <DrawnLater urgent={navigation.isFocused()}>{children}</DrawnLater>
   </FaultBoundary>
 );
 
