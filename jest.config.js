@@ -20,6 +20,7 @@ const phone = (platform) => ({
 module.exports = {
   // The first test of a file pays for compiling the screens that it opens.
   testTimeout: 120000,
+  globalSetup: "<rootDir>/test/support/compilePhoneStyles.js",
   projects: [
     {
       displayName: "unit",

@@ -1,5 +1,7 @@
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
+import { readFileSync } from "node:fs";
+import { registerCSS, setupAllComponents } from "react-native-css-interop/test";
 import "./seedProperties";
 
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
@@ -7,3 +9,9 @@ jest.mock("react-native-safe-area-context", () => require("react-native-safe-are
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
 
 configure({ asyncUtilTimeout: 10000 });
+
+// Classes go through nativewind's phone runtime, which Jest would otherwise skip, and which no browser test reaches.
+beforeEach(() => {
+  setupAllComponents();
+  registerCSS(readFileSync("build/phone.css", "utf8"), { inlineRem: 16 });
+});
