@@ -5,9 +5,11 @@ import ConfirmModal from "./ConfirmModal";
 import Field from "./Field";
 import SheetModal from "./SheetModal";
 
+// Not yet wrong: 0 is on its way to 0.7.
+const UNFINISHED = /^0?[.,]?$/;
+
 function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
   const [typed, setTyped] = useState({});
-  const [current, setCurrent] = useState();
   const [attempted, setAttempted] = useState(false);
 
   const entries = fields.map(({ name, read, initial, optional, half, ...props }) => {
@@ -20,7 +22,6 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
   function type(name, text) {
     const next = { ...typed, [name]: text };
     setTyped(next);
-    setCurrent(name);
     onEdit(fields.some((field) => field.name in next && next[field.name] !== (field.initial ?? "")));
   }
 
@@ -39,8 +40,7 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
             {...props}
             className={half ? "grow basis-2/5" : "w-full"}
             value={text}
-            // What is still being typed may yet come right, as 0 does on its way to 0.7.
-            error={attempted ? fault : name !== current && error}
+            error={attempted ? fault : !UNFINISHED.test(text) && error}
             onChangeText={(next) => type(name, next)}
           />
         ))}

@@ -2,6 +2,7 @@ import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from "r
 import { FlatList, View } from "react-native";
 import { usePageScrolling } from "../hooks/usePageScrolling";
 import { createSearch } from "../utils/search";
+import GateIcon from "./GateIcon";
 import ListRow from "./ListRow";
 import SearchField from "./SearchField";
 import SheetModal from "./SheetModal";
@@ -18,6 +19,7 @@ const PickerRow = memo(function PickerRow({ option, heading, chosen, onPick }) {
       ) : null}
       <ListRow
         {...{ title, subtitle, value, detail }}
+        leading={option.gate && <GateIcon gate={option.gate} />}
         icon={chosen ? "checkmark-circle" : null}
         accessibilityState={{ selected: chosen }}
         haptic="light"

@@ -12,16 +12,16 @@ export default function GateButton({ purpose, gate, name = gate?.name ?? "Choose
     <>
       <Touchable
         label={`${purpose}: ${name}`}
-        className="flex-1 flex-row items-center self-stretch rounded-field bg-well py-2 pl-3 pr-2"
+        className="flex-1 self-stretch rounded-field bg-well px-3 py-2"
         onPress={() => setPicking(true)}
       >
-        <View className="flex-1">
+        <View className="flex-row items-center justify-between">
           <ThemedText variant="caption">{purpose}</ThemedText>
-          <ThemedText variant="strong" numberOfLines={2}>
-            {name}
-          </ThemedText>
+          <GlyphIcon name="chevron-down" tone="accent" size={16} />
         </View>
-        <GlyphIcon name="chevron-down" tone="accent" size={16} />
+        <ThemedText variant="strong" numberOfLines={2}>
+          {name}
+        </ThemedText>
       </Touchable>
       {picking && (
         <GatePickerModal
