@@ -1,10 +1,12 @@
 import { ScrollView, Text, View } from "react-native";
 import ResultCard from "../../../components/ResultCard";
 import ThemedText from "../../../components/ThemedText";
+import { matchingFocal } from "../../../maths/conversion";
 import { wholeFocalText } from "../../../utils/lensText";
 import { trimmedText } from "../../../utils/numberText";
 
-export default function ExactResult({ gate, matches }) {
+export default function ExactResult({ from, liked, gate, basis }) {
+  const matches = liked.map((likedMm) => ({ likedMm, exactMm: matchingFocal(likedMm, from, gate, basis) }));
   if (!matches.length) {
     return (
       <ResultCard className="min-h-[74px] content-center">

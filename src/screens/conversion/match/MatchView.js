@@ -1,3 +1,4 @@
+import { useDeferredValue, useMemo } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button from "../../../components/Button";
 import PageColumn from "../../../components/PageColumn";
@@ -19,20 +20,26 @@ export default function MatchView({ gate, onGate, question, onQuestion, basis, o
   const { bottom } = useSafeAreaInsets();
   const lensSets = useSaved((state) => state.lensSets);
   const from = useGate(question.from);
-  const { matches, chosenFor, choose } = useMatches({ from, liked: question.liked, gate, basis });
+  const asked = useMemo(
+    () => ({ from, liked: from && gate ? question.liked : [], gate, basis }),
+    [from, question, gate, basis],
+  );
+  // The exact figures are painted first, and the lenses near them follow.
+  const listed = useDeferredValue(asked);
+  const { matches, chosenFor, choose } = useMatches(listed);
   // One lens can be the nearest to two focal lengths.
   const kit = [...new Map(matches.flatMap((match) => chosenFor(match) ?? []).map((lens) => [lens.id, lens])).values()];
 
   function saveKit() {
     const name = freeSetName(lensSets, gate);
-    apply(addLensSet({ id: newId(), name, gate, lenses: kit }));
+    apply(addLensSet({ id: newId(), name, gate: listed.gate, lenses: kit }));
     notify(`Saved as ${name}`);
     onMode("compare");
   }
 
   return (
     <>
-      <ScrollPage answer={<ExactResult gate={gate} matches={matches} />}>
+      <ScrollPage answer={<ExactResult {...asked} />}>
         <QuestionCard {...{ from, gate, onGate, question, onQuestion, basis, onBasis }} />
         {matches.map(
           (match) =>
@@ -40,7 +47,7 @@ export default function MatchView({ gate, onGate, question, onQuestion, basis, o
               <NearLensesCard
                 key={match.likedMm}
                 match={match}
-                gate={gate}
+                gate={listed.gate}
                 chosenId={chosenFor(match)?.id}
                 onChoose={choose}
               />

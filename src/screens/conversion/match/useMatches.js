@@ -34,7 +34,7 @@ export function useMatches({ from, liked, gate, basis }) {
   const [picks, setPicks] = useState({});
   const matchOf = useMemo(() => createMatcher(from, gate, basis, lenses), [from, gate, basis, lenses]);
   return {
-    matches: from && gate ? liked.map(matchOf) : [],
+    matches: liked.map(matchOf),
     chosenFor: (match) => (match.key in picks ? picks[match.key] : safeChoice(match)),
     choose: useCallback((match, lens) => setPicks((before) => ({ ...before, [match.key]: lens })), []),
   };
