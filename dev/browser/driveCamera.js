@@ -1,9 +1,11 @@
 const { control } = require("./drive");
 
+const cameraReady = (page) => control(page, "Shutter").click({ trial: true });
+
 /** Presses the shutter in one quick burst, does `meanwhile`, and returns the downloads once all have begun. */
 async function takePhotos(page, count = 1, meanwhile) {
   const downloads = [];
-  await control(page, "Shutter").click({ trial: true });
+  await cameraReady(page);
   const all = page.waitForEvent("download", {
     predicate: (download) => downloads.push(download) === count,
     timeout: 100000,
@@ -31,4 +33,19 @@ async function twoFingers(page, startingSpread) {
   return { spread: (spread) => touch("touchMove", spread), lift: () => touch("touchEnd") };
 }
 
-module.exports = { takePhotos, twoFingers };
+/** Takes WebGL away from the live view, and waits for the plain preview. */
+async function loseGraphics(page) {
+  await page.evaluate(() =>
+    document.querySelector("canvas").getContext("webgl").getExtension("WEBGL_lose_context").loseContext(),
+  );
+  await page.getByText("Plain preview").waitFor();
+}
+
+/** Reloads with the camera in use by something else. */
+async function loseCamera(page) {
+  await page.addInitScript(() => (navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error("In use"))));
+  await page.reload();
+  await control(page, "Try again").waitFor();
+}
+
+module.exports = { cameraReady, loseCamera, loseGraphics, takePhotos, twoFingers };

@@ -1,26 +1,27 @@
 const { mkdirSync, renameSync, writeFileSync } = require("node:fs");
 const path = require("node:path");
+const { negative } = require("../film/negative");
 
 const FOLDER = path.resolve("build/videos");
 
 /** Writes a still for Chromium's fake camera to repeat 30 times a second. colourAt(x, y) gives [r, g, b]. */
 function stillVideo(name, { width, height }, colourAt) {
   const area = width * height;
-  const planes = new Uint8ClampedArray(area * 1.5);
+  const planes = new Float32Array(area * 1.5);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const [r, g, b] = colourAt(x, y);
       const chroma = area + (y >> 1) * (width / 2) + (x >> 1);
       planes[y * width + x] = 16 + 0.2568 * r + 0.5041 * g + 0.0979 * b;
-      planes[chroma] = 128 - 0.1482 * r - 0.291 * g + 0.4392 * b;
-      planes[chroma + area / 4] = 128 + 0.4392 * r - 0.3678 * g - 0.0714 * b;
+      planes[chroma] += (128 - 0.1482 * r - 0.291 * g + 0.4392 * b) / 4;
+      planes[chroma + area / 4] += (128 + 0.4392 * r - 0.3678 * g - 0.0714 * b) / 4;
     }
   }
   const file = `${FOLDER}/${name}-${width}x${height}.y4m`;
   const header = Buffer.from(`YUV4MPEG2 W${width} H${height} F30:1 Ip A1:1 C420jpeg\nFRAME\n`);
   mkdirSync(FOLDER, { recursive: true });
   // Another test worker's browser may be reading the same file.
-  writeFileSync(`${file}.${process.pid}`, Buffer.concat([header, Buffer.from(planes.buffer)]));
+  writeFileSync(`${file}.${process.pid}`, Buffer.concat([header, Buffer.from(new Uint8ClampedArray(planes).buffer)]));
   renameSync(`${file}.${process.pid}`, file);
   return file;
 }
@@ -66,4 +67,10 @@ function hillsVideo(size = { width: 960, height: 1280 }) {
   });
 }
 
-module.exports = { CHART_COLOURS, CHART_SQUARE, chartVideo, hillsVideo };
+/** A strip of film, as film/negative.js describes it. */
+function negativeVideo(strip, size = { width: 960, height: 1280 }) {
+  const name = Object.values(strip).map((value) => value.name ?? value);
+  return stillVideo(["negative", ...name].join("-"), size, negative(size, strip).seenAt);
+}
+
+module.exports = { CHART_COLOURS, CHART_SQUARE, chartVideo, hillsVideo, negativeVideo };

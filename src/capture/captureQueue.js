@@ -45,7 +45,10 @@ export function createCaptureQueue({ photos, gallery, location }, notify) {
     if (!status.getState().pending) galleryAnswer = null;
   }
 
-  /** `view` is what was on screen: { optic, aspect, share }, and any of mirror, matrix and lens (see exif.js). */
+  /**
+   * `view` is what was on screen: { optic, aspect, share }, and any of mirror, colour and lens (see exif.js). It is
+   * `fine` if its colour would stretch the faults of a usual JPEG into sight.
+   */
   function press(view, geotag) {
     const moment = { takenAt: new Date(), fix: geotag ? locate() : null };
     status.setState(({ unshot, pending, saved }) => ({
@@ -53,7 +56,7 @@ export function createCaptureQueue({ photos, gallery, location }, notify) {
       pending: pending + 1,
       saved: pending ? saved : 0,
     }));
-    const shot = shooter.shoot(view.optic.id);
+    const shot = shooter.shoot(view);
     const advance = () => status.setState(({ unshot }) => ({ unshot: unshot.slice(1) }));
     shot.then(advance, advance);
     saving = saving

@@ -20,8 +20,8 @@ export function createShooter(discard) {
     });
   }
 
-  async function expose(opticId, absencesAtPress) {
-    const shot = (await cameraWith(opticId, absencesAtPress)).shoot();
+  async function expose(view, absencesAtPress) {
+    const shot = (await cameraWith(view.optic.id, absencesAtPress)).shoot(view);
     return withinTime(SHOT_LIMIT_MS, shot).catch((error) => {
       // One that turns up too late must not leave its file behind.
       shot.then(discard).catch(() => {});
@@ -39,9 +39,9 @@ export function createShooter(discard) {
       };
     },
 
-    shoot(opticId) {
+    shoot(view) {
       const absencesAtPress = absences;
-      const shot = line.then(() => expose(opticId, absencesAtPress));
+      const shot = line.then(() => expose(view, absencesAtPress));
       line = shot.catch(() => {});
       return shot;
     },

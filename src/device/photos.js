@@ -4,14 +4,14 @@ import { JPEG_QUALITY } from "./jpegQuality";
 import { recolour } from "./recolour";
 import { removeFile } from "./removeFile";
 
-async function cropped(uri, { x, y, width, height }, mirror) {
+async function cropped(uri, { x, y, width, height }, mirror, compress) {
   const context = ImageManipulator.manipulate(uri);
   let image, file;
   try {
     context.crop({ originX: x, originY: y, width, height });
     if (mirror) context.flip(mirror === "x" ? FlipType.Horizontal : FlipType.Vertical);
     image = await context.renderAsync();
-    file = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    file = await image.saveAsync({ format: SaveFormat.JPEG, compress });
     return await new File(file.uri).bytes();
   } finally {
     image?.release();
@@ -21,10 +21,10 @@ async function cropped(uri, { x, y, width, height }, mirror) {
 }
 
 export const photos = {
-  /** The bytes of a JPEG: a shot cropped in pixels, mirrored along "x" or "y" if asked, and passed through `matrix`. */
-  async print(shot, { crop, mirror, matrix }) {
-    const jpeg = await cropped(shot.uri, crop, mirror);
-    return matrix ? recolour(jpeg, matrix) : jpeg;
+  /** The bytes of a JPEG: a shot cropped in pixels, mirrored along "x" or "y" if asked, and passed through `colour`. */
+  async print(shot, { crop, mirror, colour }) {
+    const jpeg = await cropped(shot.uri, crop, mirror, colour ? 1 : JPEG_QUALITY);
+    return colour ? recolour(jpeg, colour) : jpeg;
   },
   discard: (shot) => removeFile(shot.uri),
 };

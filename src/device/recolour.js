@@ -1,8 +1,16 @@
-import { ImageFormat, Skia } from "@shopify/react-native-skia";
+import { FilterMode, ImageFormat, MipmapMode, Skia, TileMode } from "@shopify/react-native-skia";
 import { JPEG_QUALITY } from "./jpegQuality";
 
-/** Passes a JPEG through a 4×5 colour matrix. */
-export function recolour(jpeg, matrix) {
+const BEND_SHADER = `
+uniform shader picture;
+uniform float bend;
+vec4 main(vec2 spot) {
+  vec3 value = picture.eval(spot).rgb;
+  return vec4(value / (1.0 - bend + bend * value), 1.0);
+}`;
+
+/** Passes a JPEG through a colour (see colourMatrix.js). */
+export function recolour(jpeg, { matrix, bend }) {
   // Each holds tens of megabytes, which a burst cannot leave to the garbage collector.
   const held = [];
   const hold = (object) => held[held.push(object) - 1];
@@ -11,7 +19,9 @@ export function recolour(jpeg, matrix) {
     const surface = hold(Skia.Surface.Make(image.width(), image.height()));
     const paint = hold(Skia.Paint());
     paint.setColorFilter(hold(Skia.ColorFilter.MakeMatrix(matrix)));
-    surface.getCanvas().drawImage(image, 0, 0, paint);
+    const picture = hold(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None));
+    paint.setShader(hold(hold(Skia.RuntimeEffect.Make(BEND_SHADER)).makeShaderWithChildren([bend], [picture])));
+    surface.getCanvas().drawPaint(paint);
     return hold(surface.makeImageSnapshot()).encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY * 100);
   } finally {
     held.reverse().forEach((object) => object?.dispose());

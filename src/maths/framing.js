@@ -6,11 +6,17 @@ import { equivalentFocal } from "./conversion";
 // How much of the stage the frame takes. The rest shows what lies just outside it.
 const FRAME_FILL = 0.88;
 
-const scaled = ({ width, height }, scale) => ({ width: width * scale, height: height * scale });
+export const scaled = ({ width, height }, scale) => ({ width: width * scale, height: height * scale });
 
 const shareOf = (part, whole) => ({ width: part.width / whole.width, height: part.height / whole.height });
 
 export const turned = ({ width, height }) => ({ width: height, height: width });
+
+/** A share that runs backwards along "x" or "y", if asked to. */
+export const mirrored = ({ width, height }, axis) => ({
+  width: axis === "x" ? -width : width,
+  height: axis === "y" ? -height : height,
+});
 
 /** How much of `whole` a part takes along its tighter side. Over 1, it does not fit. */
 export const fillOf = (part, whole) => Math.max(part.width / whole.width, part.height / whole.height);

@@ -7,7 +7,8 @@ const lazyRoute = (name, path, title, importScreen) => ({ name, path, title, com
 /** The route to the screen that cameraScreens.js exports under this name. */
 const cameraRoute = (name, path, title) => ({
   ...lazyRoute(name, path, title, async () => ({ default: (await import("./cameraScreens"))[name] })),
-  options: { contentStyle: { backgroundColor: "black" } },
+  // From iOS 26 a swipe anywhere goes back, which would take a drag away from a control.
+  options: { contentStyle: { backgroundColor: "black" }, fullScreenGestureEnabled: false },
 });
 
 // Paths are public: docs/addresses.md lists them.
@@ -34,6 +35,7 @@ export const ROUTES = [
   lazyRoute("LensSet", "lens-set", "Lens Set", () => import("../screens/lensSets/LensSetScreen")),
   lazyRoute("Settings", "settings", "Settings", () => import("../screens/settings/SettingsScreen")),
   cameraRoute("Viewfinder", "viewfinder", "Viewfinder"),
+  cameraRoute("Negative", "negative", "Negative Camera"),
   cameraRoute("Calibration", "calibration", "Calibration"),
 ];
 

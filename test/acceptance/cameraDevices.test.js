@@ -196,3 +196,18 @@ test.each([
   await kit.photos.print(await phone.shoot(), { crop: { x: 1, y: 2, width: 3, height: 4 }, mirror });
   expect(phone.edits).toEqual([{ originX: 1, originY: 2, width: 3, height: 4 }, flip]);
 });
+
+test("a negative is read back from a framebuffer of our own a few times a second, and never while inactive", async () => {
+  await openViewfinder({}, "/negative");
+  const sources = [];
+  phone.gl.readPixels.mockImplementation(() => sources.push(phone.gl.bindFramebuffer.mock.lastCall[1]));
+  await wait(1000);
+  await setAppState("inactive");
+  await wait(1000);
+  expect([4, 5]).toContain(sources.length);
+  expect(new Set(sources)).toEqual(new Set(["own framebuffer"]));
+  expect(phone.gl.bindFramebuffer).toHaveBeenLastCalledWith("FRAMEBUFFER", null);
+  await setAppState("active");
+  await pressShutter();
+  expect(phone.shoot).toHaveBeenCalledWith({ quality: 1 });
+});

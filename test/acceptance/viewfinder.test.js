@@ -116,12 +116,12 @@ test("a zoom stops at both ends, and a fisheye says that its frame is not true",
 
 test("the label follows a pinch and settles on a near lens, and only then is anything stored", async () => {
   const { storage } = await openCamera("/viewfinder", { stored: storedSets(FIELD) });
-  await gesture("onUpdate", { scale: 1.3 });
+  await gesture("Pinch", "onUpdate", { scale: 1.3 });
   expect(result("focal-label")).toBe("117 mm");
-  await gesture("onUpdate", { scale: 1.6 });
+  await gesture("Pinch", "onUpdate", { scale: 1.6 });
   expect(result("focal-label")).toBe("144 mm");
   expect(storage.read("settings")).toBeNull();
-  await gesture("onEnd", { scale: 1.6 });
+  await gesture("Pinch", "onEnd", { scale: 1.6 });
   expect(result("focal-label")).toBe("150 mm");
   expect(storage.read("settings").lastFraming.focalMm).toBe(150);
   await pinch(0.8);

@@ -62,14 +62,14 @@ test("each press keeps the lens, camera and colour of its moment", async () => {
   await pressShutter(2);
   await tap(/^Lens:/);
   await tap("Mono");
-  const mono = feed().look.colour.current;
+  const mono = feed().look.colourFor();
   await pressShutter();
   await tap("Mono");
   await tap(/^Format:/);
   await act(release);
 
-  expect(mono).toHaveLength(20);
-  expect(kit.saved.map(({ shot, crop, matrix }) => [shot.opticId, crop.width, matrix])).toEqual([
+  expect(mono.matrix).toHaveLength(20);
+  expect(kit.saved.map(({ shot, crop, colour }) => [shot.opticId, crop.width, colour])).toEqual([
     ["ultraWide", 2003, null],
     ["ultraWide", 2003, null],
     ["main", 2404, mono],

@@ -63,7 +63,7 @@ test("a pinch that hovers where two cameras meet neither flips between them nor 
   const frame = styleOf("frame");
   // The main camera holds 120 mm of film from 120.2 mm.
   for (const scale of [1.18, 1.24, 1.18, 1.35, 1.24, 1.35, 1.18]) {
-    await gesture("onUpdate", { scale });
+    await gesture("Pinch", "onUpdate", { scale });
     seen.push(feed().opticId);
     expect(styleOf("frame")).toEqual(frame);
   }
@@ -76,7 +76,7 @@ test("a calibration replaces the assumed camera, and can be reset", async () => 
   await layOut({ width: 400, height: 300 });
   await type("Width", "176");
   await type("Distance", "2 m");
-  await gesture("onUpdate", { x: 40 });
+  await gesture("Pan", "onUpdate", { x: 40 });
   // 1.76 m fills 0.8 of the short side at 2 m, so the diagonal takes in 1.1 ÷ 0.6, and 43.27 ÷ 1.833 is 23.6.
   expect(result("calibrated-equivalent")).toBe("23.6 mm");
   await tap("Save calibration");

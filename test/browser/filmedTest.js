@@ -12,6 +12,10 @@ export const test = base.extend({
   },
 });
 
+/** The largest difference in any channel between two lists of colours. */
+export const largestGap = (colours, others) =>
+  Math.max(...colours.flat().map((value, index) => Math.abs(value - others.flat()[index])));
+
 export const bytesOf = async (download) => readFile(await download.path());
 
 /** Decodes a JPEG or PNG to its size and at(x, y), which gives [r, g, b]. */

@@ -3,7 +3,7 @@ import { openApp, tap, type } from "../../dev/browser/drive";
 import { takePhotos, twoFingers } from "../../dev/browser/driveCamera";
 import { CHART_COLOURS, CHART_SQUARE, chartVideo } from "../../dev/browser/videos";
 import { SAMPLE_KIT } from "../../dev/sampleData";
-import { bytesOf, pixelsOf, test } from "./filmedTest";
+import { bytesOf, largestGap, pixelsOf, test } from "./filmedTest";
 
 const SIDEWAYS = { width: 1280, height: 960 };
 const UPRIGHT = { width: 960, height: 1280 };
@@ -26,8 +26,6 @@ function shareIn({ width, height, at }, camera) {
 
 const cornersOf = ({ width, height, at }) =>
   [INSET, height - INSET].flatMap((y) => [INSET, width - INSET].map((x) => at(x, y)));
-const largestGap = (colours, others) =>
-  Math.max(...colours.flat().map((value, index) => Math.abs(value - others.flat()[index])));
 
 async function savedAndLive(page) {
   const [download] = await takePhotos(page);

@@ -20,6 +20,7 @@ function recordingGl() {
     getProgramParameter: jest.fn(() => true),
     getUniformLocation: (_, name) => name,
     isTexture: () => phone.framesArrive,
+    createFramebuffer: () => "own framebuffer",
   };
   return new Proxy(calls, { get: (_, name) => (/^[A-Z]/.test(String(name)) ? name : (calls[name] ??= jest.fn())) });
 }

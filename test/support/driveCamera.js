@@ -35,13 +35,19 @@ export function pressShutter(times = 1) {
   return act(async () => Array.from({ length: times }, () => fireEvent.press(shutter)));
 }
 
-/** One step of the screen's gesture: "onUpdate" or "onEnd". */
-export const gesture = (step, event) =>
-  act(async () => screen.UNSAFE_getAllByType(GestureDetector).at(-1).props.gesture.handlers[step](event));
+/** One step, such as "onUpdate" or "onEnd", of the screen's "Pinch", "Pan" or "Tap", unless that is switched off. */
+export const gesture = (kind, step, event) =>
+  act(async () => {
+    const { config, handlers } = screen
+      .UNSAFE_getAllByType(GestureDetector)
+      .flatMap(({ props }) => props.gesture.toGestureArray())
+      .findLast(({ handlerName }) => handlerName.startsWith(kind));
+    if (config.enabled !== false) handlers[step](event, true);
+  });
 
 export async function pinch(scale) {
-  await gesture("onUpdate", { scale });
-  await gesture("onEnd", { scale });
+  await gesture("Pinch", "onUpdate", { scale });
+  await gesture("Pinch", "onEnd", { scale });
 }
 
 export const setAppState = (state) =>

@@ -103,7 +103,7 @@ test.each([
 ])("the screen's crop and mirror turn with a shot of %j", async (shotSize, crop, mirror) => {
   const { kit, press } = startQueue();
   kit.shotSize = shotSize;
-  press(1, false, { mirror: true });
+  press(1, false, { mirror: "x" });
   await wait();
   expect(kit.saved[0]).toMatchObject({ crop, mirror });
 });

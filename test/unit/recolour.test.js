@@ -1,4 +1,4 @@
-import { MONO_MATRIX } from "../../src/maths/colourMatrix";
+import { MONO } from "../../src/maths/colourMatrix";
 
 // The same Skia calls, on its WebAssembly build, which draws real pixels here.
 jest.mock("@shopify/react-native-skia", () => ({
@@ -11,14 +11,16 @@ beforeAll(() => require("@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb
 const INVERSION = [-1, 0, 0, 0, 1, 0, -1, 0, 0, 1, 0, 0, -1, 0, 1, 0, 0, 0, 1, 0];
 
 test.each([
-  ["mono", MONO_MATRIX, [117, 117, 117]],
-  ["an inversion", INVERSION, [55, 155, 215]],
-])("Skia passes a JPEG through %s", (_, matrix, expected) => {
+  ["mono", MONO, [117, 117, 117]],
+  ["an inversion", { matrix: INVERSION, bend: 0 }, [55, 155, 215]],
+  // With a bend of a half, 1 − 2v ÷ (1 + v).
+  ["a bent inversion", { matrix: INVERSION, bend: 0.5 }, [31, 111, 186]],
+])("Skia passes a JPEG through %s", (_, colour, expected) => {
   const { AlphaType, ColorType, ImageFormat, Skia } = require("@shopify/react-native-skia");
   const { recolour } = require("../../src/device/recolour");
   const surface = Skia.Surface.Make(48, 32);
   surface.getCanvas().clear(Skia.Color("rgb(200, 100, 40)"));
-  const jpeg = recolour(surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, 100), matrix);
+  const jpeg = recolour(surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, 100), colour);
 
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(jpeg));
   const pixel = image.readPixels(47, 31, {

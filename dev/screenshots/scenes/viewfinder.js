@@ -1,4 +1,5 @@
 const { control, tap, type } = require("../../browser/drive");
+const { loseCamera, loseGraphics } = require("../../browser/driveCamera");
 const { hillsVideo } = require("../../browser/videos");
 const { LONG_NAMES, SAMPLE_KIT } = require("../../sampleData");
 
@@ -10,11 +11,6 @@ const LONG_KIT = {
 };
 
 const hold = (page, name) => control(page, name).click({ delay: 800 });
-
-async function reloadWith(page, script) {
-  await page.addInitScript(script);
-  await page.reload();
-}
 
 const live = (name, address, stored, act) => ({
   name: `viewfinder-${name}`,
@@ -56,20 +52,8 @@ module.exports = [
     await type(page, "Focal length", "9000");
   }),
   live("sets", FIELD_LENS, SAMPLE_KIT, (page) => tap(page, "Lens sets")),
-  live("plain", FIELD_LENS, SAMPLE_KIT, async (page) => {
-    await page.evaluate(() =>
-      document.querySelector("canvas").getContext("webgl").getExtension("WEBGL_lose_context").loseContext(),
-    );
-    await page.getByText("Plain preview").waitFor();
-  }),
-  {
-    name: "viewfinder-busy",
-    address: "/viewfinder",
-    async act(page) {
-      await reloadWith(page, () => (navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error("In use"))));
-      await control(page, "Try again").waitFor();
-    },
-  },
+  live("plain", FIELD_LENS, SAMPLE_KIT, loseGraphics),
+  { name: "viewfinder-busy", address: "/viewfinder", act: loseCamera },
   {
     name: "viewfinder-denied",
     address: "/viewfinder",

@@ -3,11 +3,12 @@ import { View } from "react-native";
 import PageColumn from "../PageColumn";
 import DockIcon from "./DockIcon";
 
-/** Within reach of a thumb: a row of DockButtons (`children`) over Back, the `shutter` and one more `action`. */
-export default function CameraDock({ turns, shutter, action, children }) {
+/** Within reach of a thumb: anything `above`, a row of DockButtons, then Back, the `shutter` and one more `action`. */
+export default function CameraDock({ turns, above, shutter, action, children }) {
   const navigation = useNavigation();
   return (
     <PageColumn className="gap-3 py-3" style={{ maxWidth: 480 }}>
+      {above}
       {children ? <View className="flex-row gap-2">{children}</View> : null}
       <View className="h-20 flex-row items-center justify-around">
         <DockIcon icon="chevron-back" label="Back" turns={turns} onPress={navigation.goBack} />

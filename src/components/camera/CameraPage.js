@@ -23,6 +23,8 @@ export default function CameraPage({ title, children }) {
         </ThemedText>
       ) : null}
       <PaletteContext value={PALETTES.dark}>{children}</PaletteContext>
+      {/* Keeps the status bar readable over a picture that runs beneath it. */}
+      <View className="absolute left-0 right-0 top-0 bg-black/60" style={{ height: top }} />
     </View>
   );
 }

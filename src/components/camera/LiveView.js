@@ -9,9 +9,9 @@ import DockButton from "./DockButton";
 
 /**
  * The camera's picture through `optic`, at `size`, under its `children`. It shows the centred `source` share of the
- * picture, with `mirror`, through the 4×5 matrix in `colour.current`, which is read afresh for every frame.
+ * picture, with `mirror`, in the colour that `colourFor` gives for each frame (see device/camera/painter.js).
  */
-export default function LiveView({ camera, optic, size, source, mirror, colour, label, children }) {
+export default function LiveView({ camera, optic, size, source, mirror, colourFor, label, children }) {
   const { CameraFeed } = useCameraKit();
   const { attach } = useCaptureQueue();
   const focused = useIsFocused();
@@ -40,7 +40,7 @@ export default function LiveView({ camera, optic, size, source, mirror, colour, 
           <CameraFeed
             size={size}
             optic={optic}
-            look={{ source, mirror, colour }}
+            look={{ source, mirror, colourFor }}
             onReport={camera.report}
             onSteady={offer}
           />

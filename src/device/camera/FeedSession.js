@@ -58,7 +58,7 @@ export default function FeedSession({ size, optic, latest, plain, onReport, onSt
   useEffect(() => {
     if (!running) return undefined;
     // Without `exif`, both platforms report the size of the upright picture.
-    const shoot = () => cameraView.current.takePictureAsync({ quality: JPEG_QUALITY });
+    const shoot = ({ fine }) => cameraView.current.takePictureAsync({ quality: fine ? 1 : JPEG_QUALITY });
     let withdraw;
     const timer = setTimeout(() => (withdraw = onSteady(shoot)), change.done ? SETTLING_MS : LENS_CHANGE_LIMIT_MS);
     return () => {

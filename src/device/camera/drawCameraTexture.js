@@ -17,21 +17,15 @@ export function drawCameraTexture({ gl, glView, cameraView, latest, onFlowing, o
     request = requestAnimationFrame((now) => {
       keepPainting(paint);
       if (now - paintedAt < FRAME_GAP_MS || !mayUseGl()) return;
+      const first = paintedAt === -Infinity;
+      // On both platforms the name becomes a texture with the first frame, so long as nothing here binds it sooner.
+      if (first && !gl.isTexture(texture)) return;
       paintedAt = now;
       const { look, size } = latest.current;
       const [width, height] = [size.width, size.height].map((side) => PixelRatio.getPixelSizeForLayoutSize(side));
-      gl.bindTexture(gl.TEXTURE_2D, texture);
-      paint(look, { width, height });
+      paint(texture, look, { width, height });
       gl.endFrameEXP();
-    });
-  }
-
-  // On both platforms the name becomes a texture with the first frame, so long as nothing here binds it sooner.
-  function awaitFirstFrame(paint) {
-    request = requestAnimationFrame(() => {
-      if (!mayUseGl() || !gl.isTexture(texture)) return awaitFirstFrame(paint);
-      keepPainting(paint);
-      return onFlowing();
+      if (first) onFlowing();
     });
   }
 
@@ -39,7 +33,7 @@ export function drawCameraTexture({ gl, glView, cameraView, latest, onFlowing, o
     const paint = createPainter(gl, { arrivesMirrored: true });
     texture = await glView.createCameraTextureAsync(cameraView);
     if (stopped) release();
-    else awaitFirstFrame(paint);
+    else keepPainting(paint);
   }
 
   start().catch(() => stopped || onUndrawable());

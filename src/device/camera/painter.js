@@ -1,24 +1,30 @@
+import { UNCHANGED } from "../../maths/colourMatrix";
+import { mirrored } from "../../maths/framing";
+import { CELLS, GRID_SIDE } from "../../maths/sampleGrid";
+
 const VERTEX_SHADER = `
 attribute vec2 corner;
-uniform vec2 reach;
+uniform vec2 centre, reach;
 varying vec2 spot;
 void main() {
-  spot = 0.5 + 0.5 * corner * reach;
+  spot = centre + 0.5 * corner * reach;
   gl_Position = vec4(corner, 0.0, 1.0);
 }`;
 
 const FRAGMENT_SHADER = `
 precision highp float;
-uniform sampler2D picture;
+uniform highp sampler2D picture;
 uniform vec4 red, green, blue;
+uniform float bend;
 varying vec2 spot;
 void main() {
-  vec4 seen = vec4(texture2D(picture, spot).rgb, 1.0);
+  vec3 value = texture2D(picture, spot).rgb;
+  vec4 seen = vec4(value / (1.0 - bend + bend * value), 1.0);
   vec2 inside = step(abs(spot - 0.5), vec2(0.5));
   gl_FragColor = vec4(vec3(dot(red, seen), dot(green, seen), dot(blue, seen)) * inside.x * inside.y, 1.0);
 }`;
 
-const UNCHANGED = [1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0];
+const GRID = { width: GRID_SIDE, height: GRID_SIDE };
 
 function linkedProgram(gl) {
   const program = gl.createProgram();
@@ -36,9 +42,21 @@ function linkedProgram(gl) {
   return program;
 }
 
+// The view's own framebuffer cannot stand in: expo-gl leaves its format, and whether it can be read, to the platform.
+function gridFramebuffer(gl) {
+  const [texture, framebuffer] = [gl.createTexture(), gl.createFramebuffer()];
+  gl.bindTexture(gl.TEXTURE_2D, texture);
+  gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA, GRID_SIDE, GRID_SIDE, 0, gl.RGBA, gl.UNSIGNED_BYTE, null);
+  gl.bindFramebuffer(gl.FRAMEBUFFER, framebuffer);
+  gl.framebufferTexture2D(gl.FRAMEBUFFER, gl.COLOR_ATTACHMENT0, gl.TEXTURE_2D, texture, 0);
+  return framebuffer;
+}
+
 /**
- * Returns paint(look, pixels), which draws the bound texture, whose first row is the top of the picture. A look has
- * `source` (the centred share of the picture to show, black beyond 1), `mirror`, and `colour.current` (a 4×5 matrix).
+ * Returns paint(texture, look, pixels), for a texture whose first row is the top of the picture. A look has `source`
+ * (the centred share of the picture to show, black beyond 1), and may have `mirror` (along the screen's "x" or "y") and
+ * `colourFor(read)`, which gives this frame's colour (see colourMatrix.js). read({ x, y, width, height }) samples the
+ * camera's own pixels (see sampleGrid.js) around a centre, all in shares of its picture. It waits for the GPU.
  */
 export function createPainter(gl, { arrivesMirrored }) {
   const program = linkedProgram(gl);
@@ -48,22 +66,42 @@ export function createPainter(gl, { arrivesMirrored }) {
   const corner = gl.getAttribLocation(program, "corner");
   gl.enableVertexAttribArray(corner);
   gl.vertexAttribPointer(corner, 2, gl.FLOAT, false, 0, 0);
-  const [reach, ...channels] = ["reach", "red", "green", "blue"].map((name) => gl.getUniformLocation(program, name));
+  const [centre, reach, bend, ...channels] = ["centre", "reach", "bend", "red", "green", "blue"].map((name) =>
+    gl.getUniformLocation(program, name),
+  );
+  let grid;
 
-  return ({ source, mirror, colour }, pixels) => {
+  function draw(texture, region, colour, framebuffer, pixels) {
+    gl.bindTexture(gl.TEXTURE_2D, texture);
     // iOS hands over a new texture with each frame, and one without these samples as black.
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MIN_FILTER, gl.LINEAR);
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_S, gl.CLAMP_TO_EDGE);
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_WRAP_T, gl.CLAMP_TO_EDGE);
     // It also replaces the view's framebuffer whenever the view is resized.
-    gl.bindFramebuffer(gl.FRAMEBUFFER, null);
+    gl.bindFramebuffer(gl.FRAMEBUFFER, framebuffer);
     gl.viewport(0, 0, pixels.width, pixels.height);
-    gl.uniform2f(reach, Boolean(mirror) === arrivesMirrored ? source.width : -source.width, -source.height);
-    const matrix = colour?.current ?? UNCHANGED;
+    gl.uniform2f(centre, arrivesMirrored ? 1 - region.x : region.x, region.y);
+    gl.uniform2f(reach, arrivesMirrored ? -region.width : region.width, region.height);
+    gl.uniform1f(bend, colour.bend);
     channels.forEach((channel, row) => {
-      const [red, green, blue, alpha, lift] = matrix.slice(row * 5);
+      const [red, green, blue, alpha, lift] = colour.matrix.slice(row * 5);
       gl.uniform4f(channel, red, green, blue, alpha + lift);
     });
     gl.drawArrays(gl.TRIANGLES, 0, 3);
+  }
+
+  function read(texture, region) {
+    grid ??= gridFramebuffer(gl);
+    draw(texture, region, UNCHANGED, grid, GRID);
+    const sample = new Uint8Array(4 * CELLS);
+    gl.readPixels(0, 0, GRID_SIDE, GRID_SIDE, gl.RGBA, gl.UNSIGNED_BYTE, sample);
+    return sample;
+  }
+
+  return (texture, { source, mirror, colourFor }, pixels) => {
+    const colour = colourFor?.((region) => read(texture, region)) ?? UNCHANGED;
+    const { width, height } = mirrored(source, mirror);
+    // A screen shows GL's first row at the bottom.
+    draw(texture, { x: 0.5, y: 0.5, width, height: -height }, colour, null, pixels);
   };
 }

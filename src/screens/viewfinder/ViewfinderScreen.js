@@ -12,7 +12,7 @@ import { useCamera } from "../../hooks/useCamera";
 import { useLeaveAfterShots } from "../../hooks/useLeaveAfterShots";
 import { useSetting } from "../../hooks/useSaved";
 import { useStageSize } from "../../hooks/useStageSize";
-import { MONO_MATRIX } from "../../maths/colourMatrix";
+import { MONO } from "../../maths/colourMatrix";
 import { mmText } from "../../utils/lensText";
 import FrameMask from "./FrameMask";
 import FramingBadges from "./FramingBadges";
@@ -33,11 +33,11 @@ function Viewfinder({ route, navigation }) {
 
   const { gate, focalMm, lens } = framing;
   const { turns } = camera;
-  const matrix = mono ? MONO_MATRIX : null;
+  const colour = mono ? MONO : null;
   const usableSets = framing.sets.filter((set) => set.gate);
   const open = (name, params) => leave(() => navigation.navigate(name, params));
   const editSets = () => open("LensSets");
-  const viewNow = () => ({ optic: plan.optic, share: plan.share, matrix, lens: { gate, focalMm, label: lens?.label } });
+  const viewNow = () => ({ optic: plan.optic, share: plan.share, colour, lens: { gate, focalMm, label: lens?.label } });
 
   return (
     <CameraPage title="Viewfinder">
@@ -51,7 +51,7 @@ function Viewfinder({ route, navigation }) {
               optic={plan.running}
               size={stage}
               source={plan.layout.source}
-              colour={{ current: matrix }}
+              colourFor={() => colour}
             >
               <FrameMask stage={stage} frame={plan.layout.frame} overflows={plan.overflows} />
             </LiveView>

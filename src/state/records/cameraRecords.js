@@ -18,5 +18,7 @@ export const CAMERA_SETTINGS = {
   ),
   monoView: v.optional(v.boolean(), false),
   portraitFrame: v.optional(v.boolean(), false),
+  negativeFilm: v.optional(v.picklist(["colour", "bw"]), "colour"),
+  negativeMirror: v.optional(v.boolean(), false),
   calibrations: v.optional(v.record(v.string(), rangeField(CAMERA_EQUIVALENT_LIMITS)), {}),
 };

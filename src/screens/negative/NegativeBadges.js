@@ -1,0 +1,25 @@
+import CornerBadge from "../../components/camera/CornerBadge";
+import { trimmedText } from "../../utils/numberText";
+
+export default function NegativeBadges({ film, loupe }) {
+  return (
+    <>
+      <CornerBadge
+        name="Film"
+        testID="film-label"
+        title={film.mono ? "B&W" : "Colour"}
+        subtitle={film.mono ? "Tap for colour" : "Tap for B&W"}
+        onPress={film.toggle}
+      />
+      <CornerBadge
+        end
+        name="Zoom"
+        testID="zoom-label"
+        title={`${trimmedText(loupe.zoom, 1)}×`}
+        subtitle={loupe.showsWhole ? "Whole view" : "Loupe"}
+        accessibilityHint="Moves to the next one"
+        onPress={loupe.next}
+      />
+    </>
+  );
+}

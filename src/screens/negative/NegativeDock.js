@@ -1,0 +1,73 @@
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import CameraDock from "../../components/camera/CameraDock";
+import DockButton from "../../components/camera/DockButton";
+import DockIcon from "../../components/camera/DockIcon";
+import Shutter from "../../components/camera/Shutter";
+import { useSetting } from "../../hooks/useSaved";
+import BrightnessBar from "./BrightnessBar";
+
+export default function NegativeDock({ camera, mono, loupe, printing }) {
+  const { bottom } = useSafeAreaInsets();
+  const [mirrorOn, setMirrorOn] = useSetting("negativeMirror");
+  const { turns } = camera;
+  const { optic, share, mirror } = loupe;
+  const { compensating, locked, levelled, thirds, choose } = printing;
+  const viewNow = () => ({ optic, share, mirror, colour: printing.colourNow(), fine: true });
+
+  function reset() {
+    printing.reset();
+    loupe.reset();
+  }
+
+  return (
+    <View
+      className="w-full max-w-[480px] self-center rounded-t-sheet bg-black/65"
+      style={{ marginBottom: -bottom, paddingBottom: bottom }}
+    >
+      <CameraDock
+        turns={turns}
+        above={<BrightnessBar thirds={thirds} turns={turns} onChange={(next) => choose({ thirds: next })} />}
+        shutter={<Shutter camera={camera} viewNow={viewNow} />}
+        action={
+          <DockIcon
+            icon="refresh"
+            label="Reset"
+            turns={turns}
+            haptic="light"
+            disabled={!printing.adjusted && loupe.zoom === 1}
+            onPress={reset}
+          />
+        }
+      >
+        {!mono && (
+          <DockButton
+            turns={turns}
+            icon="color-filter"
+            title="Orange mask"
+            brief="Mask"
+            label="Orange mask compensation"
+            on={compensating}
+            onPress={() => choose({ compensating: !compensating })}
+          />
+        )}
+        <DockButton
+          turns={turns}
+          icon="swap-horizontal"
+          title="Mirror"
+          on={mirrorOn}
+          onPress={() => setMirrorOn(!mirrorOn)}
+        />
+        <DockButton
+          turns={turns}
+          icon={locked ? "lock-closed" : "lock-open"}
+          title="Lock levels"
+          brief="Lock"
+          on={locked}
+          disabled={!levelled || !camera.ready}
+          onPress={() => choose({ locked: !locked })}
+        />
+      </CameraDock>
+    </View>
+  );
+}
