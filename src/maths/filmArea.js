@@ -27,6 +27,7 @@ const CENTRE_WEIGHTED = NOTHING.map((_, cell) => {
 });
 
 export const isOrange = ([red, , blue]) => blue < MASKED * red;
+const isBroad = (mask) => cellCount(mask) > CELLS / 16;
 
 /** The brightest even tone, if it ends at a step and is white, runs off the edge, or is bordered by clear film. */
 function bareLight(channels) {
@@ -46,7 +47,7 @@ function bareLight(channels) {
   const rim = ranked(green, without(grown(rest), rest));
   if (border(0.7) >= CLEAREST_BASE * rim(0.5)) return NOTHING;
 
-  const runsOff = EDGES.filter((cell) => light[cell]).length > GRID_SIDE / 8;
+  const runsOff = isBroad(light) && EDGES.some((cell) => light[cell]);
   const clearest = () => ranked(green, without(CENTRE_WEIGHTED, blurred))(0.98);
   return top >= WHITE || runsOff || border(0.7) >= CLEAREST_BASE * clearest() ? blurred : NOTHING;
 }
@@ -99,6 +100,6 @@ export function filmArea(channels) {
   const dull = without(unlit, glints(channels, unlit));
   // Holes come with bare light or a band of clear film. With neither, the glints are the picture's own small shadows.
   const green = ranked(channels[1], dull);
-  const area = cellCount(light) > GRID_SIDE || green(0.96) > CLEAREST_BASE * green(0.99) ? dull : unlit;
+  const area = isBroad(light) || green(0.96) > CLEAREST_BASE * green(0.99) ? dull : unlit;
   return without(area, grown(grown(holder(channels, area))));
 }

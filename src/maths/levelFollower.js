@@ -1,39 +1,49 @@
+import { clamp } from "../utils/clamp";
 import { measureLevels, PLAIN_INVERSION } from "./negativeLevels";
 
 const READING_GAP_MS = 200;
-// A reading this far (of 255) from the ones before is a new frame. A nearer one is mostly shake, and is averaged in.
-const NEW_FRAME_GAP = 14;
-const READING_SHARE = 0.15;
-const EASING_MS = 250;
+// A change of this share, about a stop of exposure, is a new frame. A smaller one is mostly shake, and is averaged in.
+const NEW_FRAME_CHANGE = 0.13;
+const LEAST_READING_SHARE = 0.15;
+// Of 255. It keeps noise near black from counting as a large change.
+const NOISE_FLOOR = 20;
+const EASING_MS = 220;
 // After a pause in the frames, the levels still ease and do not jump.
 const LONGEST_STEP_MS = 100;
 
-const ENDS = ["clear", "dense"];
+const numbersOf = ({ clear, dense, bend }) => [...clear, ...dense, bend];
+const levelsOf = (numbers) => ({ clear: numbers.slice(0, 3), dense: numbers.slice(3, 6), bend: numbers[6] });
 
-const gapBetween = (one, other) =>
-  Math.max(...ENDS.flatMap((end) => one[end].map((value, channel) => Math.abs(value - other[end][channel]))));
+const towards = (from, to, share) => from.map((value, at) => value + (to[at] - value) * share);
 
-function towards(from, to, share) {
-  const mix = (start, goal) => start + (goal - start) * share;
-  const [clear, dense] = ENDS.map((end) => from[end].map((value, channel) => mix(value, to[end][channel])));
-  return { clear, dense, bend: mix(from.bend, to.bend) };
+const medianOf = (three) => three[0].map((_, at) => three.map((numbers) => numbers[at]).sort((a, b) => a - b)[1]);
+
+function steadied(before, reading) {
+  const changes = before.map(
+    (value, at) => Math.abs(reading[at] - value) / (Math.max(reading[at], value) + NOISE_FLOOR),
+  );
+  return towards(before, reading, clamp((Math.max(...changes) / NEW_FRAME_CHANGE) ** 2, LEAST_READING_SHARE, 1));
 }
 
 /** Keeps `levels()` easing after the film. Call follow(takeSample, now) for every frame; it samples only a few. */
 export function createLevelFollower() {
-  let goal, shown, followedAt;
+  let lastThree, goal, shown, followedAt;
   let readAt = -Infinity;
+
+  function take(reading) {
+    lastThree = lastThree ? [...lastThree.slice(1), reading] : [reading, reading, reading];
+    goal = goal ? steadied(goal, medianOf(lastThree)) : reading;
+  }
 
   function follow(takeSample, now) {
     if (now - readAt >= READING_GAP_MS) {
       readAt = now;
-      const reading = measureLevels(takeSample());
-      if (reading)
-        goal = goal && gapBetween(goal, reading) < NEW_FRAME_GAP ? towards(goal, reading, READING_SHARE) : reading;
+      const levels = measureLevels(takeSample());
+      if (levels) take(numbersOf(levels));
     }
     shown = shown ? towards(shown, goal, 1 - Math.exp(-Math.min(now - followedAt, LONGEST_STEP_MS) / EASING_MS)) : goal;
     followedAt = now;
   }
 
-  return { follow, levels: () => shown ?? PLAIN_INVERSION };
+  return { follow, levels: () => (shown ? levelsOf(shown) : PLAIN_INVERSION) };
 }

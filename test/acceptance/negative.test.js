@@ -94,15 +94,18 @@ test("locked levels ignore a new frame until they are unlocked", async () => {
   expect((await shownGrey(denser))[1]).toBeLessThan(before[1] - 20);
 });
 
-test("a tap on clear film makes it black until that is undone", async () => {
+test("a tap on clear film makes it black, whatever the levels were, until that is undone", async () => {
   await openCamera("/negative");
-  const automatic = await film();
+  await film();
+  await tap("Lock levels");
+  const { sample, seenAt } = stripOf({ stock: "brown" });
+  const shownBase = async () => Math.max(...applyColour(await film(sample), averageAround(seenAt, BETWEEN_FRAMES)));
+  const milky = await shownBase();
+  expect(milky).toBeGreaterThan(15);
   await tapPicture(BETWEEN_FRAMES);
-  const colour = await film();
-  expect(Math.max(...applyColour(colour, averageAround(STRIP.seenAt, BETWEEN_FRAMES)))).toBeLessThan(2);
-  expect(colour).not.toEqual(automatic);
+  expect(await shownBase()).toBeLessThan(2);
   await tap(/^Film base set/);
-  expect(await film()).toEqual(automatic);
+  expect(await shownBase()).toBe(milky);
 });
 
 test.each([

@@ -139,6 +139,12 @@ describe("following the film", () => {
     expect(shakes).toBeLessThanOrEqual(25);
   });
 
+  test("one stray reading is ignored", () => {
+    const [steady, stray] = [0, -2].map((stops) => stripOf("orange", "holder", { stops }).sample);
+    let readings = 0;
+    expect(largestStep(startWatching()(2, () => (++readings === 4 ? stray() : steady())))).toBe(0);
+  });
+
   test.each([
     ["bare light table", [250, 252, 255]],
     ["darkness", [0, 0, 0]],

@@ -22,7 +22,7 @@ export default function NegativeDock({ camera, mono, loupe, printing }) {
 
   return (
     <View
-      className="w-full max-w-[480px] self-center rounded-t-sheet bg-black/65"
+      className="w-full max-w-[480px] self-center rounded-t-sheet bg-black/80"
       style={{ marginBottom: -bottom, paddingBottom: bottom }}
     >
       <CameraDock
