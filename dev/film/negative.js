@@ -21,6 +21,7 @@ const SURROUNDS = {
   holder: { spanMm: 58, exposure: 1.4, holder: 0.004 },
   "grey holder": { spanMm: 58, exposure: 1.2, holder: 0.02 },
   table: { spanMm: 64, exposure: 0.8 },
+  "mount on a table": { spanMm: 64, exposure: 0.9, holder: 0.002, mountMm: 50 },
   "distant table": { spanMm: 110, exposure: 0.62 },
 };
 
@@ -63,7 +64,7 @@ function withGreyCard(u, v) {
  */
 function negative({ width, height }, { stock, surround, picture = lighthouse, stops = 0, shiftMm = 0, tilt = 0 }) {
   const film = STOCKS[stock];
-  const { spanMm, exposure, holder } = SURROUNDS[surround];
+  const { spanMm, exposure, holder, mountMm } = SURROUNDS[surround];
   const perMm = Math.min(width, height) / spanMm;
 
   function onStrip(x, y) {
@@ -73,7 +74,7 @@ function negative({ width, height }, { stock, surround, picture = lighthouse, st
 
   function printAt(x, y) {
     const [across, along] = onStrip(x, y);
-    const down = nearest(along, 38);
+    const down = mountMm ? along : nearest(along, 38);
     if (!inBox(across, down, 12, 18, 0.4)) return null;
     const colour = picture(across / 24 + 0.5, down / 36 + 0.5);
     return film.mono ? Array(3).fill(monoOf(colour)) : colour;
@@ -81,6 +82,7 @@ function negative({ width, height }, { stock, surround, picture = lighthouse, st
 
   function passedAt(x, y) {
     const [across, along] = onStrip(x, y);
+    if (mountMm && !printAt(x, y)) return Array(3).fill(inBox(across, along, mountMm / 2, mountMm / 2, 3) ? holder : 1);
     if (Math.abs(across) > 17.5) return Array(3).fill(holder ?? 1);
     if (inBox(Math.abs(across) - 14.4, nearest(along, 4.75), 1.4, 1, 0.5)) return [1, 1, 1];
     const barCode =

@@ -1,4 +1,4 @@
-import { cellCount, CELLS, colourAt, FACING_EDGES, flooded, GRID_SIDE, grown, ranked, without } from "./sampleGrid";
+import { CELLS, cellsOf, colourAt, FACING_EDGES, flooded, GRID_SIDE, grown, ranked, without } from "./sampleGrid";
 
 // Shares of the brightness of clear film, as the camera encodes it. A fifth is a density of 1.5, more than paper holds.
 const OPAQUE = 0.2;
@@ -6,7 +6,7 @@ const PALEST_HOLDER = 0.4;
 // Light is neither this orange (blue over red), nor this close in brightness to the film beside it.
 const MASKED = 0.7;
 const CLEAREST_BASE = 0.94;
-// How far towards neutral that ratio strays over the thin parts of one film.
+// How far towards neutral the orange strays over the thin parts of one film.
 const MASK_SPREAD = 0.28;
 // How far a light table and a lens may fall off towards the corners.
 const DIMMEST_LIGHT = 0.7;
@@ -27,7 +27,7 @@ const CENTRE_WEIGHTED = NOTHING.map((_, cell) => {
 });
 
 export const isOrange = ([red, , blue]) => blue < MASKED * red;
-const isBroad = (mask) => cellCount(mask) > CELLS / 16;
+const isBroad = (mask) => cellsOf(mask).length > CELLS / 16;
 
 /** The brightest even tone, if it ends at a step and is white, runs off the edge, or is bordered by clear film. */
 function bareLight(channels) {
@@ -71,23 +71,26 @@ function glints(channels, area) {
   return found;
 }
 
-/** What reaches in from the edge and is too dark to be a picture, or is an even, dark tone along two facing edges. */
-function holder(channels, area) {
+/** What reaches in from outside and is too dark to be a picture, or is an even, dark tone along two facing edges. */
+function holder(channels, area, light) {
   const [red, green, blue] = channels;
   const tone = new Uint8Array(CELLS);
   for (let cell = 0; cell < CELLS; cell++) tone[cell] = Math.max(red[cell], green[cell], blue[cell]);
   const percentile = ranked(tone, area);
   const [opaque, dark] = [OPAQUE, PALEST_HOLDER].map((share) => share * percentile(0.99));
   const under = (limit, cells) => cells.filter((cell) => tone[cell] <= limit);
+  // A holder that lies on the light table need not reach the edge, but is most of what borders the light.
+  const besideLight = isBroad(light) ? cellsOf(without(grown(light), light)) : [];
+  const outskirts = under(opaque, besideLight).length > besideLight.length / 2 ? EDGES.concat(besideLight) : EDGES;
 
   const sides = FACING_EDGES.map((edges) => under(dark, edges)).filter(({ length }) => length > 1.8 * GRID_SIDE);
   if (sides.length) {
     const even = (from, to) => tone[to] <= dark && Math.abs(tone[from] - tone[to]) <= EVEN / 2;
-    const pale = flooded(under(opaque, EDGES).concat(...sides), (from, to) => tone[to] <= opaque || even(from, to));
+    const pale = flooded(under(opaque, outskirts).concat(...sides), (from, to) => tone[to] <= opaque || even(from, to));
     // Sky, snow and fog are even and dark too, but they are orange, or reach the middle.
     if (!pale[MIDDLE] && !isOrange(colourAt(0.5, channels, pale))) return pale;
   }
-  const darkerThan = (limit) => flooded(under(limit, EDGES), (_, to) => tone[to] <= limit);
+  const darkerThan = (limit) => flooded(under(limit, outskirts), (_, to) => tone[to] <= limit);
   const black = darkerThan(opaque);
   // The same goes for a very dense negative, of which only the darkest tone can be spared.
   return black[MIDDLE] ? darkerThan(Math.min(opaque, percentile(0.005) + EVEN)) : black;
@@ -101,5 +104,5 @@ export function filmArea(channels) {
   // Holes come with bare light or a band of clear film. With neither, the glints are the picture's own small shadows.
   const green = ranked(channels[1], dull);
   const area = isBroad(light) || green(0.96) > CLEAREST_BASE * green(0.99) ? dull : unlit;
-  return without(area, grown(grown(holder(channels, area))));
+  return without(area, grown(grown(holder(channels, area, light))));
 }

@@ -1,7 +1,7 @@
 import { clamp } from "../utils/clamp";
 import { bent, channelMatrix, lumaOf } from "./colourMatrix";
 import { filmArea, isOrange } from "./filmArea";
-import { cellCount, channelsOf, colourAt, ranked } from "./sampleGrid";
+import { cellsOf, channelsOf, colourAt, ranked } from "./sampleGrid";
 
 // Levels are { clear, dense, bend }: the red, green and blue (0 to 255) that print as black, those that print as white,
 // and how far the tones between are bent, since film crowds its highlights together.
@@ -52,7 +52,7 @@ function bendFor(percentile, clear, dense) {
 export function measureLevels(sample) {
   const channels = channelsOf(sample);
   const area = filmArea(channels);
-  if (cellCount(area) < FEWEST_CELLS) return null;
+  if (cellsOf(area).length < FEWEST_CELLS) return null;
   const percentiles = channels.map((values) => ranked(values, area));
   const [lows, highs] = END_SHARES.map((shares) =>
     percentiles.map((percentile) => shares.reduce((sum, share) => sum + percentile(share), 0) / shares.length),

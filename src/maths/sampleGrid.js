@@ -24,7 +24,11 @@ export function ranked(values, mask) {
 /** The same percentile of red, green and blue. */
 export const colourAt = (share, channels, mask) => channels.map((values) => ranked(values, mask)(share));
 
-export const cellCount = (mask) => mask.filter(Boolean).length;
+export function cellsOf(mask) {
+  const cells = [];
+  for (let cell = 0; cell < CELLS; cell++) if (mask[cell]) cells.push(cell);
+  return cells;
+}
 
 const line = (first, step) => Array.from({ length: GRID_SIDE }, (_, at) => first + at * step);
 

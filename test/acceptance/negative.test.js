@@ -17,12 +17,12 @@ const MASK = "Orange mask compensation";
 /** Draws a second of frames, and returns the colour of the last. */
 async function film(read = STRIP.sample) {
   let colour;
-  await act(async () => {
-    for (let frame = 0; frame < 30; frame++) {
+  for (let frame = 0; frame < 30; frame++) {
+    await act(async () => {
       jest.advanceTimersByTime(33);
       colour = feed().look.colourFor(read);
-    }
-  });
+    });
+  }
   return colour;
 }
 

@@ -16,7 +16,7 @@ const TICKS = Array.from({ length: 2 * MOST_THIRDS + 1 }, (_, at) => at - MOST_T
 const THUMB_WIDTH = 56;
 
 /** Lightens or darkens the positive in thirds of a stop: by its buttons, or by a drag or a tap along the scale. */
-export default function BrightnessBar({ thirds, turns, disabled, onChange }) {
+export default function BrightnessBar({ thirds, turns, onChange }) {
   const { haptics } = useDevices();
   const [scale, measure] = useStageSize();
   const travel = scale ? scale.width - THUMB_WIDTH : 0;
@@ -31,13 +31,13 @@ export default function BrightnessBar({ thirds, turns, disabled, onChange }) {
   }
 
   const follow = ({ x }) => moveTo(Math.round((2 * MOST_THIRDS * (x - THUMB_WIDTH / 2)) / travel) - MOST_THIRDS);
-  const drag = Gesture.Pan().runOnJS(true).enabled(!disabled).minDistance(0).onBegin(follow).onUpdate(follow);
+  const drag = Gesture.Pan().runOnJS(true).minDistance(0).onBegin(follow).onUpdate(follow);
   const stepButton = (icon, label, step) => (
     <View style={levelled(turns)}>
       <IconButton
         icon={icon}
         label={label}
-        disabled={disabled || thirds === step * MOST_THIRDS}
+        disabled={thirds === step * MOST_THIRDS}
         onPress={() => moveTo(thirds + step)}
       />
     </View>
@@ -47,11 +47,7 @@ export default function BrightnessBar({ thirds, turns, disabled, onChange }) {
     <View className="-my-2 flex-row">
       {stepButton("remove", "Darker", -1)}
       <GestureDetector gesture={drag}>
-        <View
-          collapsable={false}
-          className={joinClasses("flex-1 justify-center", disabled && "opacity-40")}
-          onLayout={measure}
-        >
+        <View collapsable={false} className="flex-1 justify-center" onLayout={measure}>
           <View className="flex-row items-center justify-between" style={{ marginHorizontal: THUMB_WIDTH / 2 - 1 }}>
             {TICKS.map((tick) => (
               <View key={tick} className={tick % 3 ? "h-2 w-0.5 bg-white/50" : "h-3.5 w-0.5 bg-white"} />
