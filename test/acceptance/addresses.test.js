@@ -18,6 +18,7 @@ const PARAMETERS = {
   reciprocity: { profile: ["hp5", "foma"], time: NUMBERS, from: ["bellows"] },
   developer: { volume: NUMBERS, a: NUMBERS, b: NUMBERS, water: NUMBERS },
   time: { mode: ["adjust"], base: NUMBERS },
+  negative: { film: ["colour", "bw"] },
   "lens-set": { id: ["field"] },
 };
 

@@ -47,7 +47,6 @@ function LensSetsTile() {
 export default function HomeScreen({ navigation }) {
   const { top } = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
-  const { routeNames } = navigation.getState();
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
       <ScrollView {...usePageScrolling()}>
@@ -67,7 +66,7 @@ export default function HomeScreen({ navigation }) {
         </View>
         <View className="flex-row flex-wrap gap-3">
           <ConversionTile />
-          {TOOLS.filter(({ route }) => routeNames.includes(route)).map((tool) => (
+          {TOOLS.map((tool) => (
             <ToolTile key={tool.route} {...tool} wide={width / fontScale < TWO_COLUMN_WIDTH} />
           ))}
           <LensSetsTile />
