@@ -37,6 +37,7 @@ const positionOf = (_, index) => String(index);
 
 function OptionList({ options, recent = [], chosenId, placeholder, footer, onPick }) {
   const [query, setQuery] = useState("");
+  const [typing, setTyping] = useState(false);
   const list = useRef(null);
   const search = useMemo(() => createSearch(options, searchedText), [options]);
   const shown = query.trim()
@@ -48,7 +49,13 @@ function OptionList({ options, recent = [], chosenId, placeholder, footer, onPic
 
   return (
     <>
-      <SearchField value={query} onChangeText={setQuery} placeholder={placeholder} />
+      <SearchField
+        value={query}
+        onChangeText={setQuery}
+        placeholder={placeholder}
+        onFocus={() => setTyping(true)}
+        onBlur={() => setTyping(false)}
+      />
       <FlatList
         {...usePageScrolling()}
         ref={list}
@@ -56,7 +63,8 @@ function OptionList({ options, recent = [], chosenId, placeholder, footer, onPic
         data={shown}
         keyExtractor={positionOf}
         initialNumToRender={12}
-        windowSize={3}
+        // A key press redraws every row that is mounted.
+        windowSize={typing ? 1.5 : 3}
         renderItem={({ item, index }) => (
           <PickerRow
             option={item}

@@ -2,7 +2,7 @@ import { TextInput, View } from "react-native";
 import GlyphIcon from "./GlyphIcon";
 import IconButton from "./IconButton";
 
-export default function SearchField({ value, onChangeText, placeholder = "Search" }) {
+export default function SearchField({ value, onChangeText, placeholder = "Search", ...input }) {
   return (
     <View className="mx-4 mb-1 flex-row items-center gap-2 rounded-field bg-well pl-3">
       <GlyphIcon name="search" tone="muted" size={18} />
@@ -17,6 +17,7 @@ export default function SearchField({ value, onChangeText, placeholder = "Search
         maxLength={100}
         returnKeyType="search"
         className="min-h-12 min-w-0 flex-1 text-[16px] font-medium text-ink placeholder:text-muted web:outline-none web:placeholder-shown:text-ink"
+        {...input}
       />
       {value ? <IconButton icon="close-circle" tone="muted" label="Clear" onPress={() => onChangeText("")} /> : null}
     </View>

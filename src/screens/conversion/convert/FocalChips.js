@@ -1,11 +1,6 @@
-import { memo } from "react";
-import Chip from "../../../components/Chip";
 import ChipRow from "../../../components/ChipRow";
 import { usualFocalsFor } from "../../../maths/usualFocals";
-
-const FocalChip = memo(function FocalChip({ focalMm, chosen, onPick }) {
-  return <Chip title={String(focalMm)} label={`${focalMm} mm`} chosen={chosen} onPress={() => onPick({ focalMm })} />;
-});
+import FocalChip from "../FocalChip";
 
 export default function FocalChips({ gate, focalMm, onPick }) {
   return (

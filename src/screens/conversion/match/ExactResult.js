@@ -1,9 +1,22 @@
+import { memo } from "react";
 import { ScrollView, Text, View } from "react-native";
 import ResultCard from "../../../components/ResultCard";
 import ThemedText from "../../../components/ThemedText";
 import { matchingFocal } from "../../../maths/conversion";
 import { wholeFocalText } from "../../../utils/lensText";
 import { trimmedText } from "../../../utils/numberText";
+
+const ExactFigure = memo(function ExactFigure({ likedMm, exactMm }) {
+  return (
+    <View accessible className="items-center">
+      <ThemedText tabular testID="match-exact" className="text-xl font-black text-accent min-[360px]:text-2xl">
+        {wholeFocalText(exactMm)}
+        <Text className="text-[13px] font-bold text-accent web:leading-none"> mm</Text>
+      </ThemedText>
+      <ThemedText variant="caption">for {trimmedText(likedMm, 1)}</ThemedText>
+    </View>
+  );
+});
 
 export default function ExactResult({ from, liked, gate, basis }) {
   const matches = liked.map((likedMm) => ({ likedMm, exactMm: matchingFocal(likedMm, from, gate, basis) }));
@@ -28,13 +41,7 @@ export default function ExactResult({ from, liked, gate, basis }) {
         contentContainerClassName="grow justify-around gap-2 p-3 min-[360px]:gap-4"
       >
         {matches.map(({ likedMm, exactMm }) => (
-          <View key={likedMm} accessible className="items-center">
-            <ThemedText tabular testID="match-exact" className="text-xl font-black text-accent min-[360px]:text-2xl">
-              {wholeFocalText(exactMm)}
-              <Text className="text-[13px] font-bold text-accent web:leading-none"> mm</Text>
-            </ThemedText>
-            <ThemedText variant="caption">for {trimmedText(likedMm, 1)}</ThemedText>
-          </View>
+          <ExactFigure key={likedMm} likedMm={likedMm} exactMm={exactMm} />
         ))}
       </ScrollView>
     </ResultCard>

@@ -1,9 +1,11 @@
 import { useDeferredValue, useMemo } from "react";
+import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button from "../../../components/Button";
 import PageColumn from "../../../components/PageColumn";
-import ScrollPage from "../../../components/ScrollPage";
+import PinnedAnswer from "../../../components/PinnedAnswer";
 import { useGate } from "../../../hooks/useGate";
+import { usePageScrolling } from "../../../hooks/usePageScrolling";
 import { useApply, useSaved } from "../../../hooks/useSaved";
 import { useNotify } from "../../../hooks/useServices";
 import { newId } from "../../../state/changes";
@@ -37,23 +39,26 @@ export default function MatchView({ gate, onGate, question, onQuestion, basis, o
     onMode("compare");
   }
 
+  const answer = <ExactResult {...asked} />;
   return (
     <>
-      <ScrollPage answer={<ExactResult {...asked} />}>
-        <QuestionCard {...{ from, gate, onGate, question, onQuestion, basis, onBasis }} />
-        {matches.map(
-          (match) =>
-            match.ranked && (
-              <NearLensesCard
-                key={match.likedMm}
-                match={match}
-                gate={listed.gate}
-                chosenId={chosenFor(match)?.id}
-                onChoose={choose}
-              />
-            ),
+      <PinnedAnswer>{answer}</PinnedAnswer>
+      <FlatList
+        {...usePageScrolling()}
+        data={matches.filter(({ ranked }) => ranked)}
+        keyExtractor={({ likedMm }) => String(likedMm)}
+        initialNumToRender={4}
+        windowSize={5}
+        ListHeaderComponent={
+          <View className="gap-3">
+            <PinnedAnswer inline>{answer}</PinnedAnswer>
+            <QuestionCard {...{ from, gate, onGate, question, onQuestion, basis, onBasis }} />
+          </View>
+        }
+        renderItem={({ item }) => (
+          <NearLensesCard match={item} gate={listed.gate} chosenId={chosenFor(item)?.id} onChoose={choose} />
         )}
-      </ScrollPage>
+      />
       <PageColumn className="pt-2.5" style={{ paddingBottom: Math.max(bottom, 10) }}>
         <Button
           title={kit.length ? `Save ${lensCountText(kit.length)} as a set` : "Choose lenses to save"}

@@ -34,7 +34,7 @@ function NearLensesCard({ match, gate, chosenId, onChoose }) {
     <Card
       title={title}
       aside={<ThemedText variant="caption">for your {mmText(match.likedMm)}</ThemedText>}
-      className="gap-2 pb-3"
+      className="mt-3 gap-2 pb-3"
     >
       {!near.length && (
         <Notice tone="warning" title="Nothing is close">

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { View } from "react-native";
 import Card from "../../../components/Card";
 import Chip from "../../../components/Chip";
@@ -9,18 +9,16 @@ import TileGrid from "../../../components/TileGrid";
 import { useLensSetOptions } from "../../../hooks/useLensSetOptions";
 import { UNKNOWN_FORMAT } from "../../../utils/addressParams";
 import { lengthField } from "../../../utils/formFields";
-import { mmText } from "../../../utils/lensText";
-import { trimmedText } from "../../../utils/numberText";
 import BasisChoice from "../BasisChoice";
+import FocalChip from "../FocalChip";
 import GateButton from "./GateButton";
-import { liking, questionFromGate, questionFromSet } from "./question";
+import { liking, questionFromGate, questionFromSet, toggling } from "./question";
 
 export default function QuestionCard({ from, gate, onGate, question, onQuestion, basis, onBasis }) {
   const setOptions = useLensSetOptions();
   const [typing, setTyping] = useState(false);
   const { liked, offered, setName, error } = question;
-  const like = (focals) => onQuestion(liking(question, focals));
-  const toggle = (focal) => like(liked.includes(focal) ? liked.filter((other) => other !== focal) : [...liked, focal]);
+  const toggle = useCallback(({ focalMm }) => onQuestion((before) => toggling(before, focalMm)), [onQuestion]);
   return (
     <Card>
       <View className="flex-row items-center gap-1.5">
@@ -38,14 +36,13 @@ export default function QuestionCard({ from, gate, onGate, question, onQuestion,
       {error && <Notice tone="error">{error}</Notice>}
       <TileGrid role="group" label="Focal lengths that you like" tileWidth={50}>
         {offered.map((focal) => (
-          <Chip
+          <FocalChip
             key={focal}
             role="checkbox"
-            title={trimmedText(focal, 1)}
-            label={mmText(focal)}
+            focalMm={focal}
             chosen={liked.includes(focal)}
             className="px-0"
-            onPress={() => toggle(focal)}
+            onPick={toggle}
           />
         ))}
         <Chip role="button" title="Other" className="px-0" onPress={() => setTyping(true)} />
@@ -56,7 +53,7 @@ export default function QuestionCard({ from, gate, onGate, question, onQuestion,
           title="Another lens"
           submitTitle="Match it"
           fields={[{ ...lengthField("focalMm", "Focal length"), autoFocus: true }]}
-          onSubmit={({ focalMm }) => like([...liked, focalMm])}
+          onSubmit={({ focalMm }) => onQuestion(liking(question, [...liked, focalMm]))}
           onClose={() => setTyping(false)}
         />
       )}

@@ -24,6 +24,11 @@ export function liking(question, focals) {
   return { ...question, liked, offered: ascending([...question.offered, ...liked]), error: undefined };
 }
 
+export function toggling(question, focal) {
+  const { liked } = question;
+  return liking(question, liked.includes(focal) ? liked.filter((other) => other !== focal) : [...liked, focal]);
+}
+
 export const questionFromGate = (gate) =>
   gate.formatId === FULL_FRAME.id
     ? CLASSIC
