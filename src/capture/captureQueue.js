@@ -1,4 +1,4 @@
-import { createStore } from "zustand";
+import { create } from "zustand";
 import { exifTime, withExif } from "./exif";
 import { createLocator } from "./locator";
 import { printPlan } from "./printPlan";
@@ -13,7 +13,7 @@ const fileName = (takenAt, serial) =>
  * `status` holds the optics of the presses still `unshot`, and the counts of photos `pending` and `saved` in this burst.
  */
 export function createCaptureQueue({ photos, gallery, location }, notify) {
-  const status = createStore(() => ({ unshot: [], pending: 0, saved: 0 }));
+  const status = create(() => ({ unshot: [], pending: 0, saved: 0 }));
   const shooter = createShooter(photos.discard);
   const locate = createLocator(location);
   let saving = Promise.resolve();

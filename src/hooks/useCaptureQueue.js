@@ -1,4 +1,3 @@
-import { useStore } from "zustand";
 import { createCaptureQueue } from "../capture/captureQueue";
 import { useCameraKit } from "./useCameraKit";
 import { useNotify, useServices } from "./useServices";
@@ -13,7 +12,10 @@ function queueOf(services, kit, notify) {
 /** The launch's one queue, which goes on saving after a camera screen has closed. */
 export const useCaptureQueue = () => queueOf(useServices(), useCameraKit(), useNotify());
 
-export const useCaptureStatus = (selector) => useStore(useCaptureQueue().status, selector);
+export function useCaptureStatus(selector) {
+  const { status: useStatus } = useCaptureQueue();
+  return useStatus(selector);
+}
 
 /** Whether any press still needs the camera. */
 export const useShooting = () => useCaptureStatus(({ unshot }) => unshot.length > 0);

@@ -7,7 +7,7 @@ const SPREAD = [0.5, 0.62, 0.8, 1, 1.4, 2];
 /** How far apart two lengths look: by ratio, whichever is larger. */
 export const ratioGap = (a, b) => Math.abs(Math.log(a / b));
 
-export const nearestFocal = (focals, targetMm) =>
+const nearestFocal = (focals, targetMm) =>
   focals.reduce((best, focal) => (ratioGap(focal, targetMm) < ratioGap(best, targetMm) ? focal : best));
 
 export const usualFocalsFor = (gate) =>

@@ -1,6 +1,6 @@
 import { plainTyping, readingsOf } from "./numerals";
 
-export const MAX_NUMBER_LENGTH = 40;
+const MAX_NUMBER_LENGTH = 40;
 
 const TERM = /([\d.,](?:[\d.,/ -]*[\d.,])?)(?: |-(?=[a-z]))?([a-z]+|["'%])?(?:\.(?!\d))? ?/g;
 

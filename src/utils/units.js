@@ -1,4 +1,4 @@
-export const MM_PER_INCH = 25.4;
+const MM_PER_INCH = 25.4;
 
 /** A table for readQuantity, from pairs of a unit's size and its spellings. */
 export const unitTable = (...units) =>

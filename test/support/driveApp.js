@@ -6,7 +6,7 @@ import { memoryStorage } from "../fakes/memoryStorage";
 const CONTROL_ROLES = /^(button|radio|tab|checkbox|switch)$/;
 
 /** Lets deferred code load and writes land. */
-export const settle = () => act(async () => {});
+const settle = () => act(async () => {});
 
 /** Starts the real app at an address, as a link on a phone would. `devices` add to, or replace, the default fakes. */
 export async function openApp(address = "/", { stored, ...extraDevices } = {}) {
