@@ -1,10 +1,10 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { gateDetailText } from "../catalogues/gateOptions";
 import GatePickerModal from "./GatePickerModal";
 import ListRow from "./ListRow";
 
 /** Shows the chosen format or camera, and opens the picker. */
-export default function GateRow({ gate, purpose = "Format or camera", formatsOnly, inset, onPick }) {
+function GateRow({ gate, purpose = "Format or camera", formatsOnly, inset, onPick }) {
   const [picking, setPicking] = useState(false);
   return (
     <>
@@ -27,3 +27,5 @@ export default function GateRow({ gate, purpose = "Format or camera", formatsOnl
     </>
   );
 }
+
+export default memo(GateRow);

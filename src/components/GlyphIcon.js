@@ -1,9 +1,10 @@
+import { memo } from "react";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { View } from "react-native";
 import { usePalette } from "../hooks/usePalette";
 
 /** An Ionicon in a palette colour (`tone`), or in a fixed `colour`. Its box holds its place while the font loads. */
-export default function GlyphIcon({ name, size = 20, tone = "ink", colour }) {
+function GlyphIcon({ name, size = 20, tone = "ink", colour }) {
   const palette = usePalette();
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
@@ -11,3 +12,5 @@ export default function GlyphIcon({ name, size = 20, tone = "ink", colour }) {
     </View>
   );
 }
+
+export default memo(GlyphIcon);

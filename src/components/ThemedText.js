@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text } from "react-native";
 import { joinClasses } from "../utils/joinClasses";
 
@@ -12,7 +13,7 @@ const VARIANTS = {
 
 const TABULAR = { fontVariant: ["tabular-nums"] };
 
-export default function ThemedText({ variant = "body", tabular, className, style, ...props }) {
+function ThemedText({ variant = "body", tabular, className, style, ...props }) {
   return (
     <Text
       className={joinClasses("web:min-w-0", VARIANTS[variant], className)}
@@ -21,3 +22,5 @@ export default function ThemedText({ variant = "body", tabular, className, style
     />
   );
 }
+
+export default memo(ThemedText);

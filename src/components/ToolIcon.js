@@ -1,3 +1,4 @@
+import { memo } from "react";
 import Svg, { Path } from "react-native-svg";
 import { usePalette } from "../hooks/usePalette";
 
@@ -18,7 +19,7 @@ const OUTLINES = {
 
 const SOLIDS = { negative: "M12 3.5a8.5 8.5 0 0 1 0 17z" };
 
-export default function ToolIcon({ name, tone, size = 26 }) {
+function ToolIcon({ name, tone, size = 26 }) {
   const colour = usePalette()[tone];
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24">
@@ -34,3 +35,5 @@ export default function ToolIcon({ name, tone, size = 26 }) {
     </Svg>
   );
 }
+
+export default memo(ToolIcon);

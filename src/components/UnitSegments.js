@@ -1,7 +1,8 @@
+import { memo } from "react";
 import Segments from "./Segments";
 
 /** The unit switch that sits beside a field. */
-export default function UnitSegments({ units = ["mm", "in"], label, value, onChange }) {
+function UnitSegments({ units = ["mm", "in"], label, value, onChange }) {
   return (
     <Segments
       compact
@@ -12,3 +13,5 @@ export default function UnitSegments({ units = ["mm", "in"], label, value, onCha
     />
   );
 }
+
+export default memo(UnitSegments);
