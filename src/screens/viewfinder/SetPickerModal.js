@@ -1,8 +1,8 @@
 import Button from "../../components/Button";
 import PickerModal from "../../components/PickerModal";
-import { lensCountText } from "../../utils/lensText";
+import { useLensSetOptions } from "../../hooks/useLensSetOptions";
 
-export default function SetPickerModal({ sets, chosenId, onPick, onEdit, onClose }) {
+export default function SetPickerModal({ chosenId, onPick, onEdit, onClose }) {
   function edit() {
     onClose();
     onEdit();
@@ -11,12 +11,7 @@ export default function SetPickerModal({ sets, chosenId, onPick, onEdit, onClose
     <PickerModal
       title="Lens set"
       placeholder="Name or format"
-      options={sets.map((set) => ({
-        id: set.id,
-        title: set.name,
-        subtitle: `${set.gate.name} · ${lensCountText(set.lenses.length)}`,
-        set,
-      }))}
+      options={useLensSetOptions()}
       chosenId={chosenId}
       footer={<Button variant="tinted" icon="create-outline" title="Edit lens sets" onPress={edit} />}
       onPick={({ set }) => onPick(set)}

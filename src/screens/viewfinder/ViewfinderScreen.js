@@ -34,7 +34,6 @@ function Viewfinder({ route, navigation }) {
   const { gate, focalMm, lens } = framing;
   const { turns } = camera;
   const colour = mono ? MONO : null;
-  const usableSets = framing.sets.filter((set) => set.gate);
   const open = (name, params) => leave(() => navigation.navigate(name, params));
   const editSets = () => open("LensSets");
   const viewNow = () => ({ optic: plan.optic, share: plan.share, colour, lens: { gate, focalMm, label: lens?.label } });
@@ -71,7 +70,7 @@ function Viewfinder({ route, navigation }) {
             icon="disc-outline"
             label="Lens sets"
             turns={turns}
-            onPress={usableSets.length ? () => setPickingSet(true) : editSets}
+            onPress={framing.hasSets ? () => setPickingSet(true) : editSets}
           />
         }
       >
@@ -79,7 +78,6 @@ function Viewfinder({ route, navigation }) {
       </CameraDock>
       {pickingSet && (
         <SetPickerModal
-          sets={usableSets}
           chosenId={framing.set?.id}
           onPick={framing.chooseSet}
           onEdit={editSets}

@@ -63,7 +63,7 @@ export function useFraming(params) {
   return {
     gate,
     set,
-    sets,
+    hasSets: sets.some((each) => each.gate),
     lenses,
     ownsLenses: owned.length > 0,
     lens: pinchScale ? undefined : owned.find(({ id }) => id === stop.lensId),
