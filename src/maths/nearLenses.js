@@ -1,3 +1,4 @@
+import { clamp } from "../utils/clamp";
 import { extentOf } from "./conversion";
 import { fitOf, FITS } from "./coverage";
 import { ratioGap } from "./usualFocals";
@@ -20,7 +21,7 @@ export function rankLenses(lenses, targetMm, gate) {
   const tightMm = TIGHT_CIRCLE * extentOf(gate);
   return lenses
     .map((lens) => {
-      const nearestMm = Math.min(Math.max(targetMm, lens.focalMm), lens.zoomMaxMm ?? lens.focalMm);
+      const nearestMm = clamp(targetMm, lens.focalMm, lens.zoomMaxMm ?? lens.focalMm);
       const percent = Math.round((nearestMm / targetMm - 1) * 100);
       return {
         lens,

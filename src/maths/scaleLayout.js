@@ -1,3 +1,5 @@
+import { clamp } from "../utils/clamp";
+
 // Lays lenses along one logarithmic scale of 35 mm focal lengths. Positions are in points.
 
 // The first ones win where they would crowd.
@@ -30,7 +32,7 @@ export function stackLabels(marks, room) {
   const distinct = [...new Map(marks.map((mark) => [mark.text, mark])).values()];
   const boxes = distinct.map((mark) => {
     const width = labelWidth(mark.text);
-    return { ...mark, width, left: Math.min(Math.max(0, mark.x - width / 2), room - width) };
+    return { ...mark, width, left: clamp(mark.x - width / 2, 0, room - width) };
   });
 
   const laneEnds = Array(MAX_LANES).fill(-Infinity);

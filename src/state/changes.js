@@ -14,6 +14,10 @@ export const removeRecord = (key, id) => (state) => ({ [key]: state[key].filter(
 
 export const editSettings = (fields) => (state) => ({ settings: { ...state.settings, ...fields } });
 
+/** Keeps a remembered choice in step with a record that is renamed, or deleted (`to` is null). */
+export const repointSetting = (name, from, to) => (state) =>
+  state.settings[name] === from ? editSettings({ [name]: to })(state) : {};
+
 /** Several changes as one update. */
 export const together =
   (...changes) =>

@@ -1,4 +1,4 @@
-import { editSettings, newId, together } from "./changes";
+import { editSettings, newId, repointSetting, together } from "./changes";
 
 // A development profile is all the records that share a name: one for each step, N−2 to N+2.
 
@@ -21,8 +21,7 @@ const replaceRecords =
 
 const recordsOf = ({ name, steps }) => steps.map((step) => ({ ...step, id: step.id ?? newId(), name }));
 
-const passChoice = (from, to) => (state) =>
-  state.settings.lastDevProfileName === from ? editSettings({ lastDevProfileName: to })(state) : {};
+const passChoice = (from, to) => repointSetting("lastDevProfileName", from, to);
 
 /** A new profile is the one that the user is about to apply, so it is chosen too. */
 export const addDevProfile = (profile) =>

@@ -1,5 +1,5 @@
 import { nearestExponent } from "../maths/reciprocity";
-import { addRecords, editSettings, removeRecord, together } from "./changes";
+import { addRecords, editSettings, removeRecord, repointSetting, together } from "./changes";
 
 /** `film` is a published one, or what the user typed. Every record has an exponent, even where a table overrules it. */
 export const addFilmProfile = (id, { name, exponent, thresholdS, note, table }) =>
@@ -11,9 +11,7 @@ export const chosenFilmProfile = ({ filmProfiles, settings }) =>
   filmProfiles.find(({ id }) => id === settings.lastFilmProfileId);
 
 export const removeFilmProfile = (id) =>
-  together(removeRecord("filmProfiles", id), (state) =>
-    state.settings.lastFilmProfileId === id ? chooseFilmProfile(null)(state) : {},
-  );
+  together(removeRecord("filmProfiles", id), repointSetting("lastFilmProfileId", id, null));
 
 const SHOT_LIFE_MS = 30 * 60 * 1000;
 

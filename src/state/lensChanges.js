@@ -1,6 +1,6 @@
 import { choiceOf } from "../catalogues/gates";
 import { MAX_NAME_LENGTH } from "../utils/inputRules";
-import { addRecords, editSettings, newId, removeRecord, together } from "./changes";
+import { addRecords, newId, removeRecord, repointSetting, together } from "./changes";
 
 export const inOrder = (records) => [...records].sort((a, b) => a.order - b.order);
 
@@ -47,7 +47,7 @@ export const removeLensSet = (id) =>
   together(
     removeRecord("lensSets", id),
     ({ lenses }) => ({ lenses: lenses.filter(({ setId }) => setId !== id) }),
-    (state) => (state.settings.lastLensSetId === id ? editSettings({ lastLensSetId: null })(state) : {}),
+    repointSetting("lastLensSetId", id, null),
   );
 
 // Renumbers all the siblings, because stored orders may have gaps or ties.

@@ -1,8 +1,5 @@
-import { fixedText, roundTo, trimmedText } from "./numberText";
+import { fixedText, givenText, roundTo, trimmedText } from "./numberText";
 import { clockText, exposureText } from "./timeText";
-
-/** A number that the user gave, short of the endless decimals of a typed 1/3. */
-export const givenText = (value) => String(Number(value.toPrecision(6)));
 
 /** 1+31, or 1+1+100 with a part B. */
 export const dilutionText = ({ partA, partB, water }) =>

@@ -18,6 +18,3 @@ export function thirdsText(stops) {
   const thirds = roundTo(Math.abs(stops) * 3);
   return [Math.floor(thirds / 3), thirds % 3 && `${thirds % 3}/3`].filter(Boolean).join(" ") || "0";
 }
-
-/** Seconds for another tool's address. With no trailing zero, 1.5 can never be read as the thousands of 1.500. */
-export const carriedTimeText = (seconds) => String(Number(seconds.toPrecision(6)));

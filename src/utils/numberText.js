@@ -8,3 +8,6 @@ export const fixedText = (value, decimals) => roundTo(value, decimals).toFixed(d
 export const trimmedText = (value, decimals = 0) => String(roundTo(value, decimals));
 
 export const countText = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+/** A number for a field or an address: six figures, and no trailing zero that could be read as thousands (1.500). */
+export const givenText = (value) => String(Number(value.toPrecision(6)));

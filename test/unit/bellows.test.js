@@ -2,7 +2,8 @@ import fc from "fast-check";
 import { bellowsDraw, nearestShutterMark } from "../../src/maths/bellows";
 import { railFor } from "../../src/screens/bellows/cameraOutline";
 import { readFilter, readMeteredTime } from "../../src/utils/exposureRules";
-import { carriedTimeText, fractionText, thirdsText } from "../../src/utils/exposureWords";
+import { fractionText, thirdsText } from "../../src/utils/exposureWords";
+import { givenText } from "../../src/utils/numberText";
 import { isPastTheClock, spelledTime } from "../../src/utils/timeText";
 
 const anyLength = fc.integer({ min: 100, max: 200000 }).map((hundredths) => hundredths / 100);
@@ -80,7 +81,7 @@ test("a carried time is read back without doubt, to one part in 100,000", () => 
   const milliseconds = fc.oneof(fc.integer({ min: 1, max: 36000 }), fc.double({ min: 1, max: 36e6, noNaN: true }));
   fc.assert(
     fc.property(milliseconds, (ms) =>
-      expect(readMeteredTime(carriedTimeText(ms / 1000)).value / (ms / 1000)).toBeCloseTo(1, 5),
+      expect(readMeteredTime(givenText(ms / 1000)).value / (ms / 1000)).toBeCloseTo(1, 5),
     ),
     { numRuns: 2000, examples: [[1500], [1125], [10000], [1500.0001]] },
   );

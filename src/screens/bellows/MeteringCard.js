@@ -5,7 +5,8 @@ import Card from "../../components/Card";
 import MeteredTimeField from "../../components/MeteredTimeField";
 import ThemedText from "../../components/ThemedText";
 import { nearestShutterMark } from "../../maths/bellows";
-import { carriedTimeText, factorText, thirdsText } from "../../utils/exposureWords";
+import { factorText, thirdsText } from "../../utils/exposureWords";
+import { givenText } from "../../utils/numberText";
 import { spelledTime } from "../../utils/timeText";
 import FilterField from "./FilterField";
 
@@ -48,7 +49,7 @@ export default function MeteringCard({ shot }) {
         icon="arrow-forward"
         title="Correct for reciprocity"
         disabled={!shot.carriedS}
-        onPress={() => navigation.navigate("Reciprocity", { time: carriedTimeText(shot.carriedS), from: "bellows" })}
+        onPress={() => navigation.navigate("Reciprocity", { time: givenText(shot.carriedS), from: "bellows" })}
       />
       <ThemedText variant="caption" className="-mt-1 text-center">
         {shot.correctedS && !shot.carriedS

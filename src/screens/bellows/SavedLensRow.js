@@ -3,6 +3,7 @@ import { memo, useMemo, useState } from "react";
 import ListRow from "../../components/ListRow";
 import PickerModal from "../../components/PickerModal";
 import { useLensSets } from "../../hooks/useLensSets";
+import { stopsOf } from "../../maths/lensStops";
 import { mmText, spanText } from "../../utils/lensText";
 
 const optionId = (lensId, focalMm) => `${lensId}@${focalMm}`;
@@ -10,7 +11,7 @@ const optionId = (lensId, focalMm) => `${lensId}@${focalMm}`;
 // A zoom is offered at each of its ends.
 const optionsOf = (set) =>
   set.lenses.flatMap((lens) =>
-    [lens.focalMm, lens.zoomMaxMm].filter(Boolean).map((focalMm) => ({
+    stopsOf(lens).map(({ focalMm }) => ({
       id: optionId(lens.id, focalMm),
       title: mmText(focalMm),
       subtitle: [lens.zoomMaxMm && `${spanText(lens)} mm`, lens.label].filter(Boolean).join(" "),

@@ -7,7 +7,7 @@ import Field from "../../components/Field";
 import Notice from "../../components/Notice";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useCardWidth } from "../../hooks/useCardWidth";
-import { givenText } from "../../utils/darkroomText";
+import { givenText } from "../../utils/numberText";
 import DilutionRow from "./DilutionRow";
 import { PARTS } from "./parts";
 

@@ -6,7 +6,7 @@ import { sameDilution } from "../../maths/dilution";
 import { addRecords, editRecord, editSettings, newId } from "../../state/changes";
 import { paramText } from "../../utils/addressParams";
 import { readPart, readVolume, readWater } from "../../utils/darkroomRules";
-import { givenText } from "../../utils/darkroomText";
+import { givenText } from "../../utils/numberText";
 
 const READERS = {
   totalMl: readVolume,

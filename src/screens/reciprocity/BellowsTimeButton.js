@@ -1,7 +1,7 @@
 import Button from "../../components/Button";
 import { useSaved } from "../../hooks/useSaved";
 import { currentShot } from "../../state/exposureChanges";
-import { carriedTimeText } from "../../utils/exposureWords";
+import { givenText } from "../../utils/numberText";
 import { spelledTime } from "../../utils/timeText";
 
 /** Offers the latest answer from Bellows while the field is empty, or still holds the reading that it came from. */
@@ -12,7 +12,7 @@ export default function BellowsTimeButton({ time, onTake }) {
     <Button
       variant="tinted"
       title={`Use ${spelledTime(shot.correctedS)} from Bellows`}
-      onPress={() => onTake(carriedTimeText(shot.correctedS))}
+      onPress={() => onTake(givenText(shot.correctedS))}
     />
   );
 }

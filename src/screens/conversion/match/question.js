@@ -1,4 +1,5 @@
 import { FULL_FRAME } from "../../../catalogues/formats";
+import { stopsOf } from "../../../maths/lensStops";
 import { standardFocalFor, usualFocalsFor } from "../../../maths/usualFocals";
 import { paramText } from "../../../utils/addressParams";
 import { readFocal } from "../../../utils/inputRules";
@@ -37,7 +38,8 @@ export const questionFromGate = (gate) =>
 export function questionFromSet({ gate, name, lenses }) {
   const focals = lenses
     .filter(({ kind }) => kind !== "fisheye")
-    .flatMap(({ focalMm, zoomMaxMm }) => [focalMm, zoomMaxMm ?? focalMm]);
+    .flatMap(stopsOf)
+    .map(({ focalMm }) => focalMm);
   return liking({ from: gate, setName: name, liked: [], offered: [] }, focals);
 }
 

@@ -1,9 +1,9 @@
 import Button from "../../../components/Button";
 import Field from "../../../components/Field";
 import { readBaseTime } from "../../../utils/darkroomRules";
-import { givenText, timerText } from "../../../utils/darkroomText";
+import { timerText } from "../../../utils/darkroomText";
 import { spelledTime } from "../../../utils/timeText";
-import { countText, roundTo } from "../../../utils/numberText";
+import { countText, givenText, roundTo } from "../../../utils/numberText";
 
 // A bare number is seconds, but film develops for minutes: up to a long stand, such a number is likely a slip.
 const LIKELY_MINUTES = { min: 1, max: 120 };
