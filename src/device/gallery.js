@@ -1,16 +1,21 @@
 import { File, Paths } from "expo-file-system";
 import { Asset, getPermissionsAsync, requestPermissionsAsync } from "expo-media-library";
+import { Platform } from "react-native";
 import { askOnlyIfNeeded } from "./askOnlyIfNeeded";
 import { removeFile } from "./removeFile";
 
 const ADD_ONLY = [true, []];
+// From here on adding a photo needs no permission, though expo-media-library asks for one until Android 13.
+const ANDROID_11 = 30;
 
 export const gallery = {
-  ask: () =>
-    askOnlyIfNeeded(
+  async ask() {
+    if (Platform.OS === "android" && Platform.Version >= ANDROID_11) return { granted: true };
+    return askOnlyIfNeeded(
       () => getPermissionsAsync(...ADD_ONLY),
       () => requestPermissionsAsync(...ADD_ONLY),
-    ),
+    );
+  },
 
   async add(jpeg, name) {
     const file = new File(Paths.cache, name);

@@ -1,6 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
-import { useColorScheme } from "react-native";
+import { Platform, useColorScheme } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import OverlayHost from "../components/OverlayHost";
 import { PaletteContext } from "../hooks/usePalette";
@@ -10,6 +10,9 @@ import { openSavedStore } from "../state/savedStore";
 import { createToastStore } from "../state/toastStore";
 import { PALETTES } from "../theme/tokens";
 import ToolStack from "./ToolStack";
+
+// A right-to-left phone would reverse the scales and drawings. A web page is left to right already.
+const LEFT_TO_RIGHT = Platform.select({ native: { direction: "ltr" } });
 
 async function startServices(devices) {
   const toasts = createToastStore();
@@ -26,7 +29,7 @@ export default function AppShell({ devices }) {
   }, [devices]);
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: palette.page }}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: palette.page, ...LEFT_TO_RIGHT }}>
       <StatusBar style="auto" />
       {services && (
         <ServicesContext value={services}>

@@ -21,7 +21,11 @@ export default function ToolStack() {
   const calm = useCalmMotion();
   const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
   return (
-    <NavigationContainer linking={LINKING} theme={{ ...base, colors: { ...base.colors, background: palette.page } }}>
+    <NavigationContainer
+      direction="ltr"
+      linking={LINKING}
+      theme={{ ...base, colors: { ...base.colors, background: palette.page } }}
+    >
       <Stack.Navigator
         screenLayout={guardedScreen}
         screenOptions={{ headerShown: false, animation: calm ? "none" : "default" }}

@@ -97,7 +97,28 @@ test("the mirrored texture is drawn the right way round at the camera's rate, an
   await tap("Back");
   await wait(1000);
   expect(phone.gl.endFrameEXP).not.toHaveBeenCalled();
-  expect([phone.textures.size, phone.awake]).toEqual([0, 0]);
+  expect(phone.awake).toBe(0);
+});
+
+test("on leaving, Android stops its frames before the texture goes, and iOS never releases it", async () => {
+  await openViewfinder();
+  await tap("Back");
+  await wait(60000);
+  expect(phone.leaving).toEqual(IOS ? [] : ["pause", "release"]);
+});
+
+test.each([
+  [29, true],
+  [30, IOS],
+  [32, IOS],
+])("on system version %i, refusing to let photos be added loses one: %s", async (version, lost) => {
+  const spy = jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+  phone.permissions.gallery.request.mockResolvedValue({ granted: false });
+  await openViewfinder();
+  await pressShutter();
+  expect(phone.assets).toHaveLength(lost ? 0 : 1);
+  expect(phone.permissions.gallery.request).toHaveBeenCalledTimes(lost ? 1 : 0);
+  spy.mockRestore();
 });
 
 test("the camera's own view has the shape that the platform sizes its pictures by", async () => {
@@ -169,7 +190,7 @@ test("when no frame reaches the texture, the plain preview takes over and still 
   await wait(4000);
   await warmUp();
   expect(screen.getByText("Plain preview")).toBeOnTheScreen();
-  expect([screen.queryByTestId("gl-view"), phone.textures.size]).toEqual([null, 0]);
+  expect([screen.queryByTestId("gl-view"), phone.textures.size]).toEqual([null, IOS ? 1 : 0]);
   expect(phone.gl.bindTexture).not.toHaveBeenCalled();
   expect(styleOf("camera-view")).toEqual({ width: 390, height: 520 });
   expect(styleOf("frame").left).toBe(Math.round((390 * (1 - 0.801)) / 2));

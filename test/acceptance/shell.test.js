@@ -1,5 +1,5 @@
 import { act, screen, within } from "@testing-library/react-native";
-import { Modal } from "react-native";
+import { Modal, StyleSheet } from "react-native";
 import { SAMPLE_KIT } from "../../dev/sampleData";
 import * as conversion from "../../src/maths/conversion";
 import { memoryStorage } from "../fakes/memoryStorage";
@@ -21,6 +21,14 @@ test("the back button closes the top sheet, and asks before typed text is lost",
   await pressSystemBack();
   await tap("Discard");
   expect(modal()).toBeNull();
+});
+
+test("screens and sheets are laid out left to right, whatever the phone's language", async () => {
+  const directionAt = (node) => node && (StyleSheet.flatten(node.props.style)?.direction ?? directionAt(node.parent));
+  await openApp("/lens-sets");
+  expect(directionAt(screen.getByText("Lens Sets"))).toBe("ltr");
+  await tap("New lens set");
+  expect(directionAt(field("Name"))).toBe("ltr");
 });
 
 test("a failed write keeps the value, and its toast shows above a sheet", async () => {

@@ -37,6 +37,7 @@ export const resetPhone = () =>
     edits: [],
     unreleased: new Set(),
     textures: new Set(),
+    leaving: [],
     gl: recordingGl(),
     permissions: { camera: permission(), gallery: permission(), location: permission() },
     shoot: jest.fn(async () => ({ uri: newFile(), width: 3000, height: 4000 })),
@@ -57,6 +58,7 @@ function shared(object) {
 
 class CameraView extends Component {
   takePictureAsync = (options) => phone.shoot(options);
+  pausePreview = async () => phone.leaving.push("pause");
   getAvailableLensesAsync = async () => phone.lensNames;
   render() {
     return <View testID="camera-view" {...this.props} />;
@@ -73,7 +75,10 @@ class GLView extends Component {
     phone.textures.add(texture);
     return texture;
   }
-  destroyObjectAsync = async (texture) => phone.textures.delete(texture);
+  async destroyObjectAsync(texture) {
+    phone.leaving.push("release");
+    phone.textures.delete(texture);
+  }
   render() {
     return <View testID="gl-view" />;
   }

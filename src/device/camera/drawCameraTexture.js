@@ -1,4 +1,4 @@
-import { AppState, PixelRatio } from "react-native";
+import { AppState, PixelRatio, Platform } from "react-native";
 import { createPainter } from "./painter";
 
 // expo-gl does not say when a frame arrives. This gap gives the camera's 30 a second on 60, 90 and 120 Hz displays.
@@ -11,7 +11,15 @@ const mayUseGl = () => AppState.currentState === "active";
 export function drawCameraTexture({ gl, glView, cameraView, latest, onFlowing, onUndrawable }) {
   let texture, request, stopped;
   let paintedAt = -Infinity;
-  const release = () => glView.destroyObjectAsync(texture).catch(() => {});
+
+  function release() {
+    // On iOS it would change the session while the camera is closing it. Ids repeat, so a later release could take the
+    // next screen's texture; instead the next texture with this id replaces it.
+    if (Platform.OS === "ios") return;
+    // Unpatched, a frame that arrives during the release crashes Android. The view may be gone, and its frames with it.
+    const destroy = () => glView.destroyObjectAsync(texture).catch(() => {});
+    cameraView.pausePreview().then(destroy, destroy);
+  }
 
   function keepPainting(paint) {
     request = requestAnimationFrame((now) => {
