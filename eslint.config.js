@@ -76,6 +76,9 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ["*.config.js", "dev/**", "test/**"], languageOptions: { globals: globals.node } },
+  {
+    files: ["*.config.js", "dev/**", "plugins/**", "scripts/**", "test/**"],
+    languageOptions: { globals: globals.node },
+  },
   { files: ["test/**"], ignores: ["test/browser/**"], languageOptions: { globals: globals.jest } },
 ]);

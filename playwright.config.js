@@ -15,6 +15,7 @@ module.exports = defineConfig({
   use: {
     baseURL: url,
     viewport: { width: 390, height: 844 },
+    serviceWorkers: "block",
     permissions: ["camera"],
     launchOptions: launchOptions(),
     actionTimeout: 30000,

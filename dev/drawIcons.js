@@ -1,4 +1,4 @@
-// node dev/drawIcons.js redraws assets/: a view camera from the side, with its back swung.
+// node dev/drawIcons.js redraws the icons: a view camera from the side, with its back swung.
 const { chromium } = require("@playwright/test");
 const { launchOptions } = require("./browser/chromium");
 
@@ -19,10 +19,14 @@ const mark = (scale) => `
 const ground = (radius) => `<rect width="100" height="100" rx="${radius}" fill="${BLUE}"/>`;
 
 const IMAGES = [
-  { file: "icon.png", size: 1024, art: ground(0) + mark(1), opaque: true },
-  { file: "adaptive-icon.png", size: 1024, art: mark(0.66) },
-  { file: "splash.png", size: 512, art: ground(23) + mark(1) },
-  { file: "favicon.png", size: 96, art: ground(23) + mark(1.1) },
+  { file: "assets/icon.png", size: 1024, art: ground(0) + mark(1), opaque: true },
+  { file: "assets/adaptive-icon.png", size: 1024, art: mark(0.66) },
+  { file: "assets/splash.png", size: 512, art: ground(23) + mark(1) },
+  { file: "assets/favicon.png", size: 96, art: ground(23) + mark(1.1) },
+  { file: "public/install/icon-180.png", size: 180, art: ground(0) + mark(1), opaque: true },
+  { file: "public/install/icon-192.png", size: 192, art: ground(23) + mark(1) },
+  { file: "public/install/icon-512.png", size: 512, art: ground(23) + mark(1) },
+  { file: "public/install/icon-maskable.png", size: 512, art: ground(0) + mark(0.85), opaque: true },
 ];
 
 async function main() {
@@ -30,7 +34,7 @@ async function main() {
   for (const { file, size, art, opaque } of IMAGES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<body style="margin:0"><svg viewBox="0 0 100 100" style="display:block">${art}</svg>`);
-    await page.screenshot({ path: `assets/${file}`, omitBackground: !opaque });
+    await page.screenshot({ path: file, omitBackground: !opaque });
   }
   await browser.close();
 }

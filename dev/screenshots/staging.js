@@ -22,6 +22,7 @@ async function stage(scene, { browser, onContext, ...contextOptions }, inspect) 
   const ownBrowser = scene.video && (await chromium.launch(launchOptions({ video: await scene.video() })));
   const context = await (ownBrowser ?? browser).newContext({
     permissions: scene.permissions ?? ["camera"],
+    serviceWorkers: "block",
     reducedMotion: "reduce",
     ...contextOptions,
   });

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 import { AppState } from "react-native";
+import { OPENING_LIMIT_MS } from "../utils/cameraLimits";
 
 const UNANSWERED = { granted: false, canAskAgain: true };
 
@@ -7,7 +8,14 @@ const UNANSWERED = { granted: false, canAskAgain: true };
 export function useCameraPermission(permission) {
   const [answer, setAnswer] = useState(null);
   const ask = useCallback(() => permission.ask().then(setAnswer, () => setAnswer(UNANSWERED)), [permission]);
-  const answered = Boolean(answer);
+  const answered = answer?.granted !== undefined;
+
+  // A browser asks by opening the camera, so one that hangs gives no answer at all.
+  useEffect(() => {
+    if (answer) return undefined;
+    const timer = setTimeout(() => setAnswer({ overdue: true }), OPENING_LIMIT_MS);
+    return () => clearTimeout(timer);
+  }, [answer]);
 
   useEffect(() => {
     if (permission) ask();

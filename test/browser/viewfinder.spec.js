@@ -97,8 +97,22 @@ test("a refused camera says so, and starts once it is allowed", async ({ page, c
   await context.clearPermissions();
   await context.grantPermissions([]);
   await openApp(page, SQUARE);
-  await expect(control(page, "Open settings")).toBeVisible();
+  await tap(page, "Open settings");
+  await expect(page.getByText(/open Site settings from the icon beside the address/)).toBeVisible();
   await context.grantPermissions(["camera"]);
   await tap(page, "Ask again");
   await expect(control(page, "Shutter")).toBeEnabled();
 });
+
+for (const [when, permissions] of [
+  ["once it is allowed", ["camera"]],
+  ["while it is being asked for", null],
+]) {
+  test(`a camera that never answers ${when} says so`, async ({ page, context }) => {
+    if (!permissions) await context.clearPermissions();
+    await page.addInitScript(() => (navigator.mediaDevices.getUserMedia = () => new Promise(() => {})));
+    await openApp(page, SQUARE);
+    await expect(page.getByText("The camera did not start")).toBeVisible();
+    await expect(control(page, "Try again")).toBeVisible();
+  });
+}

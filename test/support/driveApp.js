@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
+import { installation } from "../../src/device/installation";
 import AppShell from "../../src/navigation/AppShell";
 import { memoryStorage } from "../fakes/memoryStorage";
 
@@ -10,7 +11,12 @@ const settle = () => act(async () => {});
 
 /** Starts the real app at an address, as a link on a phone would. `devices` add to, or replace, the default fakes. */
 export async function openApp(address = "/", { stored, ...extraDevices } = {}) {
-  const devices = { storage: memoryStorage(stored), haptics: { light: jest.fn(), medium: jest.fn() }, ...extraDevices };
+  const devices = {
+    storage: memoryStorage(stored),
+    haptics: { light: jest.fn(), medium: jest.fn() },
+    installation,
+    ...extraDevices,
+  };
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`swingback:/${address}`);
   render(<AppShell devices={devices} />);
   await settle();

@@ -4,8 +4,7 @@ import { View } from "react-native";
 import { useCameraKit } from "../../hooks/useCameraKit";
 import { useCaptureQueue, useShooting } from "../../hooks/useCaptureQueue";
 import { useInForeground } from "../../hooks/useInForeground";
-import CameraMessage from "./CameraMessage";
-import DockButton from "./DockButton";
+import CameraFailure from "./CameraFailure";
 
 /**
  * The camera's picture through `optic`, at `size`, under its `children`. It shows the centred `source` share of the
@@ -20,13 +19,7 @@ export default function LiveView({ camera, optic, size, source, mirror, colourFo
   const shooting = useShooting();
   const offer = useCallback((shoot) => attach({ opticId: optic.id, shoot }), [attach, optic.id]);
 
-  if (camera.failed) {
-    return (
-      <CameraMessage title="The camera did not start" message="Close any other app that is using it.">
-        <DockButton lit title="Try again" onPress={() => camera.report({ failed: false, cameras: null })} />
-      </CameraMessage>
-    );
-  }
+  if (camera.failed) return <CameraFailure onRetry={() => camera.report({ failed: false, cameras: null })} />;
   return (
     <>
       <View

@@ -8,6 +8,7 @@ import { chooseDefaultFormat } from "../../state/formatChanges";
 import AboutCard from "./AboutCard";
 import CameraCards from "./CameraCards";
 import CustomFormats from "./CustomFormats";
+import InstallRow from "./InstallRow";
 
 export default function SettingsScreen() {
   const apply = useApply();
@@ -26,6 +27,7 @@ export default function SettingsScreen() {
           <CustomFormats />
         </Card>
         <CameraCards />
+        <InstallRow />
         <AboutCard />
       </ScrollPage>
     </ScreenFrame>

@@ -1,0 +1,47 @@
+// node scripts/buildWeb.js [folder] builds the web app for any static host.
+const { execFileSync } = require("node:child_process");
+const { mkdirSync, readFileSync, writeFileSync } = require("node:fs");
+const { join } = require("node:path");
+const { generateSW } = require("workbox-build");
+const appConfig = require("../app.config");
+const PATHS = require("../src/navigation/paths.json");
+
+// A static host knows nothing of the app's addresses, so each gets a copy of the page.
+function addPages(folder) {
+  const { baseUrl } = appConfig({ config: {} }).experiments;
+  const page = readFileSync(join(folder, "index.html"), "utf8").replaceAll('"/install/', `"${baseUrl}/install/`);
+  for (const path of Object.values(PATHS)) {
+    mkdirSync(join(folder, path), { recursive: true });
+    writeFileSync(join(folder, path, "index.html"), page);
+  }
+}
+
+async function addServiceWorker(folder) {
+  const { warnings } = await generateSW({
+    swDest: join(folder, "sw.js"),
+    globDirectory: folder,
+    globPatterns: ["**/*"],
+    // Workbox's own list leaves out assets/node_modules, where the icon font is.
+    globIgnores: ["*/index.html", "metadata.json", "sw.js"],
+    navigateFallback: "index.html",
+    // An update waits until every page has closed, so that an open one keeps all of its chunks.
+    skipWaiting: false,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: "production",
+  });
+  // A file that is too large to cache is only a warning to Workbox, but it would break the app offline.
+  if (warnings.length) throw new Error(warnings.join("\n"));
+}
+
+async function buildWeb(folder = "dist") {
+  const command = [require.resolve("expo/bin/cli"), "export", "--platform", "web", "--output-dir", folder];
+  execFileSync(process.execPath, command, { stdio: "inherit" });
+  addPages(folder);
+  await addServiceWorker(folder);
+}
+
+if (require.main === module) buildWeb(process.argv[2]);
+
+module.exports = { addPages, addServiceWorker };
