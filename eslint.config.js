@@ -8,17 +8,27 @@ const LAYERS = [
   "screens",
   "components",
   "hooks",
-  "state",
   "capture",
   "device",
-  "maths",
-  "catalogues",
+  "state",
+  "photography",
   "theme",
   "utils",
 ];
+// Each subject, and the others that it may use.
+const SUBJECTS = {
+  gear: [],
+  optics: ["gear"],
+  exposure: ["gear", "optics"],
+  framing: ["gear", "optics"],
+  darkroom: [],
+  timer: [],
+  negative: [],
+};
 const DEVICE_PACKAGES = [
   "@react-native-async-storage/*",
   "@shopify/react-native-skia",
+  "expo-audio",
   "expo-camera",
   "expo-file-system",
   "expo-gl",
@@ -27,7 +37,9 @@ const DEVICE_PACKAGES = [
   "expo-keep-awake",
   "expo-location",
   "expo-media-library",
+  "expo-notifications",
   "expo-sensors",
+  "expo-sharing",
 ];
 
 const folder = (layer) => `./src/${layer}`;
@@ -44,14 +56,29 @@ const zones = [
     except: [`./${entry}`],
     message: "A screen never imports another screen's parts.",
   })),
+  ...Object.entries(SUBJECTS).map(([subject, used]) => ({
+    target: `./src/photography/${subject}`,
+    from: "./src/photography",
+    except: [subject, ...used].map((name) => `./${name}`),
+    message: "This subject does not build on that one.",
+  })),
+  { target: "./src/photography", from: ["./src/state", "./src/theme"], message: "Photography uses only utils." },
   { target: above("device"), from: "./src/device", message: "Devices are passed in by App.js." },
   { target: ["./src", "./App.js"], from: ["./dev", "./test"], message: "The app ships without dev/ and test/." },
 ];
+
+const THE_ALIAS = { regex: "^\\.\\./(?!.*\\.json$)", message: "Import from another folder as #folder/file." };
+const refusing = (files, ...patterns) => ({
+  files: [files],
+  rules: { "no-restricted-imports": ["error", { patterns }] },
+});
 
 module.exports = defineConfig([
   { ignores: ["android", "build", "**/dist", "ios", "**/.expo"] },
   expo,
   {
+    // The one resolver of Expo's that reads package.json's "imports". It checks no types.
+    settings: { "import/resolver": { typescript: true } },
     rules: {
       "import/named": "error",
       "import/default": "error",
@@ -66,16 +93,12 @@ module.exports = defineConfig([
       ],
     },
   },
-  {
-    files: ["src/**"],
-    ignores: ["src/device/**"],
-    rules: {
-      "no-restricted-imports": [
-        "error",
-        { patterns: [{ group: DEVICE_PACKAGES, message: "Only src/device imports this." }] },
-      ],
-    },
-  },
+  refusing("src/**", THE_ALIAS, { group: DEVICE_PACKAGES, message: "Only src/device imports this." }),
+  refusing("src/device/**", THE_ALIAS),
+  refusing("src/photography/**", THE_ALIAS, {
+    regex: "^@?(react|expo|shopify|zustand)",
+    message: "Photography is pure.",
+  }),
   {
     files: ["*.config.js", "dev/**", "plugins/**", "scripts/**", "test/**"],
     languageOptions: { globals: globals.node },

@@ -10,10 +10,10 @@ const fileName = (takenAt, serial) =>
 /**
  * Turns shutter presses into photos in the gallery. Shooting and saving are separate lines, so a picture never waits
  * for the one before to be saved; between the two it is a file, so a long burst takes no more memory than a short one.
- * `status` holds the optics of the presses still `unshot`, and the counts of photos `pending` and `saved` in this burst.
+ * `status` holds the optics of the presses still `untaken`, and the counts of photos `pending` and `saved` in this burst.
  */
 export function createCaptureQueue({ photos, gallery, location }, notify) {
-  const status = create(() => ({ unshot: [], pending: 0, saved: 0 }));
+  const status = create(() => ({ untaken: [], pending: 0, saved: 0 }));
   const shooter = createShooter(photos.discard);
   const locate = createLocator(location);
   let saving = Promise.resolve();
@@ -21,12 +21,12 @@ export function createCaptureQueue({ photos, gallery, location }, notify) {
   let galleryAnswer;
   let toldOfNoPlace = false;
 
-  async function save(shot, view, { takenAt, fix }) {
+  async function save(picture, view, { takenAt, fix }) {
     try {
       galleryAnswer ??= await gallery.ask();
       if (!galleryAnswer.granted) return "refused";
       const place = await fix;
-      const jpeg = await photos.print(shot, printPlan(shot, view));
+      const jpeg = await photos.print(picture, printPlan(picture, view));
       await gallery.add(withExif(jpeg, { takenAt, lens: view.lens, place }), fileName(takenAt, ++serial));
       if (fix && !place && !toldOfNoPlace) {
         toldOfNoPlace = true;
@@ -34,7 +34,7 @@ export function createCaptureQueue({ photos, gallery, location }, notify) {
       }
       return "saved";
     } finally {
-      photos.discard(shot);
+      photos.discard(picture);
     }
   }
 
@@ -51,16 +51,16 @@ export function createCaptureQueue({ photos, gallery, location }, notify) {
    */
   function press(view, geotag) {
     const moment = { takenAt: new Date(), fix: geotag ? locate() : null };
-    status.setState(({ unshot, pending, saved }) => ({
-      unshot: [...unshot, view.optic],
+    status.setState(({ untaken, pending, saved }) => ({
+      untaken: [...untaken, view.optic],
       pending: pending + 1,
       saved: pending ? saved : 0,
     }));
-    const shot = shooter.shoot(view);
-    const advance = () => status.setState(({ unshot }) => ({ unshot: unshot.slice(1) }));
-    shot.then(advance, advance);
+    const picture = shooter.shoot(view);
+    const advance = () => status.setState(({ untaken }) => ({ untaken: untaken.slice(1) }));
+    picture.then(advance, advance);
     saving = saving
-      .then(async () => save(await shot, view, moment))
+      .then(async () => save(await picture, view, moment))
       .catch(() => "failed")
       .then(finish);
   }

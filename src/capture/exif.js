@@ -1,6 +1,6 @@
 import piexif from "piexifjs";
-import { equivalentFocal } from "../maths/conversion";
-import { mmText } from "../utils/lensText";
+import { mmText } from "#photography/gear/words";
+import { equivalentFocal } from "#photography/optics/conversion";
 
 const { ExifIFD, GPSIFD, ImageIFD } = piexif;
 const APP0 = 0xe0;

@@ -1,4 +1,4 @@
-import { withinTime } from "../utils/withinTime";
+import { withinTime } from "#utils/withinTime";
 
 const FIX_LIMIT_MS = 5000;
 // A browser's question can be left unanswered for ever, and photos are waiting.

@@ -1,7 +1,7 @@
-import { withinTime } from "../utils/withinTime";
+import { withinTime } from "#utils/withinTime";
 
 const CAMERA_LIMIT_MS = 8000;
-const SHOT_LIMIT_MS = 10000;
+const PICTURE_LIMIT_MS = 10000;
 
 /** Takes pictures strictly one at a time, each through the optic that it was framed with. */
 export function createShooter(discard) {
@@ -21,10 +21,10 @@ export function createShooter(discard) {
   }
 
   async function expose(view, absencesAtPress) {
-    const shot = (await cameraWith(view.optic.id, absencesAtPress)).shoot(view);
-    return withinTime(SHOT_LIMIT_MS, shot).catch((error) => {
+    const picture = (await cameraWith(view.optic.id, absencesAtPress)).shoot(view);
+    return withinTime(PICTURE_LIMIT_MS, picture).catch((error) => {
       // One that turns up too late must not leave its file behind.
-      shot.then(discard).catch(() => {});
+      picture.then(discard).catch(() => {});
       throw error;
     });
   }
@@ -41,9 +41,9 @@ export function createShooter(discard) {
 
     shoot(view) {
       const absencesAtPress = absences;
-      const shot = line.then(() => expose(view, absencesAtPress));
-      line = shot.catch(() => {});
-      return shot;
+      const picture = line.then(() => expose(view, absencesAtPress));
+      line = picture.catch(() => {});
+      return picture;
     },
   };
 }

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { CARD_SHADOW } from "../theme/tokens";
-import { joinClasses } from "../utils/joinClasses";
+import { CARD_SHADOW } from "#theme/tokens";
+import { joinClasses } from "#utils/joinClasses";
 import ThemedText from "./ThemedText";
 
 /** `aside` sits opposite the title. */

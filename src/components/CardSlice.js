@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { joinClasses } from "../utils/joinClasses";
+import { joinClasses } from "#utils/joinClasses";
 
 /** One row's share of a card, so that a long card can be a virtualised list. */
 export default function CardSlice({ first, last, ruled = !first, className, children }) {

@@ -1,4 +1,4 @@
-import { joinClasses } from "../utils/joinClasses";
+import { joinClasses } from "#utils/joinClasses";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 

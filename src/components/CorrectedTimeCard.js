@@ -1,5 +1,5 @@
-import { fractionText } from "../utils/exposureWords";
-import { clockText, exposureText, isPastTheClock, LONGEST_TIME_S, spelledTime } from "../utils/timeText";
+import { fractionText } from "#photography/exposure/words";
+import { clockText, exposureText, isPastTheClock, LONGEST_TIME_S, spelledTime } from "#utils/timeText";
 import Figure from "./Figure";
 import ResultCard from "./ResultCard";
 

@@ -1,7 +1,8 @@
-import { useApply } from "../hooks/useSaved";
-import { newId } from "../state/changes";
-import { addCustomFormat, editCustomFormat } from "../state/formatChanges";
-import { lengthField, nameField } from "../utils/formFields";
+import { useApply } from "#hooks/useSaved";
+import { addCustomFormat, editCustomFormat } from "#photography/gear/formatChanges";
+import { lengthField } from "#photography/gear/lengths";
+import { newId } from "#utils/changes";
+import { nameField } from "#utils/names";
 import FormModal from "./FormModal";
 import ThemedText from "./ThemedText";
 

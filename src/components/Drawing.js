@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Platform, View } from "react-native";
 import Svg, { G } from "react-native-svg";
-import { useCardWidth } from "../hooks/useCardWidth";
+import { useCardWidth } from "#hooks/useCardWidth";
 
 // SVG text in a browser would otherwise not be in the system font.
 const FONT = Platform.select({ web: "-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, sans-serif" });

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Platform, TextInput, useWindowDimensions, View } from "react-native";
-import { useAnnouncement } from "../hooks/useAnnouncement";
-import { joinClasses } from "../utils/joinClasses";
+import { useAnnouncement } from "#hooks/useAnnouncement";
+import { joinClasses } from "#utils/joinClasses";
 import ThemedText from "./ThemedText";
 
 const KEYPADS = {

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { usePalette } from "../hooks/usePalette";
-import { joinClasses } from "../utils/joinClasses";
+import { usePalette } from "#hooks/usePalette";
+import { joinClasses } from "#utils/joinClasses";
 import ThemedText from "./ThemedText";
 
 const headlineSize = (text) => (text.length > 6 ? "text-3xl" : text.length > 4 ? "text-4xl" : "text-5xl");

@@ -53,7 +53,7 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
 
 /**
  * A sheet of `fields`, open while mounted. A field is Field's props plus { name, read, initial, optional, half }, where
- * read(text) gives { value } or { error }. `onSubmit` gets the values by name once all are sound, and the sheet then
+ * read(text) gives { value } or { error }. `onSubmit` gets the values by name once all are valid, and the sheet then
  * closes. `children` go above the button (`submitTitle`) and `footer` below it.
  */
 export default function FormModal({ title, onSubmit, onClose, footer, ...form }) {

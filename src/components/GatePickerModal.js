@@ -1,9 +1,9 @@
 import { useMemo, useState } from "react";
-import { gateOptionId, gateOptions } from "../catalogues/gateOptions";
-import { gateOf } from "../catalogues/gates";
-import { useApply, useSaved } from "../hooks/useSaved";
-import { useServices } from "../hooks/useServices";
-import { noteRecentGate } from "../state/formatChanges";
+import { useApply, useSaved } from "#hooks/useSaved";
+import { useServices } from "#hooks/useServices";
+import { noteRecentGate } from "#photography/gear/formatChanges";
+import { gateOptionId, gateOptions } from "#photography/gear/gateOptions";
+import { gateOf } from "#photography/gear/gates";
 import Button from "./Button";
 import CustomFormatModal from "./CustomFormatModal";
 import PickerModal from "./PickerModal";

@@ -1,5 +1,5 @@
 import { memo, useState } from "react";
-import { gateDetailText } from "../catalogues/gateOptions";
+import { gateDetailText } from "#photography/gear/gateOptions";
 import GatePickerModal from "./GatePickerModal";
 import ListRow from "./ListRow";
 

@@ -1,7 +1,7 @@
-import { memo } from "react";
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { View } from "react-native";
-import { usePalette } from "../hooks/usePalette";
+import { usePalette } from "#hooks/usePalette";
 
 /** An Ionicon in a palette colour (`tone`), or in a fixed `colour`. Its box holds its place while the font loads. */
 function GlyphIcon({ name, size = 20, tone = "ink", colour }) {

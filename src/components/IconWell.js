@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { usePalette } from "../hooks/usePalette";
-import { RADII, withOpacity } from "../theme/tokens";
+import { usePalette } from "#hooks/usePalette";
+import { RADII, withOpacity } from "#theme/tokens";
 
 export default function IconWell({ tone = "accent", size = 48, round, children }) {
   const colour = usePalette()[tone];

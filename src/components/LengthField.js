@@ -1,4 +1,4 @@
-import { mmText } from "../utils/lensText";
+import { mmText } from "#photography/gear/words";
 import Field from "./Field";
 import UnitSegments from "./UnitSegments";
 

@@ -1,9 +1,8 @@
 import { useMemo } from "react";
-import { useCatalogueLenses } from "../hooks/useCatalogueLenses";
-import { equivalentText } from "../maths/conversionText";
-import { fitOf, FITS } from "../maths/coverage";
-import { fitText } from "../maths/coverageText";
-import { lensNameText } from "../utils/lensText";
+import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
+import { lensNameText } from "#photography/gear/words";
+import { equivalentText } from "#photography/optics/conversion";
+import { fitOf, FITS, fitText } from "#photography/optics/coverage";
 import PickerModal from "./PickerModal";
 
 function lensOptions(lenses, gate) {

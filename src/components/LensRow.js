@@ -1,5 +1,5 @@
-import { equivalentText, lensAngleText } from "../maths/conversionText";
-import { spanText } from "../utils/lensText";
+import { spanText } from "#photography/gear/words";
+import { equivalentText, lensAngleText } from "#photography/optics/conversion";
 import ListRow from "./ListRow";
 
 /** A saved lens with its 35 mm equivalent and angle, if it has a `gate` to be converted on. */

@@ -1,5 +1,5 @@
 import { FlatList, View } from "react-native";
-import { usePageScrolling } from "../hooks/usePageScrolling";
+import { usePageScrolling } from "#hooks/usePageScrolling";
 import CardSlice from "./CardSlice";
 
 /** A page for a list of any length: `items` (with ids) in one card, between the `header` and `footer` cards. */

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { usePalette } from "../hooks/usePalette";
-import { joinClasses } from "../utils/joinClasses";
+import { usePalette } from "#hooks/usePalette";
+import { joinClasses } from "#utils/joinClasses";
 import GlyphIcon from "./GlyphIcon";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";

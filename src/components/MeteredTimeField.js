@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { TIME_EXAMPLES } from "../utils/exposureRules";
-import { fractionText } from "../utils/exposureWords";
-import { spelledTime } from "../utils/timeText";
+import { TIME_EXAMPLES } from "#photography/exposure/inputs";
+import { fractionText } from "#photography/exposure/words";
+import { spelledTime } from "#utils/timeText";
 import Field from "./Field";
 
 function echoOf(seconds, remark) {

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { joinClasses } from "../utils/joinClasses";
+import { joinClasses } from "#utils/joinClasses";
 import GlyphIcon from "./GlyphIcon";
 import ThemedText from "./ThemedText";
 

@@ -1,5 +1,5 @@
 import { useId, useLayoutEffect } from "react";
-import { useServices } from "../hooks/useServices";
+import { useServices } from "#hooks/useServices";
 
 /**
  * Shows its children in the OverlayHost while it is mounted. `onClose` answers Android's back button and Escape.

@@ -1,6 +1,6 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
-import { useCalmMotion } from "../hooks/useCalmMotion";
-import { useServices } from "../hooks/useServices";
+import { useReducedMotion } from "#hooks/useReducedMotion";
+import { useServices } from "#hooks/useServices";
 import ToastStack from "./ToastStack";
 
 /**
@@ -10,7 +10,7 @@ import ToastStack from "./ToastStack";
 export default function OverlayHost() {
   const { overlays: useOverlays } = useServices();
   const layers = useOverlays((state) => state.layers);
-  const calm = useCalmMotion();
+  const reducedMotion = useReducedMotion();
   const top = layers.at(-1);
   if (!top) return <ToastStack />;
 
@@ -20,7 +20,7 @@ export default function OverlayHost() {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={top.label}
-      animationType={calm ? "none" : "fade"}
+      animationType={reducedMotion ? "none" : "fade"}
       onRequestClose={top.onClose}
     >
       {layers.map((layer) => (

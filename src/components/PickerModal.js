@@ -1,7 +1,7 @@
 import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
-import { usePageScrolling } from "../hooks/usePageScrolling";
-import { createSearch } from "../utils/search";
+import { usePageScrolling } from "#hooks/usePageScrolling";
+import { createSearch } from "#utils/search";
 import GateIcon from "./GateIcon";
 import ListRow from "./ListRow";
 import SearchField from "./SearchField";

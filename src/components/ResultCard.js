@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { useAnnouncement } from "../hooks/useAnnouncement";
-import { usePalette } from "../hooks/usePalette";
-import { CARD_SHADOW, withOpacity } from "../theme/tokens";
-import { joinClasses } from "../utils/joinClasses";
+import { useAnnouncement } from "#hooks/useAnnouncement";
+import { usePalette } from "#hooks/usePalette";
+import { CARD_SHADOW, withOpacity } from "#theme/tokens";
+import { joinClasses } from "#utils/joinClasses";
 
 /** The tinted card that holds a tool's Figures. `spoken` is the answer as a sentence, for VoiceOver. */
 export default function ResultCard({ tone = "accent", spoken, className, children }) {

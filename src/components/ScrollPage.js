@@ -1,5 +1,5 @@
 import { ScrollView } from "react-native";
-import { usePageScrolling } from "../hooks/usePageScrolling";
+import { usePageScrolling } from "#hooks/usePageScrolling";
 import PinnedAnswer from "./PinnedAnswer";
 
 /** A scrolling stack of cards, under an optional `answer`. */

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { joinClasses } from "../utils/joinClasses";
+import { joinClasses } from "#utils/joinClasses";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 

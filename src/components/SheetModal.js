@@ -1,8 +1,8 @@
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { usePageScrolling } from "../hooks/usePageScrolling";
-import { PAGE_COLUMN } from "../theme/tokens";
-import { joinClasses } from "../utils/joinClasses";
+import { usePageScrolling } from "#hooks/usePageScrolling";
+import { PAGE_COLUMN } from "#theme/tokens";
+import { joinClasses } from "#utils/joinClasses";
 import IconButton from "./IconButton";
 import Overlay from "./Overlay";
 import ThemedText from "./ThemedText";

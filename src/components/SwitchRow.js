@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { joinClasses } from "../utils/joinClasses";
+import { joinClasses } from "#utils/joinClasses";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { Text } from "react-native";
-import { joinClasses } from "../utils/joinClasses";
+import { joinClasses } from "#utils/joinClasses";
 
 const VARIANTS = {
   title: "text-xl font-extrabold text-ink",

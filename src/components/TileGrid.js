@@ -1,6 +1,6 @@
 import { Children } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useCardWidth } from "../hooks/useCardWidth";
+import { useCardWidth } from "#hooks/useCardWidth";
 
 /** Equal columns inside a Card: as many as give each tile `tileWidth` at the user's text size. */
 export default function TileGrid({ label, role = "radiogroup", tileWidth, children }) {

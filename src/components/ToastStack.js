@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useAnnouncement } from "../hooks/useAnnouncement";
-import { useServices } from "../hooks/useServices";
+import { useAnnouncement } from "#hooks/useAnnouncement";
+import { useServices } from "#hooks/useServices";
 import ThemedText from "./ThemedText";
 
 const TOAST_MS = 3000;

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import Svg, { Path } from "react-native-svg";
-import { usePalette } from "../hooks/usePalette";
+import { usePalette } from "#hooks/usePalette";
 
 const ring = (x, y, r) => `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
 

@@ -1,6 +1,6 @@
 import { Pressable } from "react-native";
-import { useDevices } from "../hooks/useServices";
-import { joinClasses } from "../utils/joinClasses";
+import { useDevices } from "#hooks/useServices";
+import { joinClasses } from "#utils/joinClasses";
 
 /** The base of every control: a 44 pt target that shows a press. `haptic` is "light" for a choice. */
 export default function Touchable({ role = "button", label, haptic, disabled, onPress, className, ...props }) {

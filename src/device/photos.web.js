@@ -1,4 +1,4 @@
-import { bent } from "../maths/colourMatrix";
+import { bent } from "#utils/colourMatrix";
 import { drawnImage } from "./drawnImage";
 
 function recolour(context, { matrix: m, bend }) {
@@ -19,8 +19,8 @@ function recolour(context, { matrix: m, bend }) {
 
 /** A canvas does it all in one pass, where Skia would first load an 8 MB engine. */
 export const photos = {
-  async print(shot, { crop: { x, y, width, height }, mirror, colour }) {
-    const bitmap = await createImageBitmap(shot.blob, x, y, width, height);
+  async print(picture, { crop: { x, y, width, height }, mirror, colour }) {
+    const bitmap = await createImageBitmap(picture.blob, x, y, width, height);
     return drawnImage("jpeg", bitmap, (context) => {
       if (mirror === "x") context.setTransform(-1, 0, 0, 1, width, 0);
       if (mirror === "y") context.setTransform(1, 0, 0, -1, 0, height);
@@ -29,5 +29,5 @@ export const photos = {
       if (colour) recolour(context, colour);
     });
   },
-  discard: (shot) => void delete shot.blob,
+  discard: (picture) => void delete picture.blob,
 };

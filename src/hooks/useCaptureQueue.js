@@ -1,6 +1,9 @@
-import { createCaptureQueue } from "../capture/captureQueue";
-import { useCameraKit } from "./useCameraKit";
-import { useNotify, useServices } from "./useServices";
+import { createCaptureQueue } from "#capture/captureQueue";
+import { useOnDemand } from "./useOnDemand";
+import { useDevices, useNotify, useServices } from "./useServices";
+
+/** { CameraFeed, cameraPermission, photos, gallery, location }. Null while it loads, so never inside CameraAccess. */
+export const useCameraKit = () => useOnDemand(useDevices().cameraKit);
 
 const QUEUES = new WeakMap();
 
@@ -18,4 +21,4 @@ export function useCaptureStatus(selector) {
 }
 
 /** Whether any press still needs the camera. */
-export const useShooting = () => useCaptureStatus(({ unshot }) => unshot.length > 0);
+export const useShooting = () => useCaptureStatus(({ untaken }) => untaken.length > 0);

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from "react-native";
-import { PAGE_COLUMN } from "../theme/tokens";
+import { PAGE_COLUMN } from "#theme/tokens";
 
 /** The room inside a card on a page, known before layout so that the first frame is already right. */
 export const useCardWidth = () =>

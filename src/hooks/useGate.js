@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { gateOf } from "../catalogues/gates";
-import { defaultOf } from "../state/storageFormat";
+import { gateOf } from "#photography/gear/gates";
+import { defaultOf } from "#state/storageFormat";
 import { useSaved } from "./useSaved";
 
 /** The gate of a built-in or custom format, or null when there is no such format. */

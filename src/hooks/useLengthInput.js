@@ -1,5 +1,5 @@
 import { useCallback, useState } from "react";
-import { lengthFieldText } from "../utils/inputRules";
+import { lengthFieldText } from "#photography/gear/lengths";
 
 /**
  * The text and unit of a length field with a unit switch. Switching converts a length that the app filled in, but

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { lensCountText } from "../utils/lensText";
+import { lensCountText } from "#photography/gear/words";
 import { useLensSets } from "./useLensSets";
 
 const optionOf = (set) => ({

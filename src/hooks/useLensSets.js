@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { gateOf } from "../catalogues/gates";
-import { inOrder } from "../state/lensChanges";
+import { gateOf } from "#photography/gear/gates";
+import { inOrder } from "#photography/gear/lensChanges";
 import { useSaved } from "./useSaved";
 
 /** The user's sets in order, each with its `lenses` in order and its `gate` (null if its format was lost). */

@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { readMeteredTime } from "../utils/exposureRules";
+import { readMeteredTime } from "#photography/exposure/inputs";
 
 /** The text of a Metered time field, with its `value` in seconds or its `error`. */
 export function useMeteredTime(initialText = "") {

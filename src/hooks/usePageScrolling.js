@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { PAGE_COLUMN } from "../theme/tokens";
+import { PAGE_COLUMN } from "#theme/tokens";
 
 /** Props for a ScrollView or FlatList that fills a page or a sheet: clear of the home bar and the keyboard. */
 export function usePageScrolling(content) {

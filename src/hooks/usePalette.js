@@ -1,5 +1,5 @@
 import { createContext, useContext } from "react";
-import { PALETTES } from "../theme/tokens";
+import { PALETTES } from "#theme/tokens";
 
 export const PaletteContext = createContext(PALETTES.light);
 

@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { editSettings } from "../state/changes";
+import { editSettings } from "#utils/changes";
 import { useServices } from "./useServices";
 
 export function useSaved(selector) {

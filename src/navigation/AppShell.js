@@ -2,13 +2,13 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { Platform, useColorScheme } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import OverlayHost from "../components/OverlayHost";
-import { PaletteContext } from "../hooks/usePalette";
-import { ServicesContext } from "../hooks/useServices";
-import { createOverlayStore } from "../state/overlayStore";
-import { openSavedStore } from "../state/savedStore";
-import { createToastStore } from "../state/toastStore";
-import { PALETTES } from "../theme/tokens";
+import OverlayHost from "#components/OverlayHost";
+import { PaletteContext } from "#hooks/usePalette";
+import { ServicesContext } from "#hooks/useServices";
+import { createOverlayStore } from "#state/overlayStore";
+import { openSavedStore } from "#state/savedStore";
+import { createToastStore } from "#state/toastStore";
+import { PALETTES } from "#theme/tokens";
 import ToolStack from "./ToolStack";
 
 // A right-to-left phone would reverse the scales and drawings. A web page is left to right already.

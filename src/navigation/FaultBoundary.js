@@ -1,7 +1,7 @@
 import { Component } from "react";
-import Button from "../components/Button";
-import EmptyState from "../components/EmptyState";
-import PageColumn from "../components/PageColumn";
+import Button from "#components/Button";
+import EmptyState from "#components/EmptyState";
+import PageColumn from "#components/PageColumn";
 
 /** Stands in for a screen that failed to draw, and offers a way back. */
 export default class FaultBoundary extends Component {

@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useCalmMotion } from "../hooks/useCalmMotion";
-import { usePalette } from "../hooks/usePalette";
-import { PALETTES } from "../theme/tokens";
+import { usePalette } from "#hooks/usePalette";
+import { useReducedMotion } from "#hooks/useReducedMotion";
+import { PALETTES } from "#theme/tokens";
 import DrawnLater from "./DrawnLater";
 import FaultBoundary from "./FaultBoundary";
 import { LINKING, ROUTES } from "./routes";
@@ -18,7 +18,7 @@ const guardedScreen = ({ route, navigation, children }) => (
 
 export default function ToolStack() {
   const palette = usePalette();
-  const calm = useCalmMotion();
+  const reducedMotion = useReducedMotion();
   const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
@@ -28,7 +28,7 @@ export default function ToolStack() {
     >
       <Stack.Navigator
         screenLayout={guardedScreen}
-        screenOptions={{ headerShown: false, animation: calm ? "none" : "default" }}
+        screenOptions={{ headerShown: false, animation: reducedMotion ? "none" : "default" }}
       >
         {ROUTES.map(({ name, title, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={{ title, ...options }} />

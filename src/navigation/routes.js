@@ -1,7 +1,7 @@
 import { getPathFromState, getStateFromPath } from "@react-navigation/native";
-import { deferred } from "../components/deferred";
-import ConversionScreen from "../screens/conversion/ConversionScreen";
-import HomeScreen from "../screens/home/HomeScreen";
+import { deferred } from "#components/deferred";
+import ConversionScreen from "#screens/conversion/ConversionScreen";
+import HomeScreen from "#screens/home/HomeScreen";
 import PATHS from "./paths.json";
 
 const lazyRoute = (name, title, importScreen) => ({ name, title, component: deferred(importScreen) });
@@ -16,15 +16,15 @@ const cameraRoute = (name, title) => ({
 export const ROUTES = [
   { name: "Home", title: "Swingback", component: HomeScreen },
   { name: "Conversion", title: "35 mm Conversion", component: ConversionScreen },
-  lazyRoute("Bellows", "Bellows Extension", () => import("../screens/bellows/BellowsScreen")),
-  lazyRoute("Reciprocity", "Reciprocity", () => import("../screens/reciprocity/ReciprocityScreen")),
-  lazyRoute("FilmProfiles", "Film Profiles", () => import("../screens/reciprocity/FilmProfilesScreen")),
-  lazyRoute("Developer", "Developer", () => import("../screens/developer/DeveloperScreen")),
-  lazyRoute("Time", "Time Calculator", () => import("../screens/time/TimeScreen")),
-  lazyRoute("DevProfiles", "Development Profiles", () => import("../screens/time/DevProfilesScreen")),
-  lazyRoute("LensSets", "Lens Sets", () => import("../screens/lensSets/LensSetsScreen")),
-  lazyRoute("LensSet", "Lens Set", () => import("../screens/lensSets/LensSetScreen")),
-  lazyRoute("Settings", "Settings", () => import("../screens/settings/SettingsScreen")),
+  lazyRoute("Bellows", "Bellows Extension", () => import("#screens/bellows/BellowsScreen")),
+  lazyRoute("Reciprocity", "Reciprocity", () => import("#screens/reciprocity/ReciprocityScreen")),
+  lazyRoute("FilmProfiles", "Film Profiles", () => import("#screens/reciprocity/FilmProfilesScreen")),
+  lazyRoute("Developer", "Developer", () => import("#screens/developer/DeveloperScreen")),
+  lazyRoute("Time", "Time Calculator", () => import("#screens/time/TimeScreen")),
+  lazyRoute("DevProfiles", "Development Profiles", () => import("#screens/time/DevProfilesScreen")),
+  lazyRoute("LensSets", "Lens Sets", () => import("#screens/lensSets/LensSetsScreen")),
+  lazyRoute("LensSet", "Lens Set", () => import("#screens/lensSets/LensSetScreen")),
+  lazyRoute("Settings", "Settings", () => import("#screens/settings/SettingsScreen")),
   cameraRoute("Viewfinder", "Viewfinder"),
   cameraRoute("Negative", "Negative Camera"),
   cameraRoute("Calibration", "Calibration"),

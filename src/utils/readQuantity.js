@@ -1,4 +1,5 @@
 import { plainTyping, readingsOf } from "./numerals";
+import { TIME_UNITS } from "./units";
 
 const MAX_NUMBER_LENGTH = 40;
 
@@ -58,3 +59,7 @@ export function readQuantity(typed, rule) {
   if (!inRange.length) return { error: `${rule.name} must be between ${rule.range}.` };
   return inRange.length > 1 ? { error: doubt } : { value: inRange[0] };
 }
+
+/** A time in seconds. `limits` has name, min, max and range. */
+export const readDuration = (text, limits) =>
+  readQuantity(text, { units: TIME_UNITS, unit: "s", clock: true, example: "90, 1:30 or 2 min", ...limits });

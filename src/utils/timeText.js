@@ -1,4 +1,4 @@
-import { roundTo } from "./numberText";
+import { roundTo } from "./numbers";
 
 // 99:59:59
 export const LONGEST_TIME_S = 359999;

@@ -22,15 +22,15 @@ const PARAMETERS = {
   "lens-set": { id: ["field"] },
 };
 
-// Each parameter is mostly sound and given once, so that the others get their turn.
-function pairsOf([name, sound]) {
-  const soundValue = fc.constantFrom(...sound);
+// Each parameter is mostly valid and given once, so that the others get their turn.
+function pairsOf([name, valid]) {
+  const validValue = fc.constantFrom(...valid);
   const anyValues = fc.array(
-    fc.oneof(soundValue, fc.constantFrom(...AWKWARD), fc.fullUnicodeString().map(encodeURIComponent)),
+    fc.oneof(validValue, fc.constantFrom(...AWKWARD), fc.fullUnicodeString().map(encodeURIComponent)),
     { maxLength: 2 },
   );
   return fc
-    .oneof({ arbitrary: fc.tuple(soundValue), weight: 2 }, anyValues)
+    .oneof({ arbitrary: fc.tuple(validValue), weight: 2 }, anyValues)
     .map((values) => values.map((value) => `${name}=${value}`));
 }
 

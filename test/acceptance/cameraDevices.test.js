@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { PixelRatio, Platform } from "react-native";
-import * as kit from "../../src/device/cameraKit";
+import * as kit from "#device/cameraKit";
 import { phone, resetPhone } from "../fakes/expoPhone";
 import { control, tap } from "../support/driveApp";
 import { openCamera, pressShutter, setAppState, storedSets, styleOf, turnOf } from "../support/driveCamera";

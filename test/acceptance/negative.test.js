@@ -173,14 +173,19 @@ test("each press keeps the colour, mirror and zoom of its moment, on the main ca
   await tap("Back");
   await act(release);
   expect(kit.saved).toMatchObject([
-    { shot: { opticId: "main" }, colour: first, mirror: undefined, crop: { width: 3000, height: 4000 } },
-    { shot: { opticId: "main×2" }, colour: second, mirror: "x", crop: { x: 900, y: 1200, width: 1200, height: 1600 } },
+    { picture: { opticId: "main" }, colour: first, mirror: undefined, crop: { width: 3000, height: 4000 } },
+    {
+      picture: { opticId: "main×2" },
+      colour: second,
+      mirror: "x",
+      crop: { x: 900, y: 1200, width: 1200, height: 1600 },
+    },
   ]);
 });
 
 test("held sideways, the mirror still swaps left and right", async () => {
   const { kit } = await openCamera("/negative");
-  kit.shotSize = { width: 4000, height: 3000 };
+  kit.pictureSize = { width: 4000, height: 3000 };
   await report({ turns: 1 });
   await tap("Mirror");
   await pressShutter();

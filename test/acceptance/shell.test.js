@@ -1,7 +1,7 @@
 import { act, screen, within } from "@testing-library/react-native";
 import { Modal, StyleSheet } from "react-native";
+import * as conversion from "#photography/optics/conversion";
 import { SAMPLE_KIT } from "../../dev/sampleData";
-import * as conversion from "../../src/maths/conversion";
 import { memoryStorage } from "../fakes/memoryStorage";
 import { field, openApp, tap, type } from "../support/driveApp";
 

@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { openSavedStore } from "../../src/state/savedStore";
+import { openSavedStore } from "#state/savedStore";
 import { memoryStorage } from "../fakes/memoryStorage";
-// What released versions wrote. Never edit a fixture: add one for the next format.
 import VERSION_1 from "../fixtures/storageVersion1.json";
 import { openApp, result } from "../support/driveApp";
+
+// The fixtures are what released versions wrote. Never edit a fixture: add one for the next format.
 
 test("format version 1 loads whole", async () => {
   const { storageVersion, ...records } = VERSION_1;

@@ -69,7 +69,7 @@ test("each press keeps the lens, camera and colour of its moment", async () => {
   await act(release);
 
   expect(mono.matrix).toHaveLength(20);
-  expect(kit.saved.map(({ shot, crop, colour }) => [shot.opticId, crop.width, colour])).toEqual([
+  expect(kit.saved.map(({ picture, crop, colour }) => [picture.opticId, crop.width, colour])).toEqual([
     ["ultraWide", 2003, null],
     ["ultraWide", 2003, null],
     ["main", 2404, mono],

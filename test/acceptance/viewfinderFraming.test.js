@@ -13,8 +13,8 @@ function liveShare() {
 
 async function savedShare(kit) {
   await pressShutter();
-  const { crop, shot } = kit.saved.at(-1);
-  return [crop.width / shot.width, crop.height / shot.height];
+  const { crop, picture } = kit.saved.at(-1);
+  return [crop.width / picture.width, crop.height / picture.height];
 }
 
 test.each([
@@ -34,7 +34,7 @@ test("held sideways, a landscape frame stays landscape and the labels turn with 
   const { kit } = await openCamera("/viewfinder?format=6x17&focal=150");
   expect(screen.getByText("Hold the phone sideways to fit it")).toBeOnTheScreen();
   await act(async () => feed().onReport({ turns: 1 }));
-  kit.shotSize = { width: 4000, height: 3000 };
+  kit.pictureSize = { width: 4000, height: 3000 };
   expect(screen.queryByText("Wider than device")).toBeNull();
   expect(liveShare()).toEqual(near(0.374, 0.841));
   expect(await savedShare(kit)).toEqual(near(0.841, 0.374));

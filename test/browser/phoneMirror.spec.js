@@ -1,6 +1,7 @@
-// A browser's camera never arrives mirrored or turned as a phone's does, so this runs the same modules on such frames.
 import { expect } from "@playwright/test";
 import { test } from "./guardedTest";
+
+// A browser's camera never arrives mirrored or turned as a phone's does, so this runs the same modules on such frames.
 
 // Runs in the page. The scene is four greys, 0 to 3 in reading order; each answer is their order as the user sees them.
 async function throughPhone({ turns, mirror }) {

@@ -21,18 +21,18 @@ const allow = () => jest.fn(async () => ({ granted: true }));
 /** src/device/cameraKit for a 12 MP phone held upright. `saved` is its gallery and `files` its temporary files. */
 export function fakeCameraKit(cameras = PHONES.single) {
   let printed;
-  let shots = 0;
+  let pictures = 0;
   const kit = {
     saved: [],
     files: new Set(),
-    shotSize: { width: 3000, height: 4000 },
+    pictureSize: { width: 3000, height: 4000 },
     /** Every exposure waits for this, so a test can hold the camera up or make it fail. */
     expose: jest.fn(async () => {}),
     async shoot(opticId) {
       await kit.expose();
-      const uri = `file:///cache/${++shots}.jpg`;
+      const uri = `file:///cache/${++pictures}.jpg`;
       kit.files.add(uri);
-      return { ...kit.shotSize, uri, opticId };
+      return { ...kit.pictureSize, uri, opticId };
     },
     CameraFeed({ optic: { id }, look, onReport, onSteady }) {
       useEffect(() => onReport({ cameras, aspect: 3 / 4 }), [onReport]);
@@ -45,11 +45,11 @@ export function fakeCameraKit(cameras = PHONES.single) {
     },
     cameraPermission: { ask: allow(), check: allow() },
     photos: {
-      print: jest.fn(async (shot, plan) => {
-        printed = { shot, ...plan };
+      print: jest.fn(async (picture, plan) => {
+        printed = { picture, ...plan };
         return EMPTY_JPEG;
       }),
-      discard: (shot) => kit.files.delete(shot.uri),
+      discard: (picture) => kit.files.delete(picture.uri),
     },
     gallery: { ask: allow(), add: jest.fn(async (jpeg, name) => kit.saved.push({ ...printed, jpeg, name })) },
     location: { ask: allow(), find: jest.fn(async () => ({ latitude: -1.4558, longitude: -48.5039 })) },

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { installation } from "../../src/device/installation";
-import AppShell from "../../src/navigation/AppShell";
+import { installation } from "#device/installation";
+import AppShell from "#navigation/AppShell";
 import { memoryStorage } from "../fakes/memoryStorage";
 
 const CONTROL_ROLES = /^(button|radio|tab|checkbox|switch)$/;

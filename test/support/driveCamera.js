@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState, StyleSheet } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { onDemand } from "../../src/utils/onDemand";
+import { onDemand } from "#utils/onDemand";
 import { fakeCameraKit } from "../fakes/fakeCameraKit";
 import { control, openApp, result } from "./driveApp";
 

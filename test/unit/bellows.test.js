@@ -1,10 +1,10 @@
 import fc from "fast-check";
-import { bellowsDraw, nearestShutterMark } from "../../src/maths/bellows";
-import { railFor } from "../../src/screens/bellows/cameraOutline";
-import { readFilter, readMeteredTime } from "../../src/utils/exposureRules";
-import { fractionText, thirdsText } from "../../src/utils/exposureWords";
-import { givenText } from "../../src/utils/numberText";
-import { isPastTheClock, spelledTime } from "../../src/utils/timeText";
+import { bellowsDraw, nearestShutterMark } from "#photography/exposure/bellows";
+import { readFilter, readMeteredTime } from "#photography/exposure/inputs";
+import { fractionText, thirdsText } from "#photography/exposure/words";
+import { railFor } from "#screens/bellows/cameraOutline";
+import { plainNumberText } from "#utils/numbers";
+import { isPastTheClock, spelledTime } from "#utils/timeText";
 
 const anyLength = fc.integer({ min: 100, max: 200000 }).map((hundredths) => hundredths / 100);
 
@@ -81,7 +81,7 @@ test("a carried time is read back without doubt, to one part in 100,000", () => 
   const milliseconds = fc.oneof(fc.integer({ min: 1, max: 36000 }), fc.double({ min: 1, max: 36e6, noNaN: true }));
   fc.assert(
     fc.property(milliseconds, (ms) =>
-      expect(readMeteredTime(givenText(ms / 1000)).value / (ms / 1000)).toBeCloseTo(1, 5),
+      expect(readMeteredTime(plainNumberText(ms / 1000)).value / (ms / 1000)).toBeCloseTo(1, 5),
     ),
     { numRuns: 2000, examples: [[1500], [1125], [10000], [1500.0001]] },
   );

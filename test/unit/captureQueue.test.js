@@ -1,4 +1,4 @@
-import { createCaptureQueue } from "../../src/capture/captureQueue";
+import { createCaptureQueue } from "#capture/captureQueue";
 import { fakeCameraKit, holdUp } from "../fakes/fakeCameraKit";
 import { readTags } from "../support/readTags";
 
@@ -16,21 +16,21 @@ function startQueue() {
 
 beforeEach(() => jest.useFakeTimers());
 
-test("100 presses are all shot while the first is still being printed, and are saved in order, one at a time", async () => {
+test("100 presses are all taken while the first is still being printed, and are saved in order, one at a time", async () => {
   const { kit, press, status } = startQueue();
   const release = holdUp(kit.photos.print);
   press(100);
   await wait();
   expect([kit.files.size, kit.photos.print.mock.calls.length, status().pending]).toEqual([100, 1, 100]);
   await release().then(wait);
-  expect(kit.saved.map(({ shot }) => shot.uri)).toEqual(
+  expect(kit.saved.map(({ picture }) => picture.uri)).toEqual(
     Array.from({ length: 100 }, (_, n) => `file:///cache/${n + 1}.jpg`),
   );
-  expect([kit.files.size, status()]).toEqual([0, { unshot: [], pending: 0, saved: 100 }]);
+  expect([kit.files.size, status()]).toEqual([0, { untaken: [], pending: 0, saved: 100 }]);
 });
 
 test.each([
-  ["shot", (kit) => kit.expose],
+  ["picture", (kit) => kit.expose],
   ["print", (kit) => kit.photos.print],
   ["gallery write", (kit) => kit.gallery.add],
   ["permission check", (kit) => kit.gallery.ask],
@@ -42,7 +42,7 @@ test.each([
   expect([kit.saved.length, kit.files.size, toasts]).toEqual([3, 0, ["Photo not saved"]]);
 });
 
-test("a shot that hangs is given up, and its file is removed if it turns up", async () => {
+test("a picture that hangs is given up, and its file is removed if it turns up", async () => {
   const { kit, toasts, press } = startQueue();
   kit.expose.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 60000)));
   press(3);
@@ -100,9 +100,9 @@ test("a burst shares one fix, and a later photo gets its own, with the time of i
 test.each([
   [{ width: 3000, height: 4000 }, { x: 750, y: 1500, width: 1500, height: 1000 }, "x"],
   [{ width: 4000, height: 3000 }, { x: 1500, y: 750, width: 1000, height: 1500 }, "y"],
-])("the screen's crop and mirror turn with a shot of %j", async (shotSize, crop, mirror) => {
+])("the screen's crop and mirror turn with a picture of %j", async (pictureSize, crop, mirror) => {
   const { kit, press } = startQueue();
-  kit.shotSize = shotSize;
+  kit.pictureSize = pictureSize;
   press(1, false, { mirror: "x" });
   await wait();
   expect(kit.saved[0]).toMatchObject({ crop, mirror });

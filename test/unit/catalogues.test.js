@@ -1,11 +1,11 @@
 import fc from "fast-check";
-import { CAMERAS } from "../../src/catalogues/cameras";
-import { gateOptions } from "../../src/catalogues/gateOptions";
-import { gateOf } from "../../src/catalogues/gates";
-import { lensesFor } from "../../src/catalogues/lenses";
-import { rankLenses } from "../../src/maths/nearLenses";
-import { readName } from "../../src/utils/inputRules";
-import { createSearch } from "../../src/utils/search";
+import { CAMERAS } from "#photography/gear/cameras";
+import { gateOptions } from "#photography/gear/gateOptions";
+import { gateOf } from "#photography/gear/gates";
+import { lensesFor } from "#photography/gear/lensCatalogue";
+import { rankLenses } from "#photography/optics/nearLenses";
+import { readName } from "#utils/names";
+import { createSearch } from "#utils/search";
 
 const OPTIONS = gateOptions([], true);
 const search = createSearch(OPTIONS, ({ keywords }) => keywords);

@@ -1,4 +1,4 @@
-import { PALETTES } from "../../src/theme/tokens";
+import { PALETTES } from "#theme/tokens";
 
 // WCAG 2 relative luminance.
 function luminance(hex) {

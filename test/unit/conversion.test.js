@@ -1,8 +1,8 @@
 import fc from "fast-check";
-import { gateOf } from "../../src/catalogues/gates";
-import { equivalentAperture, imageDistance, sceneSize } from "../../src/maths/closeFocus";
-import { angleOfView, equivalentFocal, matchingFocal, normalFocal } from "../../src/maths/conversion";
-import { coverageOf, reachOf } from "../../src/maths/coverage";
+import { gateOf } from "#photography/gear/gates";
+import { equivalentAperture, imageDistance, sceneSize } from "#photography/optics/closeFocus";
+import { angleOfView, equivalentFocal, matchingFocal, normalFocal } from "#photography/optics/conversion";
+import { coverageOf, reachOf } from "#photography/optics/coverage";
 import PUBLISHED from "../fixtures/publishedEquivalents.json";
 
 const format = (formatId) => gateOf({ formatId });

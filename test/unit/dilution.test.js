@@ -1,11 +1,11 @@
 import fc from "fast-check";
 import * as v from "valibot";
-import { DILUTIONS } from "../../src/catalogues/dilutions";
-import { splitMix } from "../../src/maths/dilution";
-import { vesselFor } from "../../src/screens/developer/vessels";
-import { DARKROOM_COLLECTIONS } from "../../src/state/records/darkroomRecords";
-import { readNFactor, readPart, readVolume, readWater } from "../../src/utils/darkroomRules";
-import { dilutionText, syringeText } from "../../src/utils/darkroomText";
+import { splitMix } from "#photography/darkroom/dilution";
+import { readNFactor, readPart, readVolume, readWater } from "#photography/darkroom/inputs";
+import { DILUTIONS } from "#photography/darkroom/readyDilutions";
+import { DARKROOM_COLLECTIONS } from "#photography/darkroom/records";
+import { dilutionText, syringeText } from "#photography/darkroom/words";
+import { vesselFor } from "#screens/developer/vessels";
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const parts = fc.oneof(fc.nat(500), between(0, 10000));

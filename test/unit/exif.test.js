@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { withExif } from "../../src/capture/exif";
-import { gateOf } from "../../src/catalogues/gates";
+import { withExif } from "#capture/exif";
+import { gateOf } from "#photography/gear/gates";
 import { EMPTY_JPEG } from "../fakes/fakeCameraKit";
 import { readTags } from "../support/readTags";
 

@@ -1,9 +1,9 @@
 import fc from "fast-check";
+import { createLevelFollower } from "#photography/negative/levelFollower";
+import { measureLevels, PLAIN_INVERSION, printColour, readBase } from "#photography/negative/levels";
+import { CELLS } from "#photography/negative/sampleGrid";
 import { lighthouse } from "../../dev/film/lighthouse";
 import { GREYS, negative, STOCKS, SURROUNDS, withGreyCard } from "../../dev/film/negative";
-import { createLevelFollower } from "../../src/maths/levelFollower";
-import { measureLevels, PLAIN_INVERSION, printColour, readBase } from "../../src/maths/negativeLevels";
-import { CELLS } from "../../src/maths/sampleGrid";
 import { applyColour, averageAround, castOf } from "../support/applyColour";
 
 const CAMERA = { width: 960, height: 1280 };

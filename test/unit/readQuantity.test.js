@@ -1,6 +1,8 @@
 import fc from "fast-check";
-import { readDistance, readDuration, readFocal, readName } from "../../src/utils/inputRules";
-import { clockText, exposureText } from "../../src/utils/timeText";
+import { readDistance, readFocal } from "#photography/gear/lengths";
+import { readName } from "#utils/names";
+import { readDuration } from "#utils/readQuantity";
+import { clockText, exposureText } from "#utils/timeText";
 
 const readTime = (text) => readDuration(text, { name: "Time", min: 0.001, max: 359999, range: "0.001 s and 99:59:59" });
 

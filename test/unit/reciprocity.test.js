@@ -1,11 +1,11 @@
 import fc from "fast-check";
-import { FILMS } from "../../src/catalogues/films";
-import { reciprocityExposure } from "../../src/maths/reciprocity";
-import { meteredStepFor, PLOT, plotOf } from "../../src/screens/reciprocity/curvePlot";
-import { addFilmProfile } from "../../src/state/exposureChanges";
-import { decodeStored } from "../../src/state/storageFormat";
-import { readExponent, readThreshold } from "../../src/utils/exposureRules";
-import { isPastTheClock } from "../../src/utils/timeText";
+import { addFilmProfile } from "#photography/exposure/changes";
+import { FILMS } from "#photography/exposure/films";
+import { readExponent, readThreshold } from "#photography/exposure/inputs";
+import { reciprocityExposure } from "#photography/exposure/reciprocity";
+import { meteredStepFor, PLOT, plotOf } from "#screens/reciprocity/curvePlot";
+import { decodeStored } from "#state/storageFormat";
+import { isPastTheClock } from "#utils/timeText";
 import published from "../fixtures/publishedReciprocity.json";
 
 const named = (name) => FILMS.find((film) => film.name === name);

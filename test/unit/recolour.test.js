@@ -1,4 +1,4 @@
-import { MONO } from "../../src/maths/colourMatrix";
+import { MONO } from "#utils/colourMatrix";
 
 // The same Skia calls, on its WebAssembly build, which draws real pixels here.
 jest.mock("@shopify/react-native-skia", () => ({

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { scaleFor, stackLabels } from "../../src/maths/scaleLayout";
+import { scaleFor, stackLabels } from "#photography/optics/scaleLayout";
 
 test("equal ratios take equal room", () => {
   const { positionOf } = scaleFor([25, 100], 326);

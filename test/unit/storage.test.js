@@ -1,10 +1,10 @@
 import fc from "fast-check";
+import { removeCustomFormat } from "#photography/gear/formatChanges";
+import { removeLensSet } from "#photography/gear/lensChanges";
+import { openSavedStore } from "#state/savedStore";
+import { STORED_KEYS } from "#state/storageFormat";
+import { addRecords, editSettings } from "#utils/changes";
 import { SAMPLE_KIT } from "../../dev/sampleData";
-import { addRecords, editSettings } from "../../src/state/changes";
-import { removeCustomFormat } from "../../src/state/formatChanges";
-import { removeLensSet } from "../../src/state/lensChanges";
-import { openSavedStore } from "../../src/state/savedStore";
-import { STORED_KEYS } from "../../src/state/storageFormat";
 import { memoryStorage } from "../fakes/memoryStorage";
 
 const NEW_SET = { id: "new", name: "New", formatId: "6x7", order: 9 };

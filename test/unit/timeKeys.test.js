@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { BLANK_CALCULATOR, pressKey, readoutOf } from "../../src/maths/timeKeys";
-import { timerText } from "../../src/utils/darkroomText";
+import { BLANK_CALCULATOR, pressKey, readoutOf } from "#photography/darkroom/timeKeys";
+import { timerText } from "#photography/darkroom/words";
 
 const after = (keys) => [...keys.replaceAll(" ", "")].reduce(pressKey, BLANK_CALCULATOR);
 

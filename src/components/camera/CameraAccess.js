@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { Linking, Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { useCameraKit } from "../../hooks/useCameraKit";
-import { useCameraPermission } from "../../hooks/useCameraPermission";
+import { useCameraPermission } from "#hooks/useCameraPermission";
+import { useCameraKit } from "#hooks/useCaptureQueue";
 import CameraDock from "./CameraDock";
 import CameraFailure from "./CameraFailure";
 import CameraMessage from "./CameraMessage";

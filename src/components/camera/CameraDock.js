@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import PageColumn from "../PageColumn";
+import PageColumn from "#components/PageColumn";
 import DockIcon from "./DockIcon";
 
 /** Within reach of a thumb: anything `above`, a row of DockButtons, then Back, the `shutter` and one more `action`. */

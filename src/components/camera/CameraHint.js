@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { joinClasses } from "../../utils/joinClasses";
-import GlyphIcon from "../GlyphIcon";
-import ThemedText from "../ThemedText";
-import Touchable from "../Touchable";
+import GlyphIcon from "#components/GlyphIcon";
+import ThemedText from "#components/ThemedText";
+import Touchable from "#components/Touchable";
+import { useAnnouncement } from "#hooks/useAnnouncement";
+import { joinClasses } from "#utils/joinClasses";
 
 const TONES = { warning: "text-night-warning", accent: "text-night-accent", ink: "text-white" };
 

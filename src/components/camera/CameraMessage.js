@@ -1,7 +1,7 @@
 import { ScrollView, View } from "react-native";
-import GlyphIcon from "../GlyphIcon";
-import IconWell from "../IconWell";
-import ThemedText from "../ThemedText";
+import GlyphIcon from "#components/GlyphIcon";
+import IconWell from "#components/IconWell";
+import ThemedText from "#components/ThemedText";
 
 /** Stands where the picture would be. `children` are the ways forward. */
 export default function CameraMessage({ title, message, children }) {

@@ -2,9 +2,9 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { PaletteContext } from "../../hooks/usePalette";
-import { PALETTES } from "../../theme/tokens";
-import ThemedText from "../ThemedText";
+import ThemedText from "#components/ThemedText";
+import { PaletteContext } from "#hooks/usePalette";
+import { PALETTES } from "#theme/tokens";
 
 /** The black page under a camera, in either appearance. Its `title` is only for screen readers. */
 export default function CameraPage({ title, children }) {

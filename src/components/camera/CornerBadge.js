@@ -1,6 +1,6 @@
-import { joinClasses } from "../../utils/joinClasses";
-import ThemedText from "../ThemedText";
-import Touchable from "../Touchable";
+import ThemedText from "#components/ThemedText";
+import Touchable from "#components/Touchable";
+import { joinClasses } from "#utils/joinClasses";
 
 /** A two-line button over the picture. `name` says what it is to a screen reader; `end` aligns it to the right. */
 export default function CornerBadge({ name, title, subtitle, end, testID, ...button }) {

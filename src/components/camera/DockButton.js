@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import { joinClasses } from "../../utils/joinClasses";
-import GlyphIcon from "../GlyphIcon";
-import ThemedText from "../ThemedText";
-import Touchable from "../Touchable";
-import { levelled } from "./levelled";
+import GlyphIcon from "#components/GlyphIcon";
+import ThemedText from "#components/ThemedText";
+import Touchable from "#components/Touchable";
+import { joinClasses } from "#utils/joinClasses";
+import { uprightStyle } from "./UprightLayer";
 
 /** With `on` it is a switch. Held sideways there is no room for its title, so it shows its `icon` and a `brief` one. */
 export default function DockButton({ title, brief = title, icon, on, lit = on, turns = 0, ...button }) {
@@ -19,7 +19,7 @@ export default function DockButton({ title, brief = title, icon, on, lit = on, t
       )}
       {...button}
     >
-      <View className="max-w-full items-center" style={levelled(turns)}>
+      <View className="max-w-full items-center" style={uprightStyle(turns)}>
         {sideways && <GlyphIcon name={icon} size={18} tone={lit ? "on-accent" : "ink"} />}
         <ThemedText
           maxFontSizeMultiplier={1.15}

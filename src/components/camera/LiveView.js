@@ -1,9 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback } from "react";
 import { View } from "react-native";
-import { useCameraKit } from "../../hooks/useCameraKit";
-import { useCaptureQueue, useShooting } from "../../hooks/useCaptureQueue";
-import { useInForeground } from "../../hooks/useInForeground";
+import { useCameraKit, useCaptureQueue, useShooting } from "#hooks/useCaptureQueue";
+import { useInForeground } from "#hooks/useInForeground";
 import CameraFailure from "./CameraFailure";
 
 /**

@@ -1,13 +1,13 @@
 import { useEffect, useState } from "react";
 import { View } from "react-native";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useCaptureQueue, useCaptureStatus } from "../../hooks/useCaptureQueue";
-import { useSetting } from "../../hooks/useSaved";
-import { countText } from "../../utils/numberText";
-import GlyphIcon from "../GlyphIcon";
-import ThemedText from "../ThemedText";
-import Touchable from "../Touchable";
-import { levelled } from "./levelled";
+import GlyphIcon from "#components/GlyphIcon";
+import ThemedText from "#components/ThemedText";
+import Touchable from "#components/Touchable";
+import { useAnnouncement } from "#hooks/useAnnouncement";
+import { useCaptureQueue, useCaptureStatus } from "#hooks/useCaptureQueue";
+import { useSetting } from "#hooks/useSaved";
+import { countText } from "#utils/numbers";
+import { uprightStyle } from "./UprightLayer";
 
 const TICK_MS = 1500;
 
@@ -39,7 +39,7 @@ export default function Shutter({ camera, viewNow }) {
       className="h-20 w-20 rounded-full border-[5px] border-white p-1"
       onPress={() => queue.press({ aspect: camera.aspect, ...viewNow() }, geotag)}
     >
-      <View className="flex-1 items-center justify-center rounded-full bg-white" style={levelled(camera.turns)}>
+      <View className="flex-1 items-center justify-center rounded-full bg-white" style={uprightStyle(camera.turns)}>
         {pending > 0 && (
           <ThemedText tabular testID="pending-count" variant="title" maxFontSizeMultiplier={1.3} className="text-black">
             {pending}

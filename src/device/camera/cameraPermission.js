@@ -1,5 +1,5 @@
 import { Camera } from "expo-camera";
-import { askOnlyIfNeeded } from "../askOnlyIfNeeded";
+import { askOnlyIfNeeded } from "#device/askOnlyIfNeeded";
 
 export const cameraPermission = {
   check: Camera.getCameraPermissionsAsync,

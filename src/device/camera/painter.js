@@ -1,6 +1,6 @@
-import { UNCHANGED } from "../../maths/colourMatrix";
-import { mirrored } from "../../maths/framing";
-import { CELLS, GRID_SIDE } from "../../maths/sampleGrid";
+import { mirrored } from "#photography/framing/fields";
+import { CELLS, GRID_SIDE } from "#photography/negative/sampleGrid";
+import { UNCHANGED } from "#utils/colourMatrix";
 
 const VERTEX_SHADER = `
 attribute vec2 corner;

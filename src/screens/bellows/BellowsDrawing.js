@@ -1,9 +1,9 @@
 import { memo } from "react";
 import { Circle, G, Path, Rect, Text } from "react-native-svg";
-import Drawing from "../../components/Drawing";
-import { usePalette } from "../../hooks/usePalette";
-import { mmText } from "../../utils/lensText";
-import { trimmedText } from "../../utils/numberText";
+import Drawing from "#components/Drawing";
+import { usePalette } from "#hooks/usePalette";
+import { mmText } from "#photography/gear/words";
+import { trimmedText } from "#utils/numbers";
 import { AXIS_Y, FILM_X, pleatsBetween, RAIL_Y, railFor } from "./cameraOutline";
 
 const HEIGHT = 138;

@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import CorrectedTimeCard from "../../components/CorrectedTimeCard";
-import Figure from "../../components/Figure";
-import { factorText, stopsText, thirdsText } from "../../utils/exposureWords";
+import CorrectedTimeCard from "#components/CorrectedTimeCard";
+import Figure from "#components/Figure";
+import { factorText, stopsText, thirdsText } from "#photography/exposure/words";
 
-export default function BellowsResult({ shot: { factor, correctedS, filter } }) {
+export default function BellowsResult({ exposure: { factor, correctedS, filter } }) {
   const stops = Math.log2(factor);
   return (
     <CorrectedTimeCard

@@ -1,17 +1,17 @@
-import ScreenFrame from "../../components/ScreenFrame";
-import ScrollPage from "../../components/ScrollPage";
+import ScreenFrame from "#components/ScreenFrame";
+import ScrollPage from "#components/ScrollPage";
 import BellowsResult from "./BellowsResult";
 import DrawCard from "./DrawCard";
 import MeteringCard from "./MeteringCard";
-import { useShot } from "./useShot";
+import { useExposure } from "./useExposure";
 
 export default function BellowsScreen({ route }) {
-  const shot = useShot(route.params);
+  const exposure = useExposure(route.params);
   return (
     <ScreenFrame title="Bellows Extension">
-      <ScrollPage answer={<BellowsResult shot={shot} />}>
-        <DrawCard shot={shot} />
-        <MeteringCard shot={shot} />
+      <ScrollPage answer={<BellowsResult exposure={exposure} />}>
+        <DrawCard exposure={exposure} />
+        <MeteringCard exposure={exposure} />
       </ScrollPage>
     </ScreenFrame>
   );

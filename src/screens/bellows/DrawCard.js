@@ -1,11 +1,11 @@
-import Card from "../../components/Card";
-import LengthField from "../../components/LengthField";
-import ThemedText from "../../components/ThemedText";
-import { measuringHint, tooShortText } from "../../maths/closeFocusText";
+import Card from "#components/Card";
+import LengthField from "#components/LengthField";
+import ThemedText from "#components/ThemedText";
+import { measuringHint, tooShortText } from "#photography/optics/closeFocus";
 import BellowsDrawing from "./BellowsDrawing";
 import SavedLensRow from "./SavedLensRow";
 
-export default function DrawCard({ shot: { lens, focal, chooseLens, extension, draw } }) {
+export default function DrawCard({ exposure: { lens, focal, chooseLens, extension, draw } }) {
   const tooShort = Boolean(draw) && !draw.factor;
   return (
     <Card className="py-3">

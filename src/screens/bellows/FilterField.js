@@ -1,7 +1,7 @@
 import { memo } from "react";
-import Field from "../../components/Field";
-import UnitSegments from "../../components/UnitSegments";
-import { factorText, stopsText } from "../../utils/exposureWords";
+import Field from "#components/Field";
+import UnitSegments from "#components/UnitSegments";
+import { factorText, stopsText } from "#photography/exposure/words";
 
 export default memo(function FilterField({ input: { value, text, unit, error, type, switchUnit } }) {
   return (

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import MeteredTimeField from "../../components/MeteredTimeField";
-import ThemedText from "../../components/ThemedText";
-import { nearestShutterMark } from "../../maths/bellows";
-import { factorText, thirdsText } from "../../utils/exposureWords";
-import { givenText } from "../../utils/numberText";
-import { spelledTime } from "../../utils/timeText";
+import Button from "#components/Button";
+import Card from "#components/Card";
+import MeteredTimeField from "#components/MeteredTimeField";
+import ThemedText from "#components/ThemedText";
+import { nearestShutterMark } from "#photography/exposure/bellows";
+import { factorText, thirdsText } from "#photography/exposure/words";
+import { plainNumberText } from "#utils/numbers";
+import { spelledTime } from "#utils/timeText";
 import FilterField from "./FilterField";
 
 function workingOf({ time, draw, filter, correctedS }) {
@@ -22,37 +22,39 @@ function shutterAdvice(seconds) {
   return `Nearest speed: ${mark > 1 ? `1/${mark}` : "1 s"}${aperture}`;
 }
 
-function Working({ shot }) {
+function Working({ exposure }) {
   return (
     <View accessible className="rounded-field bg-amber-tint px-3 py-2">
       <ThemedText tabular variant="label" className="text-center font-bold text-amber">
-        {workingOf(shot)}
+        {workingOf(exposure)}
       </ThemedText>
-      {shot.correctedS < 1 && (
+      {exposure.correctedS < 1 && (
         <ThemedText variant="caption" className="text-center">
-          {shutterAdvice(shot.correctedS)}
+          {shutterAdvice(exposure.correctedS)}
         </ThemedText>
       )}
     </View>
   );
 }
 
-export default function MeteringCard({ shot }) {
+export default function MeteringCard({ exposure }) {
   const navigation = useNavigation();
   return (
     <Card>
-      <MeteredTimeField input={shot.time} />
-      <FilterField input={shot.filter} />
-      {shot.carriedS ? <Working shot={shot} /> : null}
+      <MeteredTimeField input={exposure.time} />
+      <FilterField input={exposure.filter} />
+      {exposure.carriedS ? <Working exposure={exposure} /> : null}
       <Button
         variant="tinted"
         icon="arrow-forward"
         title="Correct for reciprocity"
-        disabled={!shot.carriedS}
-        onPress={() => navigation.navigate("Reciprocity", { time: givenText(shot.carriedS), from: "bellows" })}
+        disabled={!exposure.carriedS}
+        onPress={() =>
+          navigation.navigate("Reciprocity", { time: plainNumberText(exposure.carriedS), from: "bellows" })
+        }
       />
       <ThemedText variant="caption" className="-mt-1 text-center">
-        {shot.correctedS && !shot.carriedS
+        {exposure.correctedS && !exposure.carriedS
           ? "Reciprocity takes times of up to 10 hours."
           : "It comes last, after bellows and filter."}
       </ThemedText>

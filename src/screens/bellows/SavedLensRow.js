@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useMemo, useState } from "react";
-import ListRow from "../../components/ListRow";
-import PickerModal from "../../components/PickerModal";
-import { useLensSets } from "../../hooks/useLensSets";
-import { stopsOf } from "../../maths/lensStops";
-import { mmText, spanText } from "../../utils/lensText";
+import ListRow from "#components/ListRow";
+import PickerModal from "#components/PickerModal";
+import { useLensSets } from "#hooks/useLensSets";
+import { mmText, spanText } from "#photography/gear/words";
+import { focalsOf } from "#photography/optics/lensFocals";
 
 const optionId = (lensId, focalMm) => `${lensId}@${focalMm}`;
 
 // A zoom is offered at each of its ends.
 const optionsOf = (set) =>
   set.lenses.flatMap((lens) =>
-    stopsOf(lens).map(({ focalMm }) => ({
+    focalsOf(lens).map(({ focalMm }) => ({
       id: optionId(lens.id, focalMm),
       title: mmText(focalMm),
       subtitle: [lens.zoomMaxMm && `${spanText(lens)} mm`, lens.label].filter(Boolean).join(" "),

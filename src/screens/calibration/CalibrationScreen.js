@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import CameraAccess from "../../components/camera/CameraAccess";
-import Card from "../../components/Card";
-import Field from "../../components/Field";
-import ScreenFrame from "../../components/ScreenFrame";
-import ScrollPage from "../../components/ScrollPage";
-import ThemedText from "../../components/ThemedText";
-import UnitSegments from "../../components/UnitSegments";
-import { useSetting } from "../../hooks/useSaved";
-import { readDistance } from "../../utils/inputRules";
+import CameraAccess from "#components/camera/CameraAccess";
+import Card from "#components/Card";
+import Field from "#components/Field";
+import ScreenFrame from "#components/ScreenFrame";
+import ScrollPage from "#components/ScrollPage";
+import ThemedText from "#components/ThemedText";
+import UnitSegments from "#components/UnitSegments";
+import { useSetting } from "#hooks/useSaved";
+import { readDistance } from "#photography/gear/lengths";
 import SightingCard from "./SightingCard";
 
 // With larger text than this, a label and its unit no longer fit half a row.

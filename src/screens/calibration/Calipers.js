@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import GlyphIcon from "../../components/GlyphIcon";
+import GlyphIcon from "#components/GlyphIcon";
 
 function Jaw({ at }) {
   return (

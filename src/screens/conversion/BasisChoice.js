@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import Segments from "../../components/Segments";
-import ThemedText from "../../components/ThemedText";
-import { BASES } from "./bases";
+import Segments from "#components/Segments";
+import ThemedText from "#components/ThemedText";
+import { BASES } from "#photography/optics/conversion";
 
 export default function BasisChoice({ basis, onBasis }) {
   return (

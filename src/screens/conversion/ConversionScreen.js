@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { deferred } from "../../components/deferred";
-import IconButton from "../../components/IconButton";
-import PageColumn from "../../components/PageColumn";
-import ScreenFrame from "../../components/ScreenFrame";
-import Segments from "../../components/Segments";
+import { deferred } from "#components/deferred";
+import IconButton from "#components/IconButton";
+import PageColumn from "#components/PageColumn";
+import ScreenFrame from "#components/ScreenFrame";
+import Segments from "#components/Segments";
+import { questionInAddress } from "#photography/optics/matchQuestion";
 import CompareView from "./compare/CompareView";
 import ConvertView from "./convert/ConvertView";
-import { questionInAddress } from "./match/question";
 import { useLensChoice } from "./useLensChoice";
 
 const FormulasModal = deferred(() => import("./FormulasModal"));

@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import Notice from "../../components/Notice";
-import SheetModal from "../../components/SheetModal";
-import ThemedText from "../../components/ThemedText";
-import { extentOf } from "../../maths/conversion";
-import { areaText, mmText } from "../../utils/lensText";
+import Notice from "#components/Notice";
+import SheetModal from "#components/SheetModal";
+import ThemedText from "#components/ThemedText";
+import { areaText, mmText } from "#photography/gear/words";
+import { extentOf } from "#photography/optics/conversion";
 
 const FORMULAS = [
   ["Crop", "43.27 ÷ diagonal", "By the long side, 36 ÷ long side. By the short side, 24 ÷ short side."],

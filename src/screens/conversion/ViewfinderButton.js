@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import Button from "../../components/Button";
+import Button from "#components/Button";
 
 export default function ViewfinderButton({ params, ...button }) {
   const navigation = useNavigation();

@@ -1,14 +1,14 @@
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { choiceOf } from "../../catalogues/gates";
-import { useCatalogueLenses } from "../../hooks/useCatalogueLenses";
-import { useDefaultGate, useGate } from "../../hooks/useGate";
-import { useLengthInput } from "../../hooks/useLengthInput";
-import { useApply } from "../../hooks/useSaved";
-import { useServices } from "../../hooks/useServices";
-import { standardFocalFor } from "../../maths/usualFocals";
-import { editSettings } from "../../state/changes";
-import { choiceInAddress, paramText } from "../../utils/addressParams";
-import { readFocal } from "../../utils/inputRules";
+import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
+import { useDefaultGate, useGate } from "#hooks/useGate";
+import { useLengthInput } from "#hooks/useLengthInput";
+import { useApply } from "#hooks/useSaved";
+import { useServices } from "#hooks/useServices";
+import { choiceInAddress, choiceOf } from "#photography/gear/gates";
+import { readFocal } from "#photography/gear/lengths";
+import { standardFocalFor } from "#photography/optics/usualFocals";
+import { paramText } from "#utils/addressParams";
+import { editSettings } from "#utils/changes";
 
 function startingFocal(typed, last, gate) {
   if (typed === undefined) return { mm: last?.focalMm ?? standardFocalFor(gate), unit: last?.unit ?? "mm" };

@@ -1,6 +1,6 @@
 import { createContext, useContext, useDeferredValue } from "react";
-import PinnedAnswer from "../../components/PinnedAnswer";
-import ScreenFrame from "../../components/ScreenFrame";
+import PinnedAnswer from "#components/PinnedAnswer";
+import ScreenFrame from "#components/ScreenFrame";
 import MeasuresCard from "./MeasuresCard";
 import MixCard from "./MixCard";
 import RecipeList from "./RecipeList";

@@ -1,8 +1,8 @@
 import { memo, useState } from "react";
-import { DILUTIONS } from "../../catalogues/dilutions";
-import ListRow from "../../components/ListRow";
-import PickerModal from "../../components/PickerModal";
-import { dilutionText } from "../../utils/darkroomText";
+import ListRow from "#components/ListRow";
+import PickerModal from "#components/PickerModal";
+import { DILUTIONS } from "#photography/darkroom/readyDilutions";
+import { dilutionText } from "#photography/darkroom/words";
 
 const OPTIONS = DILUTIONS.map((dilution) => {
   const { id, developer, label } = dilution;

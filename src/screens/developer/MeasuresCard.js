@@ -1,12 +1,12 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { G, Line, Text } from "react-native-svg";
-import Card from "../../components/Card";
-import Drawing from "../../components/Drawing";
-import ThemedText from "../../components/ThemedText";
-import { usePalette } from "../../hooks/usePalette";
-import { splitMix } from "../../maths/dilution";
-import { trimmedText } from "../../utils/numberText";
+import Card from "#components/Card";
+import Drawing from "#components/Drawing";
+import ThemedText from "#components/ThemedText";
+import { usePalette } from "#hooks/usePalette";
+import { splitMix } from "#photography/darkroom/dilution";
+import { trimmedText } from "#utils/numbers";
 import { PARTS } from "./parts";
 import Vessel from "./Vessel";
 import { TALLEST_VESSEL, vesselFor } from "./vessels";

@@ -1,13 +1,13 @@
 import { memo } from "react";
 import { useWindowDimensions, View } from "react-native";
-import Card from "../../components/Card";
-import Chip from "../../components/Chip";
-import ChipRow from "../../components/ChipRow";
-import Field from "../../components/Field";
-import Notice from "../../components/Notice";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useCardWidth } from "../../hooks/useCardWidth";
-import { givenText } from "../../utils/numberText";
+import Card from "#components/Card";
+import Chip from "#components/Chip";
+import ChipRow from "#components/ChipRow";
+import Field from "#components/Field";
+import Notice from "#components/Notice";
+import { useAnnouncement } from "#hooks/useAnnouncement";
+import { useCardWidth } from "#hooks/useCardWidth";
+import { plainNumberText } from "#utils/numbers";
 import DilutionRow from "./DilutionRow";
 import { PARTS } from "./parts";
 
@@ -65,7 +65,7 @@ export default function MixCard({ mixer }) {
         unit="ml"
         value={text}
         error={error}
-        hint={value && text.trim() !== givenText(value) ? `That is ${givenText(value)} ml.` : undefined}
+        hint={value && text.trim() !== plainNumberText(value) ? `That is ${plainNumberText(value)} ml.` : undefined}
         onChangeText={(typed) => enter("totalMl", typed)}
       />
       <ChipRow label="Usual volumes">

@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import GlyphIcon from "../../components/GlyphIcon";
-import ThemedText from "../../components/ThemedText";
-import { hasConcentrate } from "../../maths/dilution";
-import { mixText, syringeText } from "../../utils/darkroomText";
-import { joinClasses } from "../../utils/joinClasses";
+import GlyphIcon from "#components/GlyphIcon";
+import ThemedText from "#components/ThemedText";
+import { hasConcentrate } from "#photography/darkroom/dilution";
+import { mixText, syringeText } from "#photography/darkroom/words";
+import { joinClasses } from "#utils/joinClasses";
 import { PARTS } from "./parts";
 
 // A third dose would take a second line.
@@ -14,7 +14,7 @@ const doseText = ({ part, ml }) => `${PARTS[part].shortLabel} ${syringeText(ml)}
 /** What to say under the volumes: a `detail`, led by a `warning` if the mix needs one. */
 export function statusOf({ fields, mix, recipe, dilution }, volumes) {
   if (!mix) {
-    const [name, { error }] = Object.entries(fields).find(([, { sound }]) => !sound);
+    const [name, { error }] = Object.entries(fields).find(([, { valid }]) => !valid);
     return { detail: `${error ? "Check" : "Fill in"} ${PARTS[name]?.label ?? "Total volume"} below.` };
   }
   if (!hasConcentrate(mix)) return { warning: "No concentrate", detail: "This is only water" };

@@ -1,10 +1,10 @@
-import DeleteRecordButton from "../../components/DeleteRecordButton";
-import FormModal from "../../components/FormModal";
-import ThemedText from "../../components/ThemedText";
-import { useApply } from "../../hooks/useSaved";
-import { editRecord, removeRecord } from "../../state/changes";
-import { mixText } from "../../utils/darkroomText";
-import { nameField } from "../../utils/formFields";
+import DeleteRecordButton from "#components/DeleteRecordButton";
+import FormModal from "#components/FormModal";
+import ThemedText from "#components/ThemedText";
+import { useApply } from "#hooks/useSaved";
+import { mixText } from "#photography/darkroom/words";
+import { editRecord, removeRecord } from "#utils/changes";
+import { nameField } from "#utils/names";
 
 export default function RecipeModal({ recipe, onClose }) {
   const apply = useApply();

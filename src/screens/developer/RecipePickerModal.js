@@ -1,7 +1,7 @@
 import { useMemo } from "react";
-import PickerModal from "../../components/PickerModal";
-import { useSaved } from "../../hooks/useSaved";
-import { mixText } from "../../utils/darkroomText";
+import PickerModal from "#components/PickerModal";
+import { useSaved } from "#hooks/useSaved";
+import { mixText } from "#photography/darkroom/words";
 
 export default function RecipePickerModal({ onRecall, ...picker }) {
   const recipes = useSaved((state) => state.recipes);

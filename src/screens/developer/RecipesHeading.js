@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import IconButton from "../../components/IconButton";
-import ThemedText from "../../components/ThemedText";
+import IconButton from "#components/IconButton";
+import ThemedText from "#components/ThemedText";
 
 const MOST_WITHOUT_SEARCH = 8;
 

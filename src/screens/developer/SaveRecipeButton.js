@@ -1,10 +1,10 @@
 import { useState } from "react";
-import Button from "../../components/Button";
-import FormModal from "../../components/FormModal";
-import ThemedText from "../../components/ThemedText";
-import { useNotify } from "../../hooks/useServices";
-import { dilutionText, mixText } from "../../utils/darkroomText";
-import { nameField } from "../../utils/formFields";
+import Button from "#components/Button";
+import FormModal from "#components/FormModal";
+import ThemedText from "#components/ThemedText";
+import { useNotify } from "#hooks/useServices";
+import { dilutionText, mixText } from "#photography/darkroom/words";
+import { nameField } from "#utils/names";
 
 export default function SaveRecipeButton({ mixer: { mix, dilution, saveAs } }) {
   const notify = useNotify();

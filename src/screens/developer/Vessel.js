@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { Path, Text } from "react-native-svg";
-import { usePalette } from "../../hooks/usePalette";
+import { usePalette } from "#hooks/usePalette";
 import { SCALE_MARKS } from "./vessels";
 
 const markText = (ml) => (ml >= 1000 ? `${ml / 1000} L` : String(ml));

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import ResultCard from "../../components/ResultCard";
-import ThemedText from "../../components/ThemedText";
-import { useCardWidth } from "../../hooks/useCardWidth";
-import { usePalette } from "../../hooks/usePalette";
-import { splitMix } from "../../maths/dilution";
-import { fixedText } from "../../utils/numberText";
+import ResultCard from "#components/ResultCard";
+import ThemedText from "#components/ThemedText";
+import { useCardWidth } from "#hooks/useCardWidth";
+import { usePalette } from "#hooks/usePalette";
+import { splitMix } from "#photography/darkroom/dilution";
+import { fixedText } from "#utils/numbers";
 import MixStatus, { statusOf } from "./MixStatus";
 import { PARTS } from "./parts";
 

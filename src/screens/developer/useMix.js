@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { DILUTIONS } from "../../catalogues/dilutions";
-import { useApply, useSaved } from "../../hooks/useSaved";
-import { useServices } from "../../hooks/useServices";
-import { sameDilution } from "../../maths/dilution";
-import { addRecords, editRecord, editSettings, newId } from "../../state/changes";
-import { paramText } from "../../utils/addressParams";
-import { readPart, readVolume, readWater } from "../../utils/darkroomRules";
-import { givenText } from "../../utils/numberText";
+import { useApply, useSaved } from "#hooks/useSaved";
+import { useServices } from "#hooks/useServices";
+import { sameDilution } from "#photography/darkroom/dilution";
+import { readPart, readVolume, readWater } from "#photography/darkroom/inputs";
+import { DILUTIONS } from "#photography/darkroom/readyDilutions";
+import { paramText } from "#utils/addressParams";
+import { addRecords, editRecord, editSettings, newId } from "#utils/changes";
+import { plainNumberText } from "#utils/numbers";
 
 const READERS = {
   totalMl: readVolume,
@@ -36,14 +36,14 @@ function readDraft(draft) {
   for (const [name, read] of Object.entries(READERS)) {
     const entry = draft[name] ?? "";
     const field =
-      typeof entry === "number" ? { text: givenText(entry), value: entry } : { text: entry, ...read(entry) };
-    fields[name] = { ...field, sound: field.value !== undefined || (name === "partB" && !field.error) };
+      typeof entry === "number" ? { text: plainNumberText(entry), value: entry } : { text: entry, ...read(entry) };
+    fields[name] = { ...field, valid: field.value !== undefined || (name === "partB" && !field.error) };
     mix[name] = field.value ?? null;
   }
-  return { fields, mix: Object.values(fields).every(({ sound }) => sound) ? mix : null };
+  return { fields, mix: Object.values(fields).every(({ valid }) => valid) ? mix : null };
 }
 
-/** The mix being made: from the address, else the last visit. `mix` is null until all its `fields` are sound. */
+/** The mix being made: from the address, else the last visit. `mix` is null until all its `fields` are valid. */
 export function useMix(params) {
   const { saved } = useServices();
   const apply = useApply();
@@ -52,7 +52,7 @@ export function useMix(params) {
   const { source } = draft;
   const { partA, partB, water } = fields;
   const unchanged =
-    source && partB.sound && sameDilution(source, { partA: partA.value, partB: partB.value, water: water.value });
+    source && partB.valid && sameDilution(source, { partA: partA.value, partB: partB.value, water: water.value });
   const recipeName = useSaved((state) => state.recipes.find(({ id }) => id === source?.id)?.name);
   const fromRecipe = recipeName !== undefined;
 

@@ -1,4 +1,4 @@
-import { SYRINGE_ML } from "../../maths/dilution";
+import { SYRINGE_ML } from "#photography/darkroom/dilution";
 
 // Shapes are in points, about the middle of a vessel's base. `emptyY` and `fullY` are the ends of its scale.
 

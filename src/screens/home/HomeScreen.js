@@ -1,14 +1,14 @@
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import IconButton from "../../components/IconButton";
-import ThemedText from "../../components/ThemedText";
-import { useGate } from "../../hooks/useGate";
-import { useLensSets } from "../../hooks/useLensSets";
-import { usePageScrolling } from "../../hooks/usePageScrolling";
-import { useSetting } from "../../hooks/useSaved";
-import { equivalentText } from "../../maths/conversionText";
-import { lensCountText, mmText } from "../../utils/lensText";
-import { countText } from "../../utils/numberText";
+import IconButton from "#components/IconButton";
+import ThemedText from "#components/ThemedText";
+import { useGate } from "#hooks/useGate";
+import { useLensSets } from "#hooks/useLensSets";
+import { usePageScrolling } from "#hooks/usePageScrolling";
+import { useSetting } from "#hooks/useSaved";
+import { lensCountText, mmText } from "#photography/gear/words";
+import { equivalentText } from "#photography/optics/conversion";
+import { countText } from "#utils/numbers";
 import { TOOLS } from "./tools";
 import ToolTile from "./ToolTile";
 

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import GlyphIcon from "../../components/GlyphIcon";
-import IconWell from "../../components/IconWell";
-import ThemedText from "../../components/ThemedText";
-import ToolIcon from "../../components/ToolIcon";
-import Touchable from "../../components/Touchable";
-import { CARD_SHADOW } from "../../theme/tokens";
-import { joinClasses } from "../../utils/joinClasses";
+import GlyphIcon from "#components/GlyphIcon";
+import IconWell from "#components/IconWell";
+import ThemedText from "#components/ThemedText";
+import ToolIcon from "#components/ToolIcon";
+import Touchable from "#components/Touchable";
+import { CARD_SHADOW } from "#theme/tokens";
+import { joinClasses } from "#utils/joinClasses";
 
 /** A half-width tile, or a `wide` row. The `lead` tool is drawn larger. */
 export default function ToolTile({ route, title, subtitle, icon, tone, wide, lead }) {

@@ -1,10 +1,11 @@
-import DeleteRecordButton from "../../components/DeleteRecordButton";
-import FormModal from "../../components/FormModal";
-import { useApply } from "../../hooks/useSaved";
-import { editRecord, removeRecord } from "../../state/changes";
-import { addLenses } from "../../state/lensChanges";
-import { lengthField, nameField } from "../../utils/formFields";
-import { lensNameText } from "../../utils/lensText";
+import DeleteRecordButton from "#components/DeleteRecordButton";
+import FormModal from "#components/FormModal";
+import { useApply } from "#hooks/useSaved";
+import { lengthField } from "#photography/gear/lengths";
+import { addLenses } from "#photography/gear/lensChanges";
+import { lensNameText } from "#photography/gear/words";
+import { editRecord, removeRecord } from "#utils/changes";
+import { nameField } from "#utils/names";
 
 // What the catalogue said of a lens no longer holds once its focal length changes.
 const NO_CATALOGUE_FACTS = { zoomMaxMm: undefined, kind: undefined, flangeMm: undefined };

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { useApply, useSaved } from "../../hooks/useSaved";
-import { newId } from "../../state/changes";
-import { addLensSet, freeSetName } from "../../state/lensChanges";
-import { nameField } from "../../utils/formFields";
-import FormModal from "../../components/FormModal";
-import GateRow from "../../components/GateRow";
+import FormModal from "#components/FormModal";
+import GateRow from "#components/GateRow";
+import { useApply, useSaved } from "#hooks/useSaved";
+import { addLensSet, freeSetName } from "#photography/gear/lensChanges";
+import { newId } from "#utils/changes";
+import { nameField } from "#utils/names";
 
 /** Makes a set, named after its format or camera unless the user types a name. `onAdded` gets its id. */
 export default function NewLensSetModal({ initialGate, onAdded, onClose }) {

@@ -1,4 +1,4 @@
-import IconButton from "../../components/IconButton";
+import IconButton from "#components/IconButton";
 
 /** Arrows rather than a drag: they work in gloves and with a screen reader. */
 export default function ReorderButtons({ name, index, count, onMove }) {

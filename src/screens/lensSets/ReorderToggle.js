@@ -1,5 +1,5 @@
-import ThemedText from "../../components/ThemedText";
-import Touchable from "../../components/Touchable";
+import ThemedText from "#components/ThemedText";
+import Touchable from "#components/Touchable";
 
 export default function ReorderToggle({ active, onChange }) {
   return (

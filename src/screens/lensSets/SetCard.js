@@ -1,17 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
-import { choiceOf } from "../../catalogues/gates";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import ConfirmModal from "../../components/ConfirmModal";
-import FormModal from "../../components/FormModal";
-import GateRow from "../../components/GateRow";
-import { useApply } from "../../hooks/useSaved";
-import { editRecord } from "../../state/changes";
-import { removeLensSet } from "../../state/lensChanges";
-import { nameField } from "../../utils/formFields";
-import { lensCountText } from "../../utils/lensText";
+import Button from "#components/Button";
+import Card from "#components/Card";
+import ConfirmModal from "#components/ConfirmModal";
+import FormModal from "#components/FormModal";
+import GateRow from "#components/GateRow";
+import { useApply } from "#hooks/useSaved";
+import { choiceOf } from "#photography/gear/gates";
+import { removeLensSet } from "#photography/gear/lensChanges";
+import { lensCountText } from "#photography/gear/words";
+import { editRecord } from "#utils/changes";
+import { nameField } from "#utils/names";
 
 /** The set's own format, name and deletion. */
 export default function SetCard({ set }) {

@@ -1,15 +1,15 @@
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { levelled } from "../../components/camera/levelled";
-import GlyphIcon from "../../components/GlyphIcon";
-import IconButton from "../../components/IconButton";
-import ThemedText from "../../components/ThemedText";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useDevices } from "../../hooks/useServices";
-import { useStageSize } from "../../hooks/useStageSize";
-import { clamp } from "../../utils/clamp";
-import { thirdsText } from "../../utils/exposureWords";
-import { joinClasses } from "../../utils/joinClasses";
+import { uprightStyle } from "#components/camera/UprightLayer";
+import GlyphIcon from "#components/GlyphIcon";
+import IconButton from "#components/IconButton";
+import ThemedText from "#components/ThemedText";
+import { useAnnouncement } from "#hooks/useAnnouncement";
+import { useDevices } from "#hooks/useServices";
+import { useStageSize } from "#hooks/useStageSize";
+import { thirdsText } from "#photography/exposure/words";
+import { joinClasses } from "#utils/joinClasses";
+import { clamp } from "#utils/numbers";
 
 const MOST_THIRDS = 6;
 const TICKS = Array.from({ length: 2 * MOST_THIRDS + 1 }, (_, at) => at - MOST_THIRDS);
@@ -33,7 +33,7 @@ export default function BrightnessBar({ thirds, turns, onChange }) {
   const follow = ({ x }) => moveTo(Math.round((2 * MOST_THIRDS * (x - THUMB_WIDTH / 2)) / travel) - MOST_THIRDS);
   const drag = Gesture.Pan().runOnJS(true).minDistance(0).onBegin(follow).onUpdate(follow);
   const stepButton = (icon, label, step) => (
-    <View style={levelled(turns)}>
+    <View style={uprightStyle(turns)}>
       <IconButton
         icon={icon}
         label={label}

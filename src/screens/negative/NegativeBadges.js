@@ -1,5 +1,5 @@
-import CornerBadge from "../../components/camera/CornerBadge";
-import { trimmedText } from "../../utils/numberText";
+import CornerBadge from "#components/camera/CornerBadge";
+import { trimmedText } from "#utils/numbers";
 
 export default function NegativeBadges({ film, loupe }) {
   return (

@@ -1,10 +1,10 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import CameraDock from "../../components/camera/CameraDock";
-import DockButton from "../../components/camera/DockButton";
-import DockIcon from "../../components/camera/DockIcon";
-import Shutter from "../../components/camera/Shutter";
-import { useSetting } from "../../hooks/useSaved";
+import CameraDock from "#components/camera/CameraDock";
+import DockButton from "#components/camera/DockButton";
+import DockIcon from "#components/camera/DockIcon";
+import Shutter from "#components/camera/Shutter";
+import { useSetting } from "#hooks/useSaved";
 import BrightnessBar from "./BrightnessBar";
 
 export default function NegativeDock({ camera, mono, loupe, printing }) {
@@ -12,7 +12,7 @@ export default function NegativeDock({ camera, mono, loupe, printing }) {
   const [mirrorOn, setMirrorOn] = useSetting("negativeMirror");
   const { turns } = camera;
   const { optic, share, mirror } = loupe;
-  const { compensating, locked, levelled, thirds, choose } = printing;
+  const { compensating, locked, usesLevels, thirds, choose } = printing;
   const viewNow = () => ({ optic, share, mirror, colour: printing.colourNow(), fine: true });
 
   function reset() {
@@ -64,7 +64,7 @@ export default function NegativeDock({ camera, mono, loupe, printing }) {
           title="Lock levels"
           brief="Lock"
           on={locked}
-          disabled={!levelled || !camera.ready}
+          disabled={!usesLevels || !camera.ready}
           onPress={() => choose({ locked: !locked })}
         />
       </CameraDock>

@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
-import CameraHint from "../../components/camera/CameraHint";
+import CameraHint from "#components/camera/CameraHint";
 
 const TIP_MS = 8000;
 
 /** A tip that soon leaves the picture clear, and the way back from a base set by hand. */
-export default function NegativeHints({ problem, printing: { base, levelled, choose } }) {
+export default function NegativeHints({ problem, printing: { base, usesLevels, choose } }) {
   const [tipShown, setTipShown] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setTipShown(false), TIP_MS);
@@ -14,7 +14,7 @@ export default function NegativeHints({ problem, printing: { base, levelled, cho
   return (
     <>
       {problem ? <CameraHint title={problem} /> : null}
-      {levelled && base && (
+      {usesLevels && base && (
         <CameraHint
           icon="close-circle"
           tone="accent"
@@ -23,7 +23,7 @@ export default function NegativeHints({ problem, printing: { base, levelled, cho
           onPress={() => choose({ base: null })}
         />
       )}
-      {levelled && !base && !problem && tipShown && (
+      {usesLevels && !base && !problem && tipShown && (
         <CameraHint icon="eyedrop-outline" tone="ink" title="Tap clear film to set its base" />
       )}
     </>

@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import CameraAccess from "../../components/camera/CameraAccess";
-import CameraDock from "../../components/camera/CameraDock";
-import CameraHint from "../../components/camera/CameraHint";
-import CameraPage from "../../components/camera/CameraPage";
-import LevelLayer from "../../components/camera/LevelLayer";
-import LiveView from "../../components/camera/LiveView";
-import PinchArea from "../../components/camera/PinchArea";
-import { useCamera } from "../../hooks/useCamera";
-import { useLeaveAfterShots } from "../../hooks/useLeaveAfterShots";
-import { useStageSize } from "../../hooks/useStageSize";
+import CameraAccess from "#components/camera/CameraAccess";
+import CameraDock from "#components/camera/CameraDock";
+import CameraHint from "#components/camera/CameraHint";
+import CameraPage from "#components/camera/CameraPage";
+import LiveView from "#components/camera/LiveView";
+import PinchArea from "#components/camera/PinchArea";
+import UprightLayer from "#components/camera/UprightLayer";
+import { useCamera } from "#hooks/useCamera";
+import { useLeaveAfterPhotos } from "#hooks/useLeaveAfterPhotos";
+import { useStageSize } from "#hooks/useStageSize";
 import NegativeBadges from "./NegativeBadges";
 import NegativeDock from "./NegativeDock";
 import NegativeHints from "./NegativeHints";
@@ -26,7 +26,7 @@ function NegativeCamera({ route }) {
   const film = useFilmKind(route.params);
   const loupe = useLoupe(camera, stage);
   const printing = usePrinting(film.mono, loupe.meteredRegion);
-  useLeaveAfterShots();
+  useLeaveAfterPhotos();
 
   function tryAgain() {
     camera.report({ cameras: null, plain: false });
@@ -35,7 +35,7 @@ function NegativeCamera({ route }) {
 
   // A plain preview can be neither measured nor inverted, so it gets no shutter.
   const working = !camera.plain && !camera.failed;
-  const picksBase = working && camera.ready && printing.levelled;
+  const picksBase = working && camera.ready && printing.usesLevels;
   const hints = camera.plain ? (
     <CameraHint {...PLAIN} label={`${PLAIN.title}. ${PLAIN.detail}`} onPress={tryAgain} />
   ) : (
@@ -65,7 +65,7 @@ function NegativeCamera({ route }) {
         )}
       </PinchArea>
       <View style={styles.overPicture}>
-        <LevelLayer
+        <UprightLayer
           turns={camera.turns}
           badges={working && <NegativeBadges film={film} loupe={loupe} />}
           hints={camera.ready && hints}

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useSetting } from "../../hooks/useSaved";
-import { paramText } from "../../utils/addressParams";
+import { useSetting } from "#hooks/useSaved";
+import { paramText } from "#utils/addressParams";
 
 const SPELLINGS = { colour: /^\s*colou?r\s*$/i, bw: /^\s*b[&/]?w\s*$/i };
 

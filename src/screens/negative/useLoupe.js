@@ -1,11 +1,11 @@
 import { useMemo, useState } from "react";
-import { useOptic } from "../../hooks/useOptic";
-import { useSetting } from "../../hooks/useSaved";
-import { cameraField, mirrored, scaled, wholePicture } from "../../maths/framing";
-import { clamp } from "../../utils/clamp";
+import { useOptic } from "#hooks/useOptic";
+import { useSetting } from "#hooks/useSaved";
+import { cameraField, mirrored, scaled, wholePicture } from "#photography/framing/fields";
+import { clamp } from "#utils/numbers";
 
 const WHOLE = { width: 1, height: 1 };
-const STOPS = [1, 2, 4];
+const ZOOM_STEPS = [1, 2, 4];
 const MOST_ZOOM = 8;
 // Any more could hand over to a telephoto, which cannot focus on a light table.
 const MOST_CAMERA_ZOOM = 2;
@@ -56,7 +56,7 @@ export function useLoupe(camera, stage) {
         height: (source.height * FINGERTIP) / stage.height,
       };
     },
-    next: () => setRested(STOPS.find((stop) => stop > zoom) ?? least),
+    next: () => setRested(ZOOM_STEPS.find((step) => step > zoom) ?? least),
     reset: () => setRested(1),
     pinch: setPinchScale,
     endPinch(scale) {

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
-import { useDevices, useNotify } from "../../hooks/useServices";
-import { createLevelFollower } from "../../maths/levelFollower";
-import { PLAIN_INVERSION, printColour, readBase } from "../../maths/negativeLevels";
+import { useDevices, useNotify } from "#hooks/useServices";
+import { createLevelFollower } from "#photography/negative/levelFollower";
+import { PLAIN_INVERSION, printColour, readBase } from "#photography/negative/levels";
 
 const AUTOMATIC = { compensating: true, locked: false, base: null, thirds: 0 };
 
@@ -16,11 +16,11 @@ export function usePrinting(mono, meteredRegion) {
   const tappedRegion = useRef(null);
 
   const { compensating, locked, base, thirds } = choices;
-  const levelled = mono || compensating;
+  const usesLevels = mono || compensating;
   const choose = (changed) => setChoices((before) => ({ ...before, ...changed }));
   const colourNow = () =>
-    printColour(levelled ? follower.levels() : PLAIN_INVERSION, {
-      base: levelled ? base : null,
+    printColour(usesLevels ? follower.levels() : PLAIN_INVERSION, {
+      base: usesLevels ? base : null,
       mono,
       stops: thirds / 3,
     });
@@ -34,7 +34,7 @@ export function usePrinting(mono, meteredRegion) {
 
   return {
     ...choices,
-    levelled,
+    usesLevels,
     adjusted: Object.keys(AUTOMATIC).some((name) => choices[name] !== AUTOMATIC[name]),
     choose,
     reset: () => setChoices(AUTOMATIC),

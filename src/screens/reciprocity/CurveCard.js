@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import Card from "../../components/Card";
-import ThemedText from "../../components/ThemedText";
+import Card from "#components/Card";
+import ThemedText from "#components/ThemedText";
 import CurveDrawing from "./CurveDrawing";
 
 const LEGEND = (

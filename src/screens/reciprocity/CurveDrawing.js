@@ -1,8 +1,8 @@
 import { memo, useMemo } from "react";
 import { Circle, G, Path, Rect, Text } from "react-native-svg";
-import Drawing from "../../components/Drawing";
-import { usePalette } from "../../hooks/usePalette";
-import { spelledTime } from "../../utils/timeText";
+import Drawing from "#components/Drawing";
+import { usePalette } from "#hooks/usePalette";
+import { spelledTime } from "#utils/timeText";
 import { meteredStepFor, PLOT, plotOf } from "./curvePlot";
 
 const TAG = { height: 24, letterWidth: 6.2, padding: 20, gap: 9 };

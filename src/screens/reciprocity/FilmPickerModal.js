@@ -1,10 +1,10 @@
 import { useMemo, useState } from "react";
-import { FILMS } from "../../catalogues/films";
-import Button from "../../components/Button";
-import PickerModal from "../../components/PickerModal";
-import { useSaved } from "../../hooks/useSaved";
+import Button from "#components/Button";
+import PickerModal from "#components/PickerModal";
+import { useSaved } from "#hooks/useSaved";
+import { FILMS } from "#photography/exposure/films";
+import { filmSummary } from "#photography/exposure/reciprocity";
 import FilmProfileModal from "./FilmProfileModal";
-import { filmSummary } from "./filmText";
 import { useAddFilm } from "./useAddFilm";
 
 const MAKERS = new Map(FILMS.map(({ name, maker }) => [name, maker]));

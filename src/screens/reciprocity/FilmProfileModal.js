@@ -1,11 +1,11 @@
-import DeleteRecordButton from "../../components/DeleteRecordButton";
-import FormModal from "../../components/FormModal";
-import { useApply } from "../../hooks/useSaved";
-import { editRecord } from "../../state/changes";
-import { removeFilmProfile } from "../../state/exposureChanges";
-import { readExponent, readNote, readThreshold } from "../../utils/exposureRules";
-import { nameField } from "../../utils/formFields";
-import { trimmedText } from "../../utils/numberText";
+import DeleteRecordButton from "#components/DeleteRecordButton";
+import FormModal from "#components/FormModal";
+import { useApply } from "#hooks/useSaved";
+import { removeFilmProfile } from "#photography/exposure/changes";
+import { readExponent, readNote, readThreshold } from "#photography/exposure/inputs";
+import { editRecord } from "#utils/changes";
+import { nameField } from "#utils/names";
+import { trimmedText } from "#utils/numbers";
 import FilmTable from "./FilmTable";
 import { useAddFilm } from "./useAddFilm";
 

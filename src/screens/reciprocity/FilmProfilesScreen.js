@@ -1,15 +1,15 @@
 import { useState } from "react";
-import Button from "../../components/Button";
-import GlyphIcon from "../../components/GlyphIcon";
-import IconWell from "../../components/IconWell";
-import ListPage from "../../components/ListPage";
-import ListRow from "../../components/ListRow";
-import ScreenFrame from "../../components/ScreenFrame";
-import { useApply, useSaved } from "../../hooks/useSaved";
-import { chooseFilmProfile, chosenFilmProfile } from "../../state/exposureChanges";
+import Button from "#components/Button";
+import GlyphIcon from "#components/GlyphIcon";
+import IconWell from "#components/IconWell";
+import ListPage from "#components/ListPage";
+import ListRow from "#components/ListRow";
+import ScreenFrame from "#components/ScreenFrame";
+import { useApply, useSaved } from "#hooks/useSaved";
+import { chooseFilmProfile, chosenFilmProfile } from "#photography/exposure/changes";
+import { filmSummary } from "#photography/exposure/reciprocity";
 import FilmPickerModal from "./FilmPickerModal";
 import FilmProfileModal from "./FilmProfileModal";
-import { filmSummary } from "./filmText";
 import FirstFilmPage from "./FirstFilmPage";
 
 export default function FilmProfilesScreen() {

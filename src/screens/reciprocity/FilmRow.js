@@ -1,8 +1,8 @@
 import { memo, useState } from "react";
-import ListRow from "../../components/ListRow";
-import ThemedText from "../../components/ThemedText";
+import ListRow from "#components/ListRow";
+import ThemedText from "#components/ThemedText";
+import { filmSummary } from "#photography/exposure/reciprocity";
 import FilmPickerModal from "./FilmPickerModal";
-import { filmSummary } from "./filmText";
 
 /** Shows the chosen film, and opens the picker. */
 export default memo(function FilmRow({ film, onChoose }) {

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import ThemedText from "../../components/ThemedText";
-import { spelledTime } from "../../utils/timeText";
+import ThemedText from "#components/ThemedText";
+import { spelledTime } from "#utils/timeText";
 
 export default function FilmTable({ table }) {
   return (

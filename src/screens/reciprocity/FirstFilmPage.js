@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { FILMS } from "../../catalogues/films";
-import Button from "../../components/Button";
-import Card from "../../components/Card";
-import Chip from "../../components/Chip";
-import EmptyState from "../../components/EmptyState";
-import ScrollPage from "../../components/ScrollPage";
-import ThemedText from "../../components/ThemedText";
-import { spelledTime } from "../../utils/timeText";
+import Button from "#components/Button";
+import Card from "#components/Card";
+import Chip from "#components/Chip";
+import EmptyState from "#components/EmptyState";
+import ScrollPage from "#components/ScrollPage";
+import ThemedText from "#components/ThemedText";
+import { FILMS } from "#photography/exposure/films";
+import { spelledTime } from "#utils/timeText";
 import FilmProfileModal from "./FilmProfileModal";
 import { useAddFilm } from "./useAddFilm";
 

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import Card from "../../components/Card";
-import IconWell from "../../components/IconWell";
-import ListRow from "../../components/ListRow";
-import ToolIcon from "../../components/ToolIcon";
+import Card from "#components/Card";
+import IconWell from "#components/IconWell";
+import ListRow from "#components/ListRow";
+import ToolIcon from "#components/ToolIcon";
 
 const ToolWell = memo(function ToolWell({ icon, tone }) {
   return (

@@ -1,6 +1,6 @@
-import Notice from "../../components/Notice";
-import { tableEndOf } from "../../maths/reciprocity";
-import { isPastTheClock, spelledTime } from "../../utils/timeText";
+import Notice from "#components/Notice";
+import { tableEndOf } from "#photography/exposure/reciprocity";
+import { isPastTheClock, spelledTime } from "#utils/timeText";
 
 /** Says what to do about an exposure beyond the clock, or beyond the film's table. */
 export default function RangeNotice({ film, exposure }) {

@@ -1,7 +1,7 @@
-import CorrectedTimeCard from "../../components/CorrectedTimeCard";
-import Figure from "../../components/Figure";
-import { trimmedText } from "../../utils/numberText";
-import { exposureText } from "../../utils/timeText";
+import CorrectedTimeCard from "#components/CorrectedTimeCard";
+import Figure from "#components/Figure";
+import { trimmedText } from "#utils/numbers";
+import { exposureText } from "#utils/timeText";
 
 function noteOn({ corrects, extrapolated, coarse, exactS, correctedS }) {
   if (!corrects) return "No correction";

@@ -1,7 +1,7 @@
 import { memo } from "react";
-import Chip from "../../components/Chip";
-import ChipRow from "../../components/ChipRow";
-import { spelledTime } from "../../utils/timeText";
+import Chip from "#components/Chip";
+import ChipRow from "#components/ChipRow";
+import { spelledTime } from "#utils/timeText";
 
 // The long end of a light meter's dial.
 const METER_TIMES = [2, 4, 8, 15, 30, 60, 120, 240, 480, 900];

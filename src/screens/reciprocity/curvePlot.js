@@ -1,4 +1,4 @@
-import { neededTime, onsetOf, tableEndOf } from "../../maths/reciprocity";
+import { neededTime, onsetOf, tableEndOf } from "#photography/exposure/reciprocity";
 
 export const PLOT = { height: 200, left: 50, right: 22, top: 12, bottom: 176 };
 

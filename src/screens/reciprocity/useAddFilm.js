@@ -1,6 +1,6 @@
-import { useApply } from "../../hooks/useSaved";
-import { newId } from "../../state/changes";
-import { addFilmProfile } from "../../state/exposureChanges";
+import { useApply } from "#hooks/useSaved";
+import { addFilmProfile } from "#photography/exposure/changes";
+import { newId } from "#utils/changes";
 
 /** Returns add(film), which saves a profile and gives its id to `onAdded`. */
 export function useAddFilm(onAdded) {

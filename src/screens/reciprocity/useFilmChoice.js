@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useState } from "react";
-import { useApply, useSaved } from "../../hooks/useSaved";
-import { useServices } from "../../hooks/useServices";
-import { chooseFilmProfile, chosenFilmProfile } from "../../state/exposureChanges";
+import { useApply, useSaved } from "#hooks/useSaved";
+import { useServices } from "#hooks/useServices";
+import { chooseFilmProfile, chosenFilmProfile } from "#photography/exposure/changes";
 
 /** The film in use: the address's, else the last one. A link to an unknown film never falls back on another. */
 export function useFilmChoice(linkedId) {

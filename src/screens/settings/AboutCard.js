@@ -1,6 +1,6 @@
+import Card from "#components/Card";
+import ThemedText from "#components/ThemedText";
 import appConfig from "../../../app.json";
-import Card from "../../components/Card";
-import ThemedText from "../../components/ThemedText";
 
 export default function AboutCard() {
   return (

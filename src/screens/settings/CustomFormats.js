@@ -1,10 +1,10 @@
 import { useState } from "react";
-import Button from "../../components/Button";
-import CustomFormatModal from "../../components/CustomFormatModal";
-import IconButton from "../../components/IconButton";
-import ListRow from "../../components/ListRow";
-import { useSaved } from "../../hooks/useSaved";
-import { areaText } from "../../utils/lensText";
+import Button from "#components/Button";
+import CustomFormatModal from "#components/CustomFormatModal";
+import IconButton from "#components/IconButton";
+import ListRow from "#components/ListRow";
+import { useSaved } from "#hooks/useSaved";
+import { areaText } from "#photography/gear/words";
 import DeleteFormatModal from "./DeleteFormatModal";
 
 export default function CustomFormats() {

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import ConfirmModal from "../../components/ConfirmModal";
-import GatePickerModal from "../../components/GatePickerModal";
-import { useApply, useSaved } from "../../hooks/useSaved";
-import { removeCustomFormat } from "../../state/formatChanges";
-import { countText } from "../../utils/numberText";
+import ConfirmModal from "#components/ConfirmModal";
+import GatePickerModal from "#components/GatePickerModal";
+import { useApply, useSaved } from "#hooks/useSaved";
+import { removeCustomFormat } from "#photography/gear/formatChanges";
+import { countText } from "#utils/numbers";
 
 /** Confirms the deletion and, for a format in use, asks what takes its place. */
 export default function DeleteFormatModal({ format, onClose }) {

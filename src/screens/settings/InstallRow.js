@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from "react";
-import Card from "../../components/Card";
-import ListRow from "../../components/ListRow";
-import { useDevices } from "../../hooks/useServices";
+import Card from "#components/Card";
+import ListRow from "#components/ListRow";
+import { useDevices } from "#hooks/useServices";
 
 const HOW = {
   prompt: "It opens from your Home Screen, with no network",

@@ -1,10 +1,10 @@
-import Card from "../../components/Card";
-import GateRow from "../../components/GateRow";
-import ScreenFrame from "../../components/ScreenFrame";
-import ScrollPage from "../../components/ScrollPage";
-import { useDefaultGate } from "../../hooks/useGate";
-import { useApply } from "../../hooks/useSaved";
-import { chooseDefaultFormat } from "../../state/formatChanges";
+import Card from "#components/Card";
+import GateRow from "#components/GateRow";
+import ScreenFrame from "#components/ScreenFrame";
+import ScrollPage from "#components/ScrollPage";
+import { useDefaultGate } from "#hooks/useGate";
+import { useApply } from "#hooks/useSaved";
+import { chooseDefaultFormat } from "#photography/gear/formatChanges";
 import AboutCard from "./AboutCard";
 import CameraCards from "./CameraCards";
 import CustomFormats from "./CustomFormats";

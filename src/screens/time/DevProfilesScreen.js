@@ -1,8 +1,8 @@
 import { useState } from "react";
-import Button from "../../components/Button";
-import EmptyState from "../../components/EmptyState";
-import ListPage from "../../components/ListPage";
-import ScreenFrame from "../../components/ScreenFrame";
+import Button from "#components/Button";
+import EmptyState from "#components/EmptyState";
+import ListPage from "#components/ListPage";
+import ScreenFrame from "#components/ScreenFrame";
 import ProfileModal from "./profiles/ProfileModal";
 import ProfileRow from "./profiles/ProfileRow";
 import StartingPoints from "./profiles/StartingPoints";

@@ -1,9 +1,9 @@
 import { useReducer, useState } from "react";
-import PageColumn from "../../components/PageColumn";
-import ScreenFrame from "../../components/ScreenFrame";
-import Segments from "../../components/Segments";
-import { BLANK_CALCULATOR, pressKey, readoutOf } from "../../maths/timeKeys";
-import { paramText } from "../../utils/addressParams";
+import PageColumn from "#components/PageColumn";
+import ScreenFrame from "#components/ScreenFrame";
+import Segments from "#components/Segments";
+import { BLANK_CALCULATOR, pressKey, readoutOf } from "#photography/darkroom/timeKeys";
+import { paramText } from "#utils/addressParams";
 import AdjustView from "./adjust/AdjustView";
 import CalculatorView from "./calculator/CalculatorView";
 

@@ -1,17 +1,17 @@
 import { useState } from "react";
-import Button from "../../components/Button";
-import FormModal from "../../components/FormModal";
-import PickerModal from "../../components/PickerModal";
-import { equivalentText } from "../../maths/conversionText";
-import { stopsOf } from "../../maths/lensStops";
-import { lengthField } from "../../utils/formFields";
-import { mmText } from "../../utils/lensText";
+import Button from "#components/Button";
+import FormModal from "#components/FormModal";
+import PickerModal from "#components/PickerModal";
+import { lengthField } from "#photography/gear/lengths";
+import { mmText } from "#photography/gear/words";
+import { equivalentText } from "#photography/optics/conversion";
+import { focalsOf } from "#photography/optics/lensFocals";
 
 const idOf = ({ lensId, focalMm }) => `${lensId}:${focalMm}`;
 
 /** The lenses that a tap cycles through, and a way to try any other focal length. */
 export default function FocalPickerModal({ framing, onClose }) {
-  const { gate, set, lenses, ownsLenses, lens, focalMm, chooseStop } = framing;
+  const { gate, set, lenses, ownsLenses, lens, focalMm, chooseFocal } = framing;
   const [typing, setTyping] = useState(false);
   if (typing) {
     return (
@@ -19,21 +19,21 @@ export default function FocalPickerModal({ framing, onClose }) {
         title="Try a focal length"
         submitTitle="Show it"
         fields={[lengthField("focalMm", "Focal length", focalMm)]}
-        onSubmit={chooseStop}
+        onSubmit={chooseFocal}
         onClose={onClose}
       />
     );
   }
 
   const options = lenses.flatMap((each) =>
-    stopsOf(each).map((stop) => ({
-      id: idOf(stop),
-      title: mmText(stop.focalMm),
+    focalsOf(each).map((focal) => ({
+      id: idOf(focal),
+      title: mmText(focal.focalMm),
       subtitle: each.label ?? undefined,
-      value: `${equivalentText(stop, gate)} mm`,
+      value: `${equivalentText(focal, gate)} mm`,
       detail: "on 35 mm",
       section: ownsLenses ? set.name : `Usual on ${gate.shortName}`,
-      stop,
+      focal,
     })),
   );
   return (
@@ -50,7 +50,7 @@ export default function FocalPickerModal({ framing, onClose }) {
           onPress={() => setTyping(true)}
         />
       }
-      onPick={({ stop }) => chooseStop(stop)}
+      onPick={({ focal }) => chooseFocal(focal)}
       onClose={onClose}
     />
   );

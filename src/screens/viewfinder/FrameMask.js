@@ -1,5 +1,5 @@
 import { PixelRatio, View } from "react-native";
-import { useSetting } from "../../hooks/useSaved";
+import { useSetting } from "#hooks/useSaved";
 
 const SHADES = { dim: "rgba(0, 0, 0, 0.6)", hide: "black" };
 const LINE = 1.5;

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import CornerBadge from "../../components/camera/CornerBadge";
-import GatePickerModal from "../../components/GatePickerModal";
-import { equivalentText } from "../../maths/conversionText";
-import { areaText, mmText } from "../../utils/lensText";
+import CornerBadge from "#components/camera/CornerBadge";
+import GatePickerModal from "#components/GatePickerModal";
+import { areaText, mmText } from "#photography/gear/words";
+import { equivalentText } from "#photography/optics/conversion";
 import FocalPickerModal from "./FocalPickerModal";
 
 // A screen reader offers the hold as an action.

@@ -1,4 +1,4 @@
-import CameraHint from "../../components/camera/CameraHint";
+import CameraHint from "#components/camera/CameraHint";
 
 /** Whatever keeps the frame from being the whole truth, and what to do about it. */
 export default function FramingHints({ framing, camera, plan, open }) {

@@ -1,6 +1,6 @@
-import Button from "../../components/Button";
-import PickerModal from "../../components/PickerModal";
-import { useLensSetOptions } from "../../hooks/useLensSetOptions";
+import Button from "#components/Button";
+import PickerModal from "#components/PickerModal";
+import { useLensSetOptions } from "#hooks/useLensSetOptions";
 
 export default function SetPickerModal({ chosenId, onPick, onEdit, onClose }) {
   function edit() {

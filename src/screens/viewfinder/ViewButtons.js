@@ -1,6 +1,6 @@
 import { memo } from "react";
-import DockButton from "../../components/camera/DockButton";
-import { useSetting } from "../../hooks/useSaved";
+import DockButton from "#components/camera/DockButton";
+import { useSetting } from "#hooks/useSaved";
 
 export default memo(function ViewButtons({ turns, square }) {
   const [mono, setMono] = useSetting("monoView");

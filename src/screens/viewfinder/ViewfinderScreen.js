@@ -1,19 +1,19 @@
 import { useState } from "react";
 import { View } from "react-native";
-import CameraAccess from "../../components/camera/CameraAccess";
-import CameraDock from "../../components/camera/CameraDock";
-import CameraPage from "../../components/camera/CameraPage";
-import DockIcon from "../../components/camera/DockIcon";
-import LevelLayer from "../../components/camera/LevelLayer";
-import LiveView from "../../components/camera/LiveView";
-import PinchArea from "../../components/camera/PinchArea";
-import Shutter from "../../components/camera/Shutter";
-import { useCamera } from "../../hooks/useCamera";
-import { useLeaveAfterShots } from "../../hooks/useLeaveAfterShots";
-import { useSetting } from "../../hooks/useSaved";
-import { useStageSize } from "../../hooks/useStageSize";
-import { MONO } from "../../maths/colourMatrix";
-import { mmText } from "../../utils/lensText";
+import CameraAccess from "#components/camera/CameraAccess";
+import CameraDock from "#components/camera/CameraDock";
+import CameraPage from "#components/camera/CameraPage";
+import DockIcon from "#components/camera/DockIcon";
+import LiveView from "#components/camera/LiveView";
+import PinchArea from "#components/camera/PinchArea";
+import Shutter from "#components/camera/Shutter";
+import UprightLayer from "#components/camera/UprightLayer";
+import { useCamera } from "#hooks/useCamera";
+import { useLeaveAfterPhotos } from "#hooks/useLeaveAfterPhotos";
+import { useSetting } from "#hooks/useSaved";
+import { useStageSize } from "#hooks/useStageSize";
+import { mmText } from "#photography/gear/words";
+import { MONO } from "#utils/colourMatrix";
 import FrameMask from "./FrameMask";
 import FramingBadges from "./FramingBadges";
 import FramingHints from "./FramingHints";
@@ -27,7 +27,7 @@ function Viewfinder({ route, navigation }) {
   const framing = useFraming(route.params);
   const [stage, measureStage] = useStageSize();
   const plan = useFramePlan(framing, camera, stage);
-  const leave = useLeaveAfterShots();
+  const leave = useLeaveAfterPhotos();
   const [mono] = useSetting("monoView");
   const [pickingSet, setPickingSet] = useState(false);
 
@@ -56,7 +56,7 @@ function Viewfinder({ route, navigation }) {
             </LiveView>
           )}
         </PinchArea>
-        <LevelLayer
+        <UprightLayer
           turns={turns}
           badges={<FramingBadges framing={framing} />}
           hints={<FramingHints framing={framing} camera={camera} plan={plan} open={open} />}

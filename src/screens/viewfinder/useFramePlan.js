@@ -1,6 +1,6 @@
-import { useOptic } from "../../hooks/useOptic";
-import { useSetting } from "../../hooks/useSaved";
-import { cameraField, fillOf, filmField, framedShare, stageLayout, turned } from "../../maths/framing";
+import { useOptic } from "#hooks/useOptic";
+import { useSetting } from "#hooks/useSaved";
+import { cameraField, fillOf, filmField, framedShare, stageLayout, turned } from "#photography/framing/fields";
 
 /** Which optic frames a lens, the `share` of its picture that a photo keeps, and the same frame's `layout` on a stage. */
 export function useFramePlan({ gate, exactMm }, camera, stage) {

@@ -1,17 +1,16 @@
 import { useState } from "react";
-import { nextFormatId } from "../../catalogues/formatCycle";
-import { choiceOf } from "../../catalogues/gates";
-import { useDefaultGate, useGate } from "../../hooks/useGate";
-import { useLensSets } from "../../hooks/useLensSets";
-import { useApply } from "../../hooks/useSaved";
-import { useServices } from "../../hooks/useServices";
-import { cropFactor, normalFocal } from "../../maths/conversion";
-import { nextStop, settledStop } from "../../maths/lensStops";
-import { usualFocalsFor } from "../../maths/usualFocals";
-import { editSettings } from "../../state/changes";
-import { clamp } from "../../utils/clamp";
-import { LENGTH_LIMITS } from "../../utils/inputRules";
-import { chosenStop, openingChoice, ownSet } from "./framingChoice";
+import { useDefaultGate, useGate } from "#hooks/useGate";
+import { useLensSets } from "#hooks/useLensSets";
+import { useApply } from "#hooks/useSaved";
+import { useServices } from "#hooks/useServices";
+import { chosenFocal, nextFormatId, openingChoice, ownSet } from "#photography/framing/choice";
+import { choiceOf } from "#photography/gear/gates";
+import { LENGTH_LIMITS } from "#photography/gear/lengths";
+import { cropFactor, normalFocal } from "#photography/optics/conversion";
+import { nextFocal, settledFocal } from "#photography/optics/lensFocals";
+import { usualFocalsFor } from "#photography/optics/usualFocals";
+import { editSettings } from "#utils/changes";
+import { clamp } from "#utils/numbers";
 
 // The 35 mm equivalents between which a pinch moves.
 const PINCH_RANGE = [10, 800];
@@ -46,8 +45,8 @@ export function useFraming(params) {
   const set = chosenSet?.lenses.length || chosenSet?.formatId === gate.formatId ? chosenSet : ownSet(sets, gate);
   const owned = set?.lenses ?? [];
   const lenses = owned.length ? owned : usualLenses(gate);
-  const stop = chosenStop(choice, owned, gate);
-  const exactMm = pinchScale ? pinched(stop.focalMm, pinchScale, gate) : stop.focalMm;
+  const focal = chosenFocal(choice, owned, gate);
+  const exactMm = pinchScale ? pinched(focal.focalMm, pinchScale, gate) : focal.focalMm;
 
   function choose(nextGate, nextSet, { focalMm, lensId } = {}) {
     const lastFraming = { ...choiceOf(nextGate), focalMm: focalMm && Math.min(focalMm, LENGTH_LIMITS.max), lensId };
@@ -57,7 +56,7 @@ export function useFraming(params) {
 
   function chooseGate(nextGate, own = ownSet(sets, nextGate)) {
     if (own && own !== set) choose(nextGate, own);
-    else choose(nextGate, set, owned.length ? stop : undefined);
+    else choose(nextGate, set, owned.length ? focal : undefined);
   }
 
   return {
@@ -66,15 +65,15 @@ export function useFraming(params) {
     hasSets: sets.some((each) => each.gate),
     lenses,
     ownsLenses: owned.length > 0,
-    lens: pinchScale ? undefined : owned.find(({ id }) => id === stop.lensId),
+    lens: pinchScale ? undefined : owned.find(({ id }) => id === focal.lensId),
     // The picture follows a pinch exactly, and the label in whole millimetres.
     exactMm,
     focalMm: pinchScale ? Math.round(exactMm) : exactMm,
     problem: choice.problem,
     chooseGate,
     chooseSet: (nextSet) => choose(nextSet.gate, nextSet),
-    chooseStop: (next) => choose(gate, set, next),
-    nextLens: () => choose(gate, set, nextStop(lenses, stop)),
+    chooseFocal: (next) => choose(gate, set, next),
+    nextLens: () => choose(gate, set, nextFocal(lenses, focal)),
     nextFormat() {
       const format = { formatId: nextFormatId(gate.formatId, sets, saved.getState().customFormats) };
       const own = set?.formatId === format.formatId ? set : ownSet(sets, format);
@@ -84,7 +83,7 @@ export function useFraming(params) {
     expectLenses: () => setChoice({ ...choice, filledBefore: filled.map(({ id }) => id) }),
     pinch: setPinchScale,
     endPinch(scale) {
-      const settled = settledStop(owned, pinched(stop.focalMm, scale, gate));
+      const settled = settledFocal(owned, pinched(focal.focalMm, scale, gate));
       if (settled.lensId) devices.haptics.light();
       setPinchScale(null);
       choose(gate, set, settled);

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import ThemedText from "../../../components/ThemedText";
+import ThemedText from "#components/ThemedText";
 
 const LABEL_WIDTH = 48;
 

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import ThemedText from "../../../components/ThemedText";
-import BasisChoice from "../BasisChoice";
+import ThemedText from "#components/ThemedText";
+import BasisChoice from "#screens/conversion/BasisChoice";
 
 export default function ChartHeading(basisChoice) {
   return (

@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import ThemedText from "../../../components/ThemedText";
-import { usePalette } from "../../../hooks/usePalette";
-import { equivalentRange } from "../../../maths/conversion";
-import { stackLabels } from "../../../maths/scaleLayout";
-import { lensCountText, spanText, wholeFocalText } from "../../../utils/lensText";
+import ThemedText from "#components/ThemedText";
+import { usePalette } from "#hooks/usePalette";
+import { lensCountText, spanText, wholeFocalText } from "#photography/gear/words";
+import { equivalentRange } from "#photography/optics/conversion";
+import { stackLabels } from "#photography/optics/scaleLayout";
 
 const LABEL_HEIGHT = 30;
 const LANE_HEIGHT = 32;

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import Button from "../../../components/Button";
-import EmptyState from "../../../components/EmptyState";
-import ScrollPage from "../../../components/ScrollPage";
-import { useLensSets } from "../../../hooks/useLensSets";
+import Button from "#components/Button";
+import EmptyState from "#components/EmptyState";
+import ScrollPage from "#components/ScrollPage";
+import { useLensSets } from "#hooks/useLensSets";
 import CompareList from "./CompareList";
 
 export default function CompareView({ basis, onBasis, onMode }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import ListRow from "../../../components/ListRow";
-import SetIcon from "../../../components/SetIcon";
-import { areaText } from "../../../utils/lensText";
+import ListRow from "#components/ListRow";
+import SetIcon from "#components/SetIcon";
+import { areaText } from "#photography/gear/words";
 
 export default function SetHeading({ set: { id, name, gate, tone } }) {
   const navigation = useNavigation();

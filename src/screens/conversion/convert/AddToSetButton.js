@@ -1,13 +1,13 @@
 import { useState } from "react";
-import Button from "../../../components/Button";
-import PickerModal from "../../../components/PickerModal";
-import { useLensSetOptions } from "../../../hooks/useLensSetOptions";
-import { useApply, useSaved } from "../../../hooks/useSaved";
-import { useNotify } from "../../../hooks/useServices";
-import { equivalentText } from "../../../maths/conversionText";
-import { newId } from "../../../state/changes";
-import { addLenses, addLensSet, freeSetName } from "../../../state/lensChanges";
-import { spanText } from "../../../utils/lensText";
+import Button from "#components/Button";
+import PickerModal from "#components/PickerModal";
+import { useLensSetOptions } from "#hooks/useLensSetOptions";
+import { useApply, useSaved } from "#hooks/useSaved";
+import { useNotify } from "#hooks/useServices";
+import { addLenses, addLensSet, freeSetName } from "#photography/gear/lensChanges";
+import { spanText } from "#photography/gear/words";
+import { equivalentText } from "#photography/optics/conversion";
+import { newId } from "#utils/changes";
 
 function SetPickerModal({ gate, lens, onClose }) {
   const apply = useApply();

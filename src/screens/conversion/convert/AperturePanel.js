@@ -1,8 +1,8 @@
 import { memo, useState } from "react";
-import Field from "../../../components/Field";
-import { equivalentAperture } from "../../../maths/closeFocus";
-import { trimmedText } from "../../../utils/numberText";
-import { readQuantity } from "../../../utils/readQuantity";
+import Field from "#components/Field";
+import { equivalentAperture } from "#photography/optics/closeFocus";
+import { trimmedText } from "#utils/numbers";
+import { readQuantity } from "#utils/readQuantity";
 import PanelAnswer from "./PanelAnswer";
 
 const APERTURE = {

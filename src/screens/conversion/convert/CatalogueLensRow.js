@@ -1,9 +1,8 @@
 import { useState } from "react";
-import LensPickerModal from "../../../components/LensPickerModal";
-import ListRow from "../../../components/ListRow";
-import { fitOf } from "../../../maths/coverage";
-import { fitText } from "../../../maths/coverageText";
-import { lensNameText } from "../../../utils/lensText";
+import LensPickerModal from "#components/LensPickerModal";
+import ListRow from "#components/ListRow";
+import { lensNameText } from "#photography/gear/words";
+import { fitOf, fitText } from "#photography/optics/coverage";
 
 function wordsFor(lens, gate) {
   if (!lens?.id) return { title: "Choose a lens by name", subtitle: "Nikkor, Fujinon, Schneider, Rodenstock…" };

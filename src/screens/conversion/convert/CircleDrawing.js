@@ -1,6 +1,6 @@
 import { Circle, G, Rect } from "react-native-svg";
-import Drawing from "../../../components/Drawing";
-import { usePalette } from "../../../hooks/usePalette";
+import Drawing from "#components/Drawing";
+import { usePalette } from "#hooks/usePalette";
 
 const HEIGHT = 190;
 

@@ -1,14 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import Button from "../../../components/Button";
-import LengthField from "../../../components/LengthField";
-import { useLengthInput } from "../../../hooks/useLengthInput";
-import { bellowsDraw } from "../../../maths/bellows";
-import { imageDistance } from "../../../maths/closeFocus";
-import { measuringHint, tooShortText } from "../../../maths/closeFocusText";
-import { equivalentText } from "../../../maths/conversionText";
-import { lengthFieldText, readExtension } from "../../../utils/inputRules";
-import { trimmedText } from "../../../utils/numberText";
+import Button from "#components/Button";
+import LengthField from "#components/LengthField";
+import { useLengthInput } from "#hooks/useLengthInput";
+import { bellowsDraw } from "#photography/exposure/bellows";
+import { lengthFieldText, readExtension } from "#photography/gear/lengths";
+import { imageDistance, measuringHint, tooShortText } from "#photography/optics/closeFocus";
+import { equivalentText } from "#photography/optics/conversion";
+import { trimmedText } from "#utils/numbers";
 import PanelAnswer from "./PanelAnswer";
 
 export default function CloseFocusPanel({ gate, lens, unit }) {

@@ -1,5 +1,5 @@
-import { deferred } from "../../../components/deferred";
-import ScrollPage from "../../../components/ScrollPage";
+import { deferred } from "#components/deferred";
+import ScrollPage from "#components/ScrollPage";
 import EquivalentResult from "./EquivalentResult";
 import LensCard from "./LensCard";
 

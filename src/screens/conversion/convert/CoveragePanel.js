@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import Figure from "../../../components/Figure";
-import Notice from "../../../components/Notice";
-import ThemedText from "../../../components/ThemedText";
-import { extentOf } from "../../../maths/conversion";
-import { coverageOf } from "../../../maths/coverage";
-import { mmText } from "../../../utils/lensText";
+import Figure from "#components/Figure";
+import Notice from "#components/Notice";
+import ThemedText from "#components/ThemedText";
+import { mmText } from "#photography/gear/words";
+import { extentOf } from "#photography/optics/conversion";
+import { coverageOf } from "#photography/optics/coverage";
 import CatalogueLensRow from "./CatalogueLensRow";
 import CircleDrawing from "./CircleDrawing";
 import ReachNotice from "./ReachNotice";

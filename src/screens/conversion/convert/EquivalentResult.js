@@ -1,9 +1,14 @@
 import { View } from "react-native";
-import Figure from "../../../components/Figure";
-import ResultCard from "../../../components/ResultCard";
-import { characterOf, cropFactor, equivalentFocal } from "../../../maths/conversion";
-import { equivalentText, lensAngleText } from "../../../maths/conversionText";
-import { fixedText } from "../../../utils/numberText";
+import Figure from "#components/Figure";
+import ResultCard from "#components/ResultCard";
+import {
+  characterOf,
+  cropFactor,
+  equivalentFocal,
+  equivalentText,
+  lensAngleText,
+} from "#photography/optics/conversion";
+import { fixedText } from "#utils/numbers";
 
 function describe(lens, gate) {
   if (lens.kind === "fisheye") return "fisheye";

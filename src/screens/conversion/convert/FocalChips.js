@@ -1,6 +1,6 @@
-import ChipRow from "../../../components/ChipRow";
-import { usualFocalsFor } from "../../../maths/usualFocals";
-import FocalChip from "../FocalChip";
+import ChipRow from "#components/ChipRow";
+import { usualFocalsFor } from "#photography/optics/usualFocals";
+import FocalChip from "#screens/conversion/FocalChip";
 
 export default function FocalChips({ gate, focalMm, onPick }) {
   return (

@@ -1,9 +1,8 @@
-import Card from "../../../components/Card";
-import Segments from "../../../components/Segments";
-import ThemedText from "../../../components/ThemedText";
-import { equivalentText, lensAngleText } from "../../../maths/conversionText";
-import { joinClasses } from "../../../utils/joinClasses";
-import { BASES } from "../bases";
+import Card from "#components/Card";
+import Segments from "#components/Segments";
+import ThemedText from "#components/ThemedText";
+import { BASES, equivalentText, lensAngleText } from "#photography/optics/conversion";
+import { joinClasses } from "#utils/joinClasses";
 import FramesDrawing from "./FramesDrawing";
 
 function BasisFigures({ gate, lens, basis, chosen }) {

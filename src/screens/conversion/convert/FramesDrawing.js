@@ -1,13 +1,12 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { G, Line, Rect } from "react-native-svg";
-import { FULL_FRAME } from "../../../catalogues/formats";
-import Drawing from "../../../components/Drawing";
-import ThemedText from "../../../components/ThemedText";
-import { usePalette } from "../../../hooks/usePalette";
-import { cropFactor } from "../../../maths/conversion";
-import { equivalentText } from "../../../maths/conversionText";
-import { spanText } from "../../../utils/lensText";
+import Drawing from "#components/Drawing";
+import ThemedText from "#components/ThemedText";
+import { usePalette } from "#hooks/usePalette";
+import { FULL_FRAME } from "#photography/gear/formats";
+import { spanText } from "#photography/gear/words";
+import { cropFactor, equivalentText } from "#photography/optics/conversion";
 
 const MAX_HEIGHT = 168;
 const MARGIN = 3;

@@ -1,9 +1,9 @@
-import Card from "../../../components/Card";
-import LengthField from "../../../components/LengthField";
-import GateRow from "../../../components/GateRow";
-import Notice from "../../../components/Notice";
-import { UNKNOWN_FORMAT } from "../../../utils/addressParams";
-import { lensNameText } from "../../../utils/lensText";
+import Card from "#components/Card";
+import GateRow from "#components/GateRow";
+import LengthField from "#components/LengthField";
+import Notice from "#components/Notice";
+import { UNKNOWN_FORMAT } from "#photography/gear/gates";
+import { lensNameText } from "#photography/gear/words";
 import CatalogueLensRow from "./CatalogueLensRow";
 import FocalChips from "./FocalChips";
 

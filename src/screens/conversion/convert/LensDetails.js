@@ -1,7 +1,7 @@
-import { gateParams, takesViewLenses } from "../../../catalogues/gates";
-import Disclosure from "../../../components/Disclosure";
-import { lengthFieldText } from "../../../utils/inputRules";
-import ViewfinderButton from "../ViewfinderButton";
+import Disclosure from "#components/Disclosure";
+import { gateParams, takesViewLenses } from "#photography/gear/gates";
+import { lengthFieldText } from "#photography/gear/lengths";
+import ViewfinderButton from "#screens/conversion/ViewfinderButton";
 import AddToSetButton from "./AddToSetButton";
 import AperturePanel from "./AperturePanel";
 import CloseFocusPanel from "./CloseFocusPanel";

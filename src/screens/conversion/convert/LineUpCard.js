@@ -1,11 +1,11 @@
 import { memo } from "react";
-import Card from "../../../components/Card";
-import ThemedText from "../../../components/ThemedText";
-import TileGrid from "../../../components/TileGrid";
-import Touchable from "../../../components/Touchable";
-import { equivalentText } from "../../../maths/conversionText";
-import { joinClasses } from "../../../utils/joinClasses";
-import { lensNameText, spanText } from "../../../utils/lensText";
+import Card from "#components/Card";
+import ThemedText from "#components/ThemedText";
+import TileGrid from "#components/TileGrid";
+import Touchable from "#components/Touchable";
+import { lensNameText, spanText } from "#photography/gear/words";
+import { equivalentText } from "#photography/optics/conversion";
+import { joinClasses } from "#utils/joinClasses";
 
 function LensTile({ lens, gate, chosen, onPick }) {
   const onChosen = chosen && "text-on-accent";

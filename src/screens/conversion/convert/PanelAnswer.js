@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import ThemedText from "../../../components/ThemedText";
-import { useAnnouncement } from "../../../hooks/useAnnouncement";
-import { joinClasses } from "../../../utils/joinClasses";
+import ThemedText from "#components/ThemedText";
+import { useAnnouncement } from "#hooks/useAnnouncement";
+import { joinClasses } from "#utils/joinClasses";
 
 /** A side answer. It goes above its field, where the keyboard cannot cover it. */
 export default function PanelAnswer({ lead, value, note, testID }) {

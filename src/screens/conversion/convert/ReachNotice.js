@@ -1,7 +1,7 @@
-import Notice from "../../../components/Notice";
-import { useSetting } from "../../../hooks/useSaved";
-import { reachOf } from "../../../maths/coverage";
-import { sceneText } from "../../../utils/lensText";
+import Notice from "#components/Notice";
+import { useSetting } from "#hooks/useSaved";
+import { sceneText } from "#photography/gear/words";
+import { reachOf } from "#photography/optics/coverage";
 
 const VERDICTS = {
   reaches: { tone: "good", title: "The bellows reach" },

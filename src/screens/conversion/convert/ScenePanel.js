@@ -1,10 +1,10 @@
 import { useState } from "react";
-import Field from "../../../components/Field";
-import UnitSegments from "../../../components/UnitSegments";
-import { useSetting } from "../../../hooks/useSaved";
-import { sceneSize } from "../../../maths/closeFocus";
-import { readDistance } from "../../../utils/inputRules";
-import { mmText, sceneText } from "../../../utils/lensText";
+import Field from "#components/Field";
+import UnitSegments from "#components/UnitSegments";
+import { useSetting } from "#hooks/useSaved";
+import { readDistance } from "#photography/gear/lengths";
+import { mmText, sceneText } from "#photography/gear/words";
+import { sceneSize } from "#photography/optics/closeFocus";
 import PanelAnswer from "./PanelAnswer";
 
 export default function ScenePanel({ gate, lens }) {

@@ -1,10 +1,10 @@
 import { memo } from "react";
 import { ScrollView, Text, View } from "react-native";
-import ResultCard from "../../../components/ResultCard";
-import ThemedText from "../../../components/ThemedText";
-import { matchingFocal } from "../../../maths/conversion";
-import { wholeFocalText } from "../../../utils/lensText";
-import { trimmedText } from "../../../utils/numberText";
+import ResultCard from "#components/ResultCard";
+import ThemedText from "#components/ThemedText";
+import { wholeFocalText } from "#photography/gear/words";
+import { matchingFocal } from "#photography/optics/conversion";
+import { trimmedText } from "#utils/numbers";
 
 const ExactFigure = memo(function ExactFigure({ likedMm, exactMm }) {
   return (

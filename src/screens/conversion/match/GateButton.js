@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
-import GatePickerModal from "../../../components/GatePickerModal";
-import GlyphIcon from "../../../components/GlyphIcon";
-import ThemedText from "../../../components/ThemedText";
-import Touchable from "../../../components/Touchable";
+import GatePickerModal from "#components/GatePickerModal";
+import GlyphIcon from "#components/GlyphIcon";
+import ThemedText from "#components/ThemedText";
+import Touchable from "#components/Touchable";
 
 /** One end of the match. */
 export default function GateButton({ purpose, gate, name = gate?.name ?? "Choose", ...picker }) {

@@ -1,14 +1,14 @@
 import { memo, useState } from "react";
-import Card from "../../../components/Card";
-import GlyphIcon from "../../../components/GlyphIcon";
-import ListRow from "../../../components/ListRow";
-import Notice from "../../../components/Notice";
-import PickerModal from "../../../components/PickerModal";
-import ThemedText from "../../../components/ThemedText";
-import Touchable from "../../../components/Touchable";
-import { fitText } from "../../../maths/coverageText";
-import { CLOSE_PERCENT, shortlistOf } from "../../../maths/nearLenses";
-import { lensNameText, mmText, wholeFocalText } from "../../../utils/lensText";
+import Card from "#components/Card";
+import GlyphIcon from "#components/GlyphIcon";
+import ListRow from "#components/ListRow";
+import Notice from "#components/Notice";
+import PickerModal from "#components/PickerModal";
+import ThemedText from "#components/ThemedText";
+import Touchable from "#components/Touchable";
+import { lensNameText, mmText, wholeFocalText } from "#photography/gear/words";
+import { fitText } from "#photography/optics/coverage";
+import { CLOSE_PERCENT, shortlistOf } from "#photography/optics/nearLenses";
 
 const SHORTLIST = 3;
 

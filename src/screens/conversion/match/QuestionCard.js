@@ -1,18 +1,18 @@
 import { useCallback, useState } from "react";
 import { View } from "react-native";
-import Card from "../../../components/Card";
-import Chip from "../../../components/Chip";
-import FormModal from "../../../components/FormModal";
-import GlyphIcon from "../../../components/GlyphIcon";
-import Notice from "../../../components/Notice";
-import TileGrid from "../../../components/TileGrid";
-import { useLensSetOptions } from "../../../hooks/useLensSetOptions";
-import { UNKNOWN_FORMAT } from "../../../utils/addressParams";
-import { lengthField } from "../../../utils/formFields";
-import BasisChoice from "../BasisChoice";
-import FocalChip from "../FocalChip";
+import Card from "#components/Card";
+import Chip from "#components/Chip";
+import FormModal from "#components/FormModal";
+import GlyphIcon from "#components/GlyphIcon";
+import Notice from "#components/Notice";
+import TileGrid from "#components/TileGrid";
+import { useLensSetOptions } from "#hooks/useLensSetOptions";
+import { UNKNOWN_FORMAT } from "#photography/gear/gates";
+import { lengthField } from "#photography/gear/lengths";
+import { liking, questionFromGate, questionFromSet, toggling } from "#photography/optics/matchQuestion";
+import BasisChoice from "#screens/conversion/BasisChoice";
+import FocalChip from "#screens/conversion/FocalChip";
 import GateButton from "./GateButton";
-import { liking, questionFromGate, questionFromSet, toggling } from "./question";
 
 export default function QuestionCard({ from, gate, onGate, question, onQuestion, basis, onBasis }) {
   const setOptions = useLensSetOptions();

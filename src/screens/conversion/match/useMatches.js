@@ -1,9 +1,9 @@
 import { useCallback, useMemo, useState } from "react";
-import { gateOptionId } from "../../../catalogues/gateOptions";
-import { useCatalogueLenses } from "../../../hooks/useCatalogueLenses";
-import { matchingFocal } from "../../../maths/conversion";
-import { rankLenses } from "../../../maths/nearLenses";
-import { LENGTH_LIMITS } from "../../../utils/inputRules";
+import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
+import { gateOptionId } from "#photography/gear/gateOptions";
+import { LENGTH_LIMITS } from "#photography/gear/lengths";
+import { matchingFocal } from "#photography/optics/conversion";
+import { rankLenses } from "#photography/optics/nearLenses";
 
 // With no catalogue for a format, the figure itself can be saved.
 function ownFigure(exactMm) {

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import Figure from "../../../components/Figure";
-import ResultCard from "../../../components/ResultCard";
-import ThemedText from "../../../components/ThemedText";
-import { multiplierText, stepText, timerText } from "../../../utils/darkroomText";
-import { roundTo } from "../../../utils/numberText";
-import { clockText, spelledTime } from "../../../utils/timeText";
+import Figure from "#components/Figure";
+import ResultCard from "#components/ResultCard";
+import ThemedText from "#components/ThemedText";
+import { multiplierText, stepText, timerText } from "#photography/darkroom/words";
+import { roundTo } from "#utils/numbers";
+import { clockText, spelledTime } from "#utils/timeText";
 
 const HOUR_S = 3600;
 

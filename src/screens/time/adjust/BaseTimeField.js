@@ -1,9 +1,9 @@
-import Button from "../../../components/Button";
-import Field from "../../../components/Field";
-import { readBaseTime } from "../../../utils/darkroomRules";
-import { timerText } from "../../../utils/darkroomText";
-import { spelledTime } from "../../../utils/timeText";
-import { countText, givenText, roundTo } from "../../../utils/numberText";
+import Button from "#components/Button";
+import Field from "#components/Field";
+import { readBaseTime } from "#photography/darkroom/inputs";
+import { timerText } from "#photography/darkroom/words";
+import { countText, plainNumberText, roundTo } from "#utils/numbers";
+import { spelledTime } from "#utils/timeText";
 
 // A bare number is seconds, but film develops for minutes: up to a long stand, such a number is likely a slip.
 const LIKELY_MINUTES = { min: 1, max: 120 };
@@ -12,7 +12,7 @@ const LIKELY_MINUTES = { min: 1, max: 120 };
 function likelyMeant({ text, value }) {
   const likely = value >= LIKELY_MINUTES.min && value <= LIKELY_MINUTES.max;
   // Only a number with no unit or colon reads as more with "min" after it.
-  return likely && readBaseTime(`${text} min`).value > value ? `${givenText(value)} min` : null;
+  return likely && readBaseTime(`${text} min`).value > value ? `${plainNumberText(value)} min` : null;
 }
 
 function echoOf({ value, fromCalculator }, doubtful) {

@@ -1,9 +1,9 @@
 import { memo, useMemo, useState } from "react";
-import Button from "../../../components/Button";
-import ListRow from "../../../components/ListRow";
-import PickerModal from "../../../components/PickerModal";
-import { useSetting } from "../../../hooks/useSaved";
-import { stepsText } from "../profiles/steps";
+import Button from "#components/Button";
+import ListRow from "#components/ListRow";
+import PickerModal from "#components/PickerModal";
+import { useSetting } from "#hooks/useSaved";
+import { stepsText } from "#photography/darkroom/nSteps";
 
 function ProfilePickerModal({ profiles, chosen, onForm, onClose }) {
   const [, chooseName] = useSetting("lastDevProfileName");

@@ -1,11 +1,11 @@
 import { View } from "react-native";
-import GlyphIcon from "../../../components/GlyphIcon";
-import ThemedText from "../../../components/ThemedText";
-import Touchable from "../../../components/Touchable";
-import { multiplierText, stepText, timerText } from "../../../utils/darkroomText";
-import { spelledTime } from "../../../utils/timeText";
-import { joinClasses } from "../../../utils/joinClasses";
-import { stepKey } from "../profiles/steps";
+import GlyphIcon from "#components/GlyphIcon";
+import ThemedText from "#components/ThemedText";
+import Touchable from "#components/Touchable";
+import { stepKey } from "#photography/darkroom/nSteps";
+import { multiplierText, stepText, timerText } from "#photography/darkroom/words";
+import { joinClasses } from "#utils/joinClasses";
+import { spelledTime } from "#utils/timeText";
 
 const ROW =
   "min-h-[52px] flex-row flex-wrap content-center items-center gap-x-2 rounded-field border-2 border-transparent px-2.5 py-0.5";

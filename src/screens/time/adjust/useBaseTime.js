@@ -1,10 +1,9 @@
 import { useEffect, useState } from "react";
-import { useApply } from "../../../hooks/useSaved";
-import { useServices } from "../../../hooks/useServices";
-import { editSettings } from "../../../state/changes";
-import { BASE_TIME_LIMITS } from "../../../utils/darkroomLimits";
-import { readBaseTime } from "../../../utils/darkroomRules";
-import { timerText } from "../../../utils/darkroomText";
+import { useApply } from "#hooks/useSaved";
+import { useServices } from "#hooks/useServices";
+import { BASE_TIME_LIMITS, readBaseTime } from "#photography/darkroom/inputs";
+import { timerText } from "#photography/darkroom/words";
+import { editSettings } from "#utils/changes";
 
 /** The time to adjust: what was typed, else the calculator's answer, unrounded, else the last visit's. */
 export function useBaseTime(typed, calculatedS) {

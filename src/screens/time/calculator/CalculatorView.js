@@ -1,6 +1,6 @@
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { usePageScrolling } from "../../../hooks/usePageScrolling";
+import { usePageScrolling } from "#hooks/usePageScrolling";
 import Display from "./Display";
 import Keypad from "./Keypad";
 

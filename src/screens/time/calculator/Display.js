@@ -1,10 +1,10 @@
 import { memo, useRef } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import ResultCard from "../../../components/ResultCard";
-import ThemedText from "../../../components/ThemedText";
-import { timerText } from "../../../utils/darkroomText";
-import { spelledTime } from "../../../utils/timeText";
-import { joinClasses } from "../../../utils/joinClasses";
+import ResultCard from "#components/ResultCard";
+import ThemedText from "#components/ThemedText";
+import { timerText } from "#photography/darkroom/words";
+import { joinClasses } from "#utils/joinClasses";
+import { spelledTime } from "#utils/timeText";
 
 // The keypad does not scroll, so the display's text can grow only so far.
 const MOST_ENLARGEMENT = 1.2;

@@ -1,9 +1,9 @@
 import { memo } from "react";
 import { View } from "react-native";
-import GlyphIcon from "../../../components/GlyphIcon";
-import ThemedText from "../../../components/ThemedText";
-import Touchable from "../../../components/Touchable";
-import { joinClasses } from "../../../utils/joinClasses";
+import GlyphIcon from "#components/GlyphIcon";
+import ThemedText from "#components/ThemedText";
+import Touchable from "#components/Touchable";
+import { joinClasses } from "#utils/joinClasses";
 
 const ROWS = ["C⌫÷", "789×", "456−", "123+", ":0.="].map((row) => [...row]);
 

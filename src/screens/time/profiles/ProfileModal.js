@@ -1,14 +1,13 @@
-import DeleteRecordButton from "../../../components/DeleteRecordButton";
-import FormModal from "../../../components/FormModal";
-import ThemedText from "../../../components/ThemedText";
-import { useApply } from "../../../hooks/useSaved";
-import { addDevProfile, editDevProfile, removeDevProfile } from "../../../state/devProfileChanges";
-import { readNFactor } from "../../../utils/darkroomRules";
-import { stepText } from "../../../utils/darkroomText";
-import { givenText } from "../../../utils/numberText";
-import { nameField } from "../../../utils/formFields";
-import { readName } from "../../../utils/inputRules";
-import { everyStep } from "./steps";
+import DeleteRecordButton from "#components/DeleteRecordButton";
+import FormModal from "#components/FormModal";
+import ThemedText from "#components/ThemedText";
+import { useApply } from "#hooks/useSaved";
+import { addDevProfile, editDevProfile, removeDevProfile } from "#photography/darkroom/devProfiles";
+import { readNFactor } from "#photography/darkroom/inputs";
+import { everyStep } from "#photography/darkroom/nSteps";
+import { stepText } from "#photography/darkroom/words";
+import { nameField, readName } from "#utils/names";
+import { plainNumberText } from "#utils/numbers";
 import { useDevProfiles } from "./useDevProfiles";
 
 const folded = (name) => name.normalize().toLowerCase();
@@ -39,7 +38,7 @@ export default function ProfileModal({ profile, focusN, onClose }) {
     label: `${stepText(n)} factor`,
     unit: n ? undefined : "normal",
     read: readNFactor,
-    initial: factor && givenText(factor),
+    initial: factor && plainNumberText(factor),
     optional: n !== 0,
     half: n !== 0,
     autoFocus: n === focusN,
@@ -49,7 +48,9 @@ export default function ProfileModal({ profile, focusN, onClose }) {
     const edited = steps.flatMap((step, index) => {
       const factor = factors[index];
       if (!factor) return [];
-      return givenText(factor) === factorFields[index].initial ? step : { ...step, factor, startingPoint: undefined };
+      return plainNumberText(factor) === factorFields[index].initial
+        ? step
+        : { ...step, factor, startingPoint: undefined };
     });
     apply(profile ? editDevProfile(profile.name, { name, steps: edited }) : addDevProfile({ name, steps: edited }));
   }

@@ -1,12 +1,12 @@
 import { memo } from "react";
 import { View } from "react-native";
-import GlyphIcon from "../../../components/GlyphIcon";
-import ThemedText from "../../../components/ThemedText";
-import TileGrid from "../../../components/TileGrid";
-import Touchable from "../../../components/Touchable";
-import { multiplierText, stepText } from "../../../utils/darkroomText";
-import { joinClasses } from "../../../utils/joinClasses";
-import { everyStep, stepKey, stepsText } from "./steps";
+import GlyphIcon from "#components/GlyphIcon";
+import ThemedText from "#components/ThemedText";
+import TileGrid from "#components/TileGrid";
+import Touchable from "#components/Touchable";
+import { everyStep, stepKey, stepsText } from "#photography/darkroom/nSteps";
+import { multiplierText, stepText } from "#photography/darkroom/words";
+import { joinClasses } from "#utils/joinClasses";
 
 // Five fit the narrowest phone.
 const CELL_WIDTH = 50;

@@ -1,11 +1,10 @@
 import { memo } from "react";
-import { STARTING_PROFILES } from "../../../catalogues/nFactors";
-import Card from "../../../components/Card";
-import ListRow from "../../../components/ListRow";
-import ThemedText from "../../../components/ThemedText";
-import { useApply } from "../../../hooks/useSaved";
-import { addDevProfile } from "../../../state/devProfileChanges";
-import { stepsText } from "./steps";
+import Card from "#components/Card";
+import ListRow from "#components/ListRow";
+import ThemedText from "#components/ThemedText";
+import { useApply } from "#hooks/useSaved";
+import { addDevProfile } from "#photography/darkroom/devProfiles";
+import { STARTING_PROFILES, stepsText } from "#photography/darkroom/nSteps";
 
 /** The ready sets of factors that are not yet among `profiles`. One tap adds a set and chooses it. */
 function StartingPoints({ profiles }) {

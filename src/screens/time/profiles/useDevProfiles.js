@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { useSaved } from "../../../hooks/useSaved";
-import { profilesOf } from "../../../state/devProfileChanges";
+import { useSaved } from "#hooks/useSaved";
+import { profilesOf } from "#photography/darkroom/devProfiles";
 
 /** The user's `profiles`, and the one that is `chosen` for N adjust, if any. */
 export function useDevProfiles() {

@@ -1,1 +1,0 @@
-export const REAR_CAMERA_NAMES = { ultraWide: "Ultra-wide", main: "Main", telephoto: "Telephoto" };

@@ -1,1 +1,0 @@
-export const JPEG_QUALITY = 0.95;

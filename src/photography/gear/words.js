@@ -1,0 +1,27 @@
+import { countText, trimmedText } from "#utils/numbers";
+import { LENGTH_UNITS } from "#utils/units";
+
+/** A length that was typed or engraved keeps its decimal. */
+export const mmText = (mm) => `${trimmedText(mm, 1)} mm`;
+
+/** A worked-out focal length is whole, unless that would round a tiny one away. */
+export const wholeFocalText = (mm) => trimmedText(mm, mm < 1 ? 2 : 0);
+
+export const areaText = ({ widthMm, heightMm }) => `${trimmedText(widthMm, 1)} × ${mmText(heightMm)}`;
+
+export const lensCountText = (count) => countText(count, "lens", "lenses");
+
+/** One figure for a prime, and both ends for a zoom: 55–100. */
+export const spanText = ({ focalMm, zoomMaxMm }, textOf = (mm) => trimmedText(mm, 1)) =>
+  zoomMaxMm ? `${textOf(focalMm)}–${textOf(zoomMaxMm)}` : textOf(focalMm);
+
+const SMALLER_UNITS = { m: "cm", ft: "in" };
+
+/** Lengths in the scene, in "m" or "ft", or in centimetres or inches when small: 7.9 × 6.2 m. */
+export function sceneText(lengthsMm, unit) {
+  const shown = Math.max(...lengthsMm) < 1000 ? SMALLER_UNITS[unit] : unit;
+  return `${lengthsMm.map((mm) => trimmedText(mm / LENGTH_UNITS.get(shown), 1)).join(" × ")} ${shown}`;
+}
+
+/** "105 mm SMC Pentax 67 f/2.4", or just "105 mm". */
+export const lensNameText = (lens) => [spanText(lens), "mm", lens.label].filter(Boolean).join(" ");

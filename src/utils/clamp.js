@@ -1,1 +1,0 @@
-export const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
