@@ -83,6 +83,8 @@ module.exports = defineConfig([
       "import/named": "error",
       "import/default": "error",
       "import/no-restricted-paths": ["error", { zones }],
+      // Syntax that React Compiler cannot handle leaves a component with no memoising at all.
+      "react-hooks/todo": "error",
       "no-restricted-globals": ["error", { name: "parseFloat", message: "Read typed numbers with readQuantity." }],
       "no-restricted-syntax": [
         "error",

@@ -12,6 +12,13 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/acceptance/**/*.test.js"],
+  // The tests run what React Compiler makes of the code, as the app does.
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+    ],
+  },
   resolver: "react-native-worklets/jest/resolver",
   setupFilesAfterEnv: ["<rootDir>/test/support/setUpPhone.js"],
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`, "/node_modules/@react-native/babel-preset/"],

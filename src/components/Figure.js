@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 import { usePalette } from "#hooks/usePalette";
 import { joinClasses } from "#utils/joinClasses";
@@ -10,7 +9,7 @@ const headlineSize = (text) => (text.length > 6 ? "text-3xl" : text.length > 4 ?
  * A value over its caption. With a `tone` it is the headline, and `dense` makes room for long neighbours. With no
  * value it keeps its place with a dash, and drops its testID, so that nothing can read it as a result.
  */
-function Figure({ value, unit, caption, tone, dense, testID, className }) {
+export default function Figure({ value, unit, caption, tone, dense, testID, className }) {
   const palette = usePalette();
   const colour = { color: palette[value ? (tone ?? "ink") : "muted"] };
   return (
@@ -38,5 +37,3 @@ function Figure({ value, unit, caption, tone, dense, testID, className }) {
     </View>
   );
 }
-
-export default memo(Figure);

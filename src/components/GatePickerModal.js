@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useApply, useSaved } from "#hooks/useSaved";
 import { useServices } from "#hooks/useServices";
 import { noteRecentGate } from "#photography/gear/formatChanges";
@@ -23,12 +23,8 @@ export default function GatePickerModal({
   const customFormats = useSaved((state) => state.customFormats);
   const recentGates = useSaved((state) => state.settings.recentGates);
   const [adding, setAdding] = useState(false);
-  const options = useMemo(
-    () =>
-      [...(firstOptions ?? []), ...gateOptions(customFormats, !formatsOnly)].filter(
-        ({ gate }) => gate.formatId !== exceptFormatId,
-      ),
-    [firstOptions, customFormats, formatsOnly, exceptFormatId],
+  const options = [...(firstOptions ?? []), ...gateOptions(customFormats, !formatsOnly)].filter(
+    ({ gate }) => gate.formatId !== exceptFormatId,
   );
 
   function pick(option) {

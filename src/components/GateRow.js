@@ -1,10 +1,10 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import { gateDetailText } from "#photography/gear/gateOptions";
 import GatePickerModal from "./GatePickerModal";
 import ListRow from "./ListRow";
 
 /** Shows the chosen format or camera, and opens the picker. */
-function GateRow({ gate, purpose = "Format or camera", formatsOnly, inset, onPick }) {
+export default function GateRow({ gate, purpose = "Format or camera", formatsOnly, inset, onPick }) {
   const [picking, setPicking] = useState(false);
   return (
     <>
@@ -27,5 +27,3 @@ function GateRow({ gate, purpose = "Format or camera", formatsOnly, inset, onPic
     </>
   );
 }
-
-export default memo(GateRow);

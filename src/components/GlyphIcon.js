@@ -1,10 +1,9 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { memo } from "react";
 import { View } from "react-native";
 import { usePalette } from "#hooks/usePalette";
 
 /** An Ionicon in a palette colour (`tone`), or in a fixed `colour`. Its box holds its place while the font loads. */
-function GlyphIcon({ name, size = 20, tone = "ink", colour }) {
+export default function GlyphIcon({ name, size = 20, tone = "ink", colour }) {
   const palette = usePalette();
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
@@ -12,5 +11,3 @@ function GlyphIcon({ name, size = 20, tone = "ink", colour }) {
     </View>
   );
 }
-
-export default memo(GlyphIcon);

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
 import { lensNameText } from "#photography/gear/words";
 import { equivalentText } from "#photography/optics/conversion";
@@ -34,7 +33,7 @@ function lensOptions(lenses, gate) {
 /** The catalogue's lenses for a gate, those that fit first. `onPick` gets a lens. */
 export default function LensPickerModal({ gate, chosenId, onPick, onClose }) {
   const lenses = useCatalogueLenses(gate);
-  const options = useMemo(() => lensOptions(lenses ?? [], gate), [lenses, gate]);
+  const options = lensOptions(lenses ?? [], gate);
   return (
     <PickerModal
       title="Lenses"

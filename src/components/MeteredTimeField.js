@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { TIME_EXAMPLES } from "#photography/exposure/inputs";
 import { fractionText } from "#photography/exposure/words";
 import { spelledTime } from "#utils/timeText";
@@ -10,7 +9,7 @@ function echoOf(seconds, remark) {
 }
 
 /** The field for the `input` that useMeteredTime gives. It says how it read the text, ending with any `remark`. */
-export default memo(function MeteredTimeField({ input, remark }) {
+export default function MeteredTimeField({ input, remark }) {
   return (
     <Field
       label="Metered time"
@@ -22,4 +21,4 @@ export default memo(function MeteredTimeField({ input, remark }) {
       onChangeText={input.type}
     />
   );
-});
+}

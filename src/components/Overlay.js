@@ -1,4 +1,4 @@
-import { useId, useLayoutEffect } from "react";
+import { useId, useLayoutEffect, useState } from "react";
 import { useServices } from "#hooks/useServices";
 
 /**
@@ -8,9 +8,12 @@ import { useServices } from "#hooks/useServices";
 export default function Overlay({ label, onClose, children }) {
   const id = useId();
   const { present, withdraw } = useServices().overlays.getState();
+  const [fault, onFault] = useState(null);
   useLayoutEffect(() => {
-    present({ id, label, onClose, children });
+    present({ id, label, onClose, onFault, children });
   }, [present, id, label, onClose, children]);
   useLayoutEffect(() => () => withdraw(id), [id, withdraw]);
+  // The host lies outside every screen, so a fault there is handed to the screen that opened the layer.
+  if (fault) throw fault;
   return null;
 }

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "#hooks/useReducedMotion";
-import { useServices } from "#hooks/useServices";
+import { useServices, useSlice } from "#hooks/useServices";
+import FaultBoundary from "./FaultBoundary";
 import ToastStack from "./ToastStack";
 
 /**
@@ -8,8 +9,7 @@ import ToastStack from "./ToastStack";
  * closing. Toasts move into it, so that they stay on top.
  */
 export default function OverlayHost() {
-  const { overlays: useOverlays } = useServices();
-  const layers = useOverlays((state) => state.layers);
+  const layers = useSlice(useServices().overlays, (state) => state.layers);
   const reducedMotion = useReducedMotion();
   const top = layers.at(-1);
   if (!top) return <ToastStack />;
@@ -27,7 +27,7 @@ export default function OverlayHost() {
         <View key={layer.id} aria-hidden={layer !== top} inert={layer !== top} style={StyleSheet.absoluteFill}>
           <Pressable aria-hidden tabIndex={-1} className="absolute inset-0 bg-black/50" onPress={layer.onClose} />
           <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-            {layer.children}
+            <FaultBoundary onFault={layer.onFault}>{layer.children}</FaultBoundary>
           </KeyboardAvoidingView>
         </View>
       ))}

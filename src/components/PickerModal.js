@@ -1,4 +1,4 @@
-import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { usePageScrolling } from "#hooks/usePageScrolling";
 import { createSearch } from "#utils/search";
@@ -8,7 +8,7 @@ import SearchField from "./SearchField";
 import SheetModal from "./SheetModal";
 import ThemedText from "./ThemedText";
 
-const PickerRow = memo(function PickerRow({ option, heading, chosen, onPick }) {
+function PickerRow({ option, heading, chosen, onPick }) {
   const { title, subtitle, value, detail } = option;
   return (
     <>
@@ -28,18 +28,17 @@ const PickerRow = memo(function PickerRow({ option, heading, chosen, onPick }) {
       />
     </>
   );
-});
+}
 
 const searchedText = ({ title, subtitle = "", keywords }) => keywords ?? `${title} ${subtitle}`;
 
 // Rows are reused by position, so that a key press changes their text and mounts nothing.
 const positionOf = (_, index) => String(index);
 
-function OptionList({ options, recent = [], chosenId, placeholder, footer, onPick }) {
+function OptionList({ options, search, recent = [], chosenId, placeholder, footer, onPick }) {
   const [query, setQuery] = useState("");
   const [typing, setTyping] = useState(false);
   const list = useRef(null);
-  const search = useMemo(() => createSearch(options, searchedText), [options]);
   const shown = query.trim()
     ? search(query)
     : [...recent.map((option) => ({ ...option, section: "Recent" })), ...options];
@@ -88,17 +87,14 @@ function OptionList({ options, recent = [], chosenId, placeholder, footer, onPic
  * A searchable sheet, open while mounted, that closes on a choice. An option is { id, title }, with any of subtitle,
  * value, detail, section and keywords (searched in place of its title and subtitle). `recent` options come first.
  */
-export default function PickerModal({ title, onPick, onClose, ...list }) {
-  const pick = useCallback(
-    (option) => {
-      onClose();
-      onPick(option);
-    },
-    [onClose, onPick],
-  );
+export default function PickerModal({ title, options, onPick, onClose, ...list }) {
+  const pick = (option) => {
+    onClose();
+    onPick(option);
+  };
   return (
     <SheetModal tall title={title} onClose={onClose}>
-      <OptionList {...list} onPick={pick} />
+      <OptionList {...list} options={options} search={createSearch(options, searchedText)} onPick={pick} />
     </SheetModal>
   );
 }

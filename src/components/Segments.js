@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 import { joinClasses } from "#utils/joinClasses";
 import ThemedText from "./ThemedText";
@@ -8,7 +7,7 @@ import Touchable from "./Touchable";
  * One choice among a few. An option is { value, title }, with an optional spoken `label` and `content` under its
  * title. `tabs` is for switching views; `compact` sizes the control to its titles.
  */
-function Segments({ label, options, value, onChange, tabs, compact }) {
+export default function Segments({ label, options, value, onChange, tabs, compact }) {
   return (
     <View role={tabs ? "tablist" : "radiogroup"} aria-label={label} className="flex-row rounded-track bg-track px-0.5">
       {options.map((option) => {
@@ -44,5 +43,3 @@ function Segments({ label, options, value, onChange, tabs, compact }) {
     </View>
   );
 }
-
-export default memo(Segments);

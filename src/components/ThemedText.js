@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { Text } from "react-native";
 import { joinClasses } from "#utils/joinClasses";
 
@@ -13,7 +12,7 @@ const VARIANTS = {
 
 const TABULAR = { fontVariant: ["tabular-nums"] };
 
-function ThemedText({ variant = "body", tabular, className, style, ...props }) {
+export default function ThemedText({ variant = "body", tabular, className, style, ...props }) {
   return (
     <Text
       className={joinClasses("web:min-w-0", VARIANTS[variant], className)}
@@ -22,5 +21,3 @@ function ThemedText({ variant = "body", tabular, className, style, ...props }) {
     />
   );
 }
-
-export default memo(ThemedText);

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "#hooks/useAnnouncement";
-import { useServices } from "#hooks/useServices";
+import { useServices, useSlice } from "#hooks/useServices";
 import ThemedText from "./ThemedText";
 
 const TOAST_MS = 3000;
@@ -24,9 +24,7 @@ function Toast({ message, onExpire }) {
 
 /** At the top, where neither the keyboard nor a thumb on the shutter hides it. */
 export default function ToastStack() {
-  const { toasts: useToasts } = useServices();
-  const messages = useToasts((state) => state.messages);
-  const expire = useToasts((state) => state.expire);
+  const { messages, expire } = useSlice(useServices().toasts, (state) => state);
   const { top } = useSafeAreaInsets();
   return (
     <View

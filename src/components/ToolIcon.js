@@ -1,4 +1,3 @@
-import { memo } from "react";
 import Svg, { Path } from "react-native-svg";
 import { usePalette } from "#hooks/usePalette";
 
@@ -19,7 +18,7 @@ const OUTLINES = {
 
 const SOLIDS = { negative: "M12 3.5a8.5 8.5 0 0 1 0 17z" };
 
-function ToolIcon({ name, tone, size = 26 }) {
+export default function ToolIcon({ name, tone, size = 26 }) {
   const colour = usePalette()[tone];
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24">
@@ -35,5 +34,3 @@ function ToolIcon({ name, tone, size = 26 }) {
     </Svg>
   );
 }
-
-export default memo(ToolIcon);

@@ -1,8 +1,7 @@
-import { memo } from "react";
 import Segments from "./Segments";
 
 /** The unit switch that sits beside a field. */
-function UnitSegments({ units = ["mm", "in"], label, value, onChange }) {
+export default function UnitSegments({ units = ["mm", "in"], label, value, onChange }) {
   return (
     <Segments
       compact
@@ -13,5 +12,3 @@ function UnitSegments({ units = ["mm", "in"], label, value, onChange }) {
     />
   );
 }
-
-export default memo(UnitSegments);

@@ -1,6 +1,6 @@
 import { createCaptureQueue } from "#capture/captureQueue";
 import { useOnDemand } from "./useOnDemand";
-import { useDevices, useNotify, useServices } from "./useServices";
+import { useDevices, useNotify, useServices, useSlice } from "./useServices";
 
 /** { CameraFeed, cameraPermission, photos, gallery, location }. Null while it loads, so never inside CameraAccess. */
 export const useCameraKit = () => useOnDemand(useDevices().cameraKit);
@@ -15,10 +15,7 @@ function queueOf(services, kit, notify) {
 /** The launch's one queue, which goes on saving after a camera screen has closed. */
 export const useCaptureQueue = () => queueOf(useServices(), useCameraKit(), useNotify());
 
-export function useCaptureStatus(selector) {
-  const { status: useStatus } = useCaptureQueue();
-  return useStatus(selector);
-}
+export const useCaptureStatus = (selector) => useSlice(useCaptureQueue().status, selector);
 
 /** Whether any press still needs the camera. */
 export const useShooting = () => useCaptureStatus(({ untaken }) => untaken.length > 0);

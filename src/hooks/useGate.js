@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { gateOf } from "#photography/gear/gates";
 import { defaultOf } from "#state/storageFormat";
 import { useSaved } from "./useSaved";
@@ -6,7 +5,7 @@ import { useSaved } from "./useSaved";
 /** The gate of a built-in or custom format, or null when there is no such format. */
 export function useGate({ formatId, cameraId }) {
   const customFormats = useSaved((state) => state.customFormats);
-  return useMemo(() => gateOf({ formatId, cameraId }, customFormats), [formatId, cameraId, customFormats]);
+  return gateOf({ formatId, cameraId }, customFormats);
 }
 
 const FIRST_DEFAULT = gateOf({ formatId: defaultOf("settings").defaultFormatId });

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { lengthFieldText } from "#photography/gear/lengths";
 
 /**
@@ -14,8 +14,8 @@ export function useLengthInput(read, initial) {
     ...reading,
     text,
     unit: input.unit,
-    type: useCallback((typed) => setInput(({ unit }) => ({ unit, text: typed })), []),
-    fill: useCallback((mm) => setInput(({ unit }) => ({ unit, mm })), []),
-    switchUnit: useCallback((unit) => setInput((before) => ({ ...before, unit })), []),
+    type: (typed) => setInput(({ unit }) => ({ unit, text: typed })),
+    fill: (mm) => setInput(({ unit }) => ({ unit, mm })),
+    switchUnit: (unit) => setInput((before) => ({ ...before, unit })),
   };
 }

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { lensCountText } from "#photography/gear/words";
 import { useLensSets } from "./useLensSets";
 
@@ -14,5 +13,5 @@ const optionOf = (set) => ({
 /** The user's sets as a picker lists them. */
 export function useLensSetOptions() {
   const sets = useLensSets();
-  return useMemo(() => sets.filter(({ gate }) => gate).map(optionOf), [sets]);
+  return sets.filter(({ gate }) => gate).map(optionOf);
 }

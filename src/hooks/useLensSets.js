@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { gateOf } from "#photography/gear/gates";
 import { inOrder } from "#photography/gear/lensChanges";
 import { useSaved } from "./useSaved";
@@ -9,11 +8,9 @@ export function useLensSets() {
   const lenses = useSaved((state) => state.lenses);
   const customFormats = useSaved((state) => state.customFormats);
 
-  return useMemo(() => {
-    const sets = new Map(
-      inOrder(lensSets).map((set) => [set.id, { ...set, gate: gateOf(set, customFormats), lenses: [] }]),
-    );
-    inOrder(lenses).forEach((lens) => sets.get(lens.setId)?.lenses.push(lens));
-    return [...sets.values()];
-  }, [lensSets, lenses, customFormats]);
+  const sets = new Map(
+    inOrder(lensSets).map((set) => [set.id, { ...set, gate: gateOf(set, customFormats), lenses: [] }]),
+  );
+  inOrder(lenses).forEach((lens) => sets.get(lens.setId)?.lenses.push(lens));
+  return [...sets.values()];
 }

@@ -1,8 +1,8 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { readMeteredTime } from "#photography/exposure/inputs";
 
 /** The text of a Metered time field, with its `value` in seconds or its `error`. */
 export function useMeteredTime(initialText = "") {
   const [text, type] = useState(initialText);
-  return useMemo(() => ({ ...readMeteredTime(text), text, type }), [text]);
+  return { ...readMeteredTime(text), text, type };
 }

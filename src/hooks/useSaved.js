@@ -1,11 +1,7 @@
-import { useCallback } from "react";
 import { editSettings } from "#utils/changes";
-import { useServices } from "./useServices";
+import { useServices, useSlice } from "./useServices";
 
-export function useSaved(selector) {
-  const { saved: useSavedStore } = useServices();
-  return useSavedStore(selector);
-}
+export const useSaved = (selector) => useSlice(useServices().saved, selector);
 
 /** Returns apply(change), for the changes in src/state. */
 export const useApply = () => useServices().saved.setState;
@@ -14,5 +10,5 @@ export const useApply = () => useServices().saved.setState;
 export function useSetting(name) {
   const apply = useApply();
   const value = useSaved((state) => state.settings[name]);
-  return [value, useCallback((next) => apply(editSettings({ [name]: next })), [apply, name])];
+  return [value, (next) => apply(editSettings({ [name]: next }))];
 }

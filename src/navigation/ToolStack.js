@@ -1,17 +1,18 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import FaultBoundary from "#components/FaultBoundary";
 import { usePalette } from "#hooks/usePalette";
 import { useReducedMotion } from "#hooks/useReducedMotion";
 import { PALETTES } from "#theme/tokens";
 import DrawnLater from "./DrawnLater";
-import FaultBoundary from "./FaultBoundary";
+import FaultPage from "./FaultPage";
 import { LINKING, ROUTES } from "./routes";
 
 const Stack = createNativeStackNavigator();
 
 // Keyed by its parameters, a screen reads them once, as initial state, and starts afresh when a new address arrives.
 const guardedScreen = ({ route, navigation, children }) => (
-  <FaultBoundary key={JSON.stringify(route.params)} onLeave={() => navigation.reset({ routes: [{ name: "Home" }] })}>
+  <FaultBoundary key={JSON.stringify(route.params)} fallback={<FaultPage navigation={navigation} />}>
     <DrawnLater urgent={navigation.isFocused()}>{children}</DrawnLater>
   </FaultBoundary>
 );

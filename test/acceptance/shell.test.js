@@ -1,5 +1,6 @@
 import { act, screen, within } from "@testing-library/react-native";
 import { Modal, StyleSheet } from "react-native";
+import * as gateIcon from "#components/GateIcon";
 import * as conversion from "#photography/optics/conversion";
 import { SAMPLE_KIT } from "../../dev/sampleData";
 import { memoryStorage } from "../fakes/memoryStorage";
@@ -49,16 +50,24 @@ test("damaged storage is reported once, and the rest is there", async () => {
   expect(screen.getByText("2 sets, 5 lenses")).toBeOnTheScreen();
 });
 
-test("a screen that fails to draw offers a way back", async () => {
+test.each([
+  ["screen", conversion, "characterOf", () => {}],
+  ["sheet", gateIcon, "default", () => tap(/^Format or camera/)],
+])("a %s that fails to draw offers a way back", async (_, source, name, reachIt) => {
   const spies = [
     jest.spyOn(console, "error").mockImplementation(() => {}),
-    jest.spyOn(conversion, "characterOf").mockImplementation(() => {
+    jest.spyOn(source, name).mockImplementation(() => {
       throw new Error("broken");
     }),
   ];
   await openApp("/conversion");
+  await reachIt();
   expect(screen.getByText("This screen could not be shown")).toBeOnTheScreen();
   await tap("Back to Home");
   expect(screen.getByText("Swingback")).toBeOnTheScreen();
   spies.forEach((spy) => spy.mockRestore());
+});
+
+test("the screens under test have been through React Compiler", () => {
+  expect(String(gateIcon.default)).toMatch(/compilerRuntime/);
 });

@@ -1,5 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback } from "react";
 import { View } from "react-native";
 import { useCameraKit, useCaptureQueue, useShooting } from "#hooks/useCaptureQueue";
 import { useInForeground } from "#hooks/useInForeground";
@@ -16,7 +15,7 @@ export default function LiveView({ camera, optic, size, source, mirror, colourFo
   const inForeground = useInForeground();
   // Android counts a permission question as the background, and a burst has to outlast one.
   const shooting = useShooting();
-  const offer = useCallback((shoot) => attach({ opticId: optic.id, shoot }), [attach, optic.id]);
+  const offer = (shoot) => attach({ opticId: optic.id, shoot });
 
   if (camera.failed) return <CameraFailure onRetry={() => camera.report({ failed: false, cameras: null })} />;
   return (

@@ -1,5 +1,5 @@
 import { useKeepAwake } from "expo-keep-awake";
-import { useCallback, useLayoutEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import FeedSession from "./FeedSession";
 
 /**
@@ -10,7 +10,7 @@ import FeedSession from "./FeedSession";
  */
 export default function CameraFeed({ look, ...session }) {
   const [plain, setPlain] = useState(false);
-  const showPlain = useCallback(() => setPlain(true), []);
+  const showPlain = () => setPlain(true);
   const latest = useRef(null);
   useLayoutEffect(() => {
     latest.current = { look, size: session.size };

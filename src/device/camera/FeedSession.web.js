@@ -70,8 +70,9 @@ export default function FeedSession({ size, latest, plain, onReport, onSteady, o
   }, [running, onReport]);
 
   useEffect(() => {
+    if (plain) return undefined;
     try {
-      return plain ? undefined : drawVideo(video.current, canvas.current, latest, setDrawn, onUndrawable);
+      return drawVideo(video.current, canvas.current, latest, setDrawn, onUndrawable);
     } catch {
       return onUndrawable();
     }

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { Circle, G, Path, Rect, Text } from "react-native-svg";
 import Drawing from "#components/Drawing";
 import { usePalette } from "#hooks/usePalette";
@@ -24,9 +23,7 @@ function Standard({ half, colour }) {
   );
 }
 
-const RearStandard = memo(Standard);
-
-const FrontStandard = memo(function FrontStandard({ colour, glass }) {
+function FrontStandard({ colour, glass }) {
   return (
     <G fill={colour}>
       <Standard half={27} colour={colour} />
@@ -36,7 +33,7 @@ const FrontStandard = memo(function FrontStandard({ colour, glass }) {
       <Rect x={23} y={-16} width={5} height={32} rx={1.5} />
     </G>
   );
-});
+}
 
 function StopScale({ marks }) {
   const { muted, rim } = usePalette();
@@ -69,7 +66,7 @@ function legendOf(extensionMm, ratio) {
 }
 
 /** The camera racked out to `ratio` focal lengths. It is grey until it focuses, and so has a `factor`. */
-export default memo(function BellowsDrawing({ ratio = RESTING_RATIO, factor, extensionMm }) {
+export default function BellowsDrawing({ ratio = RESTING_RATIO, factor, extensionMm }) {
   const palette = usePalette();
   const [leather, metal, glass] = ["amber", "ink", "accent"].map((tone) => palette[factor ? tone : "rim"]);
   const legend = factor && legendOf(extensionMm, ratio);
@@ -93,7 +90,7 @@ export default memo(function BellowsDrawing({ ratio = RESTING_RATIO, factor, ext
               strokeLinejoin="round"
             />
             <G transform={`translate(${FILM_X} ${AXIS_Y})`}>
-              <RearStandard half={38} colour={metal} />
+              <Standard half={38} colour={metal} />
             </G>
             <G transform={`translate(${lensX} ${AXIS_Y})`}>
               <FrontStandard colour={metal} glass={glass} />
@@ -114,4 +111,4 @@ export default memo(function BellowsDrawing({ ratio = RESTING_RATIO, factor, ext
       }}
     </Drawing>
   );
-});
+}

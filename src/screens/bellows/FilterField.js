@@ -1,9 +1,8 @@
-import { memo } from "react";
 import Field from "#components/Field";
 import UnitSegments from "#components/UnitSegments";
 import { factorText, stopsText } from "#photography/exposure/words";
 
-export default memo(function FilterField({ input: { value, text, unit, error, type, switchUnit } }) {
+export default function FilterField({ input: { value, text, unit, error, type, switchUnit } }) {
   return (
     <Field
       label="Filter"
@@ -18,4 +17,4 @@ export default memo(function FilterField({ input: { value, text, unit, error, ty
       beside={<UnitSegments label="Filter given as" units={["factor", "stops"]} value={unit} onChange={switchUnit} />}
     />
   );
-});
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, useMemo, useState } from "react";
+import { useState } from "react";
 import ListRow from "#components/ListRow";
 import PickerModal from "#components/PickerModal";
 import { useLensSets } from "#hooks/useLensSets";
@@ -23,10 +23,10 @@ const optionsOf = (set) =>
   );
 
 /** Fills the focal length from the user's lens sets. `lens` is the one in use, if any. */
-export default memo(function SavedLensRow({ lens, onPick }) {
+export default function SavedLensRow({ lens, onPick }) {
   const navigation = useNavigation();
   const sets = useLensSets();
-  const options = useMemo(() => sets.flatMap(optionsOf), [sets]);
+  const options = sets.flatMap(optionsOf);
   const [picking, setPicking] = useState(false);
   const chosen = lens && options.find(({ id }) => id === optionId(lens.id, lens.focalMm));
 
@@ -58,4 +58,4 @@ export default memo(function SavedLensRow({ lens, onPick }) {
       )}
     </>
   );
-});
+}

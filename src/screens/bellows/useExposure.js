@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import { useLengthInput } from "#hooks/useLengthInput";
 import { useMeteredTime } from "#hooks/useMeteredTime";
 import { useApply, useSaved } from "#hooks/useSaved";
@@ -34,7 +34,7 @@ function startingInputs(state, { focal, extension, time } = {}) {
 function useFilterInput(initial) {
   const [text, type] = useState(initial.text);
   const [unit, switchUnit] = useState(initial.unit);
-  return useMemo(() => ({ ...readFilter(text, unit), text, unit, type, switchUnit }), [text, unit]);
+  return { ...readFilter(text, unit), text, unit, type, switchUnit };
 }
 
 function useLensInput(start) {
@@ -46,7 +46,7 @@ function useLensInput(start) {
     lenses.find((lens) => lens.id === lensId && [lens.focalMm, lens.zoomMaxMm].includes(focalMm)),
   );
   return {
-    lens: useMemo(() => (focalMm ? { ...savedLens, focalMm } : null), [savedLens, focalMm]),
+    lens: focalMm ? { ...savedLens, focalMm } : null,
     focal: {
       ...focal,
       type: (text) => {
@@ -54,13 +54,10 @@ function useLensInput(start) {
         type(text);
       },
     },
-    chooseLens: useCallback(
-      (chosen) => {
-        setLensId(chosen.lensId);
-        fill(chosen.focalMm);
-      },
-      [fill],
-    ),
+    chooseLens: (chosen) => {
+      setLensId(chosen.lensId);
+      fill(chosen.focalMm);
+    },
   };
 }
 

@@ -1,8 +1,7 @@
-import { memo } from "react";
 import Chip from "#components/Chip";
 import { mmText } from "#photography/gear/words";
 import { trimmedText } from "#utils/numbers";
 
-export default memo(function FocalChip({ focalMm, onPick, ...chip }) {
+export default function FocalChip({ focalMm, onPick, ...chip }) {
   return <Chip title={trimmedText(focalMm, 1)} label={mmText(focalMm)} onPress={() => onPick({ focalMm })} {...chip} />;
-});
+}

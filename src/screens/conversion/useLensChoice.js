@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
 import { useDefaultGate, useGate } from "#hooks/useGate";
 import { useLengthInput } from "#hooks/useLengthInput";
@@ -31,10 +31,7 @@ export function useLensChoice(params) {
   const catalogue = useCatalogueLenses(gate && (gate.camera || lensId) ? gate : null);
   // A remembered zoom or fisheye must not read as a plain lens while the catalogue loads.
   const waiting = Boolean(lensId) && !catalogue;
-  const lens = useMemo(
-    () => (gate && focalMm && !waiting ? (catalogue?.find(({ id }) => id === lensId) ?? { focalMm }) : null),
-    [gate, focalMm, waiting, catalogue, lensId],
-  );
+  const lens = gate && focalMm && !waiting ? (catalogue?.find(({ id }) => id === lensId) ?? { focalMm }) : null;
 
   useEffect(() => {
     if (gate) apply(editSettings({ lastConversion: { ...choiceOf(gate), focalMm, unit, lensId } }));
@@ -46,13 +43,10 @@ export function useLensChoice(params) {
     focal,
     catalogue,
     chooseGate: setChoice,
-    chooseLens: useCallback(
-      (chosen) => {
-        setLensId(chosen.id);
-        fill(chosen.focalMm);
-      },
-      [fill],
-    ),
+    chooseLens: (chosen) => {
+      setLensId(chosen.id);
+      fill(chosen.focalMm);
+    },
     typeFocal: (text) => {
       setLensId(undefined);
       type(text);

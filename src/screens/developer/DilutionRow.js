@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import ListRow from "#components/ListRow";
 import PickerModal from "#components/PickerModal";
 import { DILUTIONS } from "#photography/darkroom/readyDilutions";
@@ -18,7 +18,7 @@ const OPTIONS = DILUTIONS.map((dilution) => {
 });
 
 /** Names the mix, and opens the ready dilutions. */
-function DilutionRow({ dilution, recipeName, onPick }) {
+export default function DilutionRow({ dilution, recipeName, onPick }) {
   const [picking, setPicking] = useState(false);
   const name = recipeName ?? (dilution && [dilution.developer, dilution.label].filter(Boolean).join(" · "));
   return (
@@ -42,5 +42,3 @@ function DilutionRow({ dilution, recipeName, onPick }) {
     </>
   );
 }
-
-export default memo(DilutionRow);

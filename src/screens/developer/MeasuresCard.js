@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 import { G, Line, Text } from "react-native-svg";
 import Card from "#components/Card";
@@ -35,7 +34,7 @@ function strengthText(measures) {
  * One vessel would hide the concentrate of 1+500 in a hairline. So each part stands in the measure that suits it, with
  * that measure's scale, and the bar beneath has their true proportions.
  */
-function MeasuresCard({ mix }) {
+export default function MeasuresCard({ mix }) {
   const palette = usePalette();
   const volumes = splitMix(mix ?? USUAL_MIX).filter(({ ml }) => ml > 0);
   const measures = measuresOf(volumes);
@@ -90,5 +89,3 @@ function MeasuresCard({ mix }) {
     </Card>
   );
 }
-
-export default memo(MeasuresCard);

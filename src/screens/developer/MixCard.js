@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Card from "#components/Card";
 import Chip from "#components/Chip";
@@ -15,11 +14,11 @@ const USUAL_VOLUMES = [250, 300, 500, 600, 1000];
 // With less room than this for the text size, the three parts no longer fit side by side.
 const PARTS_WIDTH = 216;
 
-const VolumeChip = memo(function VolumeChip({ ml, chosen, onEnter }) {
+function VolumeChip({ ml, chosen, onEnter }) {
   return <Chip title={String(ml)} label={`${ml} ml`} chosen={chosen} onPress={() => onEnter("totalMl", ml)} />;
-});
+}
 
-const PartField = memo(function PartField({ part, text, invalid, abreast, onEnter }) {
+function PartField({ part, text, invalid, abreast, onEnter }) {
   return (
     <Field
       label={PARTS[part].label}
@@ -30,7 +29,7 @@ const PartField = memo(function PartField({ part, text, invalid, abreast, onEnte
       onChangeText={(typed) => onEnter(part, typed)}
     />
   );
-});
+}
 
 /** A part's field is too narrow for a sentence, so its error goes under all three, and names it. */
 function PartError({ label, error }) {

@@ -1,5 +1,4 @@
-import { createContext, memo, useContext, useMemo, useState } from "react";
-import { useShallow } from "zustand/react/shallow";
+import { useState } from "react";
 import GlyphIcon from "#components/GlyphIcon";
 import IconButton from "#components/IconButton";
 import IconWell from "#components/IconWell";
@@ -12,10 +11,7 @@ import RecipeModal from "./RecipeModal";
 import RecipePickerModal from "./RecipePickerModal";
 import RecipesHeading from "./RecipesHeading";
 
-const ChosenIdContext = createContext(undefined);
-
-const RecipeRow = memo(function RecipeRow({ place, chosen, onRecall, onEdit }) {
-  const recipe = useSaved((state) => state.recipes[place]);
+function RecipeRow({ recipe, chosen, onRecall, onEdit }) {
   return (
     <ListRow
       title={recipe.name}
@@ -33,38 +29,29 @@ const RecipeRow = memo(function RecipeRow({ place, chosen, onRecall, onEdit }) {
       <IconButton icon="create-outline" tone="accent" label={`Edit ${recipe.name}`} onPress={() => onEdit(recipe)} />
     </ListRow>
   );
-});
+}
 
-const MarkedRow = ({ id, ...row }) => <RecipeRow {...row} chosen={id === useContext(ChosenIdContext)} />;
-
-/** The page: `header`, then the recipes, newest first. */
-function RecipeList({ header, chosenId, onRecall }) {
-  const ids = useSaved(useShallow((state) => state.recipes.map(({ id }) => id)));
+/** The page: its `children`, then the recipes, newest first. */
+export default function RecipeList({ chosenId, onRecall, children }) {
+  const recipes = useSaved((state) => state.recipes);
   const [editing, setEditing] = useState(null);
   const [searching, setSearching] = useState(false);
-  // Each row watches its own recipe and the choice, so the list is redrawn only when a recipe comes or goes.
-  const page = useMemo(
-    () => (
+  return (
+    <>
       <ListPage
         header={
           <>
-            {header}
-            <RecipesHeading count={ids.length} onSearch={() => setSearching(true)} />
+            {children}
+            <RecipesHeading count={recipes.length} onSearch={() => setSearching(true)} />
           </>
         }
-        items={ids.map((id, place) => ({ id, place })).reverse()}
-        renderRow={(item) => <MarkedRow {...item} onRecall={onRecall} onEdit={setEditing} />}
+        items={[...recipes].reverse()}
+        renderRow={(recipe) => (
+          <RecipeRow recipe={recipe} chosen={recipe.id === chosenId} onRecall={onRecall} onEdit={setEditing} />
+        )}
       />
-    ),
-    [header, ids, onRecall],
-  );
-  return (
-    <ChosenIdContext value={chosenId}>
-      {page}
       {editing && <RecipeModal recipe={editing} onClose={() => setEditing(null)} />}
       {searching && <RecipePickerModal chosenId={chosenId} onRecall={onRecall} onClose={() => setSearching(false)} />}
-    </ChosenIdContext>
+    </>
   );
 }
-
-export default memo(RecipeList);

@@ -1,11 +1,10 @@
-import { memo } from "react";
 import { Path, Text } from "react-native-svg";
 import { usePalette } from "#hooks/usePalette";
 import { SCALE_MARKS } from "./vessels";
 
 const markText = (ml) => (ml >= 1000 ? `${ml / 1000} L` : String(ml));
 
-const Glass = memo(function Glass({ vessel }) {
+function Glass({ vessel }) {
   const { muted, ink, track } = usePalette();
   const { capacityMl, numberedMarks, halfWidth, emptyY, fullY, glass, fittings } = vessel;
   const yOf = (mark) => emptyY + ((fullY - emptyY) * mark) / SCALE_MARKS;
@@ -26,7 +25,7 @@ const Glass = memo(function Glass({ vessel }) {
       ))}
     </>
   );
-});
+}
 
 /** A measure, filled to `ml` on its own scale. */
 export default function Vessel({ vessel, ml, colour }) {

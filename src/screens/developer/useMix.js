@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import { useApply, useSaved } from "#hooks/useSaved";
 import { useServices } from "#hooks/useServices";
 import { sameDilution } from "#photography/darkroom/dilution";
@@ -48,7 +48,7 @@ export function useMix(params) {
   const { saved } = useServices();
   const apply = useApply();
   const [draft, setDraft] = useState(() => startingDraft(params, saved.getState()));
-  const { fields, mix } = useMemo(() => readDraft(draft), [draft]);
+  const { fields, mix } = readDraft(draft);
   const { source } = draft;
   const { partA, partB, water } = fields;
   const unchanged =
@@ -66,11 +66,8 @@ export function useMix(params) {
     if (fromRecipe) apply(editRecord("recipes", source.id, { lastVolumeMl }));
   }, [apply, fromRecipe, source, lastVolumeMl]);
 
-  const fill = useCallback(
-    (chosen) =>
-      setDraft(({ totalMl }) => ({ totalMl: chosen.lastVolumeMl ?? totalMl, ...partsOf(chosen), source: chosen })),
-    [],
-  );
+  const fill = (chosen) =>
+    setDraft(({ totalMl }) => ({ totalMl: chosen.lastVolumeMl ?? totalMl, ...partsOf(chosen), source: chosen }));
 
   return {
     fields,
@@ -78,7 +75,7 @@ export function useMix(params) {
     recipe: unchanged && fromRecipe ? { id: source.id, name: recipeName } : null,
     dilution: unchanged && DILUTIONS.includes(source) ? source : null,
     fill,
-    enter: useCallback((name, entry) => setDraft((before) => ({ ...before, [name]: entry })), []),
+    enter: (name, entry) => setDraft((before) => ({ ...before, [name]: entry })),
     saveAs(name) {
       const recipe = { id: newId(), name, ...partsOf(mix), lastVolumeMl: mix.totalMl };
       if (fromRecipe) apply(editRecord("recipes", source.id, { lastVolumeMl: source.lastVolumeMl }));

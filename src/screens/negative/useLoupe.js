@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useOptic } from "#hooks/useOptic";
 import { useSetting } from "#hooks/useSaved";
 import { cameraField, mirrored, scaled, wholePicture } from "#photography/framing/fields";
@@ -20,7 +20,7 @@ export function useLoupe(camera, stage) {
   const [pinchScale, setPinchScale] = useState(1);
   const [mirrorOn] = useSetting("negativeMirror");
   const main = camera.cameras.find(({ id }) => id === "main");
-  const cameras = useMemo(() => [{ ...main, maxZoom: Math.min(main.maxZoom ?? 1, MOST_CAMERA_ZOOM) }], [main]);
+  const cameras = [{ ...main, maxZoom: Math.min(main.maxZoom ?? 1, MOST_CAMERA_ZOOM) }];
 
   const whole = stage ? wholePicture(camera.aspect, stage) : WHOLE;
   const least = 1 / Math.max(whole.width, whole.height);

@@ -1,4 +1,3 @@
-import { memo, useMemo } from "react";
 import { Circle, G, Path, Rect, Text } from "react-native-svg";
 import Drawing from "#components/Drawing";
 import { usePalette } from "#hooks/usePalette";
@@ -7,7 +6,7 @@ import { meteredStepFor, PLOT, plotOf } from "./curvePlot";
 
 const TAG = { height: 24, letterWidth: 6.2, padding: 20, gap: 9 };
 
-const Curve = memo(function Curve({ plot, width }) {
+function Curve({ plot, width }) {
   const { red, muted, rim, card } = usePalette();
   const ruleAt = (y) => `M${PLOT.left} ${y}H${width - PLOT.right}`;
   return (
@@ -40,7 +39,7 @@ const Curve = memo(function Curve({ plot, width }) {
       </G>
     </>
   );
-});
+}
 
 /** The tag goes up and to the left, where a rising curve never is. */
 function Mark({ x, y, text }) {
@@ -68,7 +67,7 @@ function Mark({ x, y, text }) {
 }
 
 function MarkedCurve({ film, step, exposure, width }) {
-  const plot = useMemo(() => plotOf(film, step, width), [film, step, width]);
+  const plot = plotOf(film, step, width);
   return (
     <>
       <Curve plot={plot} width={width} />

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import Button from "#components/Button";
 import PickerModal from "#components/PickerModal";
 import { useSaved } from "#hooks/useSaved";
@@ -30,7 +30,7 @@ function filmOptions(profiles, unsavedOnly) {
 /** The user's films, then the published ones, which are saved when picked. `onChoose` gets a profile's id. */
 export default function FilmPickerModal({ unsavedOnly, chosenId, onChoose, onClose }) {
   const profiles = useSaved((state) => state.filmProfiles);
-  const options = useMemo(() => filmOptions(profiles, unsavedOnly), [profiles, unsavedOnly]);
+  const options = filmOptions(profiles, unsavedOnly);
   const add = useAddFilm(onChoose);
   const [entering, setEntering] = useState(false);
 

@@ -1,11 +1,11 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import ListRow from "#components/ListRow";
 import ThemedText from "#components/ThemedText";
 import { filmSummary } from "#photography/exposure/reciprocity";
 import FilmPickerModal from "./FilmPickerModal";
 
 /** Shows the chosen film, and opens the picker. */
-export default memo(function FilmRow({ film, onChoose }) {
+export default function FilmRow({ film, onChoose }) {
   const [picking, setPicking] = useState(false);
   return (
     <>
@@ -23,4 +23,4 @@ export default memo(function FilmRow({ film, onChoose }) {
       {picking && <FilmPickerModal chosenId={film?.id} onChoose={onChoose} onClose={() => setPicking(false)} />}
     </>
   );
-});
+}

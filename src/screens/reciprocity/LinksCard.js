@@ -1,19 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import Card from "#components/Card";
 import IconWell from "#components/IconWell";
 import ListRow from "#components/ListRow";
 import ToolIcon from "#components/ToolIcon";
 
-const ToolWell = memo(function ToolWell({ icon, tone }) {
+function ToolWell({ icon, tone }) {
   return (
     <IconWell tone={tone} size={44}>
       <ToolIcon name={icon} tone={tone} size={24} />
     </IconWell>
   );
-});
+}
 
-const ToolLink = memo(function ToolLink({ route, time, icon, tone, ...row }) {
+function ToolLink({ route, time, icon, tone, ...row }) {
   const navigation = useNavigation();
   return (
     <ListRow
@@ -22,7 +21,7 @@ const ToolLink = memo(function ToolLink({ route, time, icon, tone, ...row }) {
       onPress={() => navigation.navigate(route, time && { time })}
     />
   );
-});
+}
 
 /** A time that has its `bellowsCounted` is not offered to Bellows, which would count them twice. */
 export default function LinksCard({ time, bellowsCounted }) {

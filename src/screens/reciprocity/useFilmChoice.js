@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import { useApply, useSaved } from "#hooks/useSaved";
 import { useServices } from "#hooks/useServices";
 import { chooseFilmProfile, chosenFilmProfile } from "#photography/exposure/changes";
@@ -15,12 +15,9 @@ export function useFilmChoice(linkedId) {
     if (linkIsKnown) apply(chooseFilmProfile(linkedId));
   }, [apply, linkIsKnown, linkedId]);
 
-  const choose = useCallback(
-    (id) => {
-      setUnknown(false);
-      apply(chooseFilmProfile(id));
-    },
-    [apply],
-  );
+  const choose = (id) => {
+    setUnknown(false);
+    apply(chooseFilmProfile(id));
+  };
   return { film: unknown ? undefined : remembered, unknown, choose };
 }

@@ -1,8 +1,7 @@
-import { memo } from "react";
 import DockButton from "#components/camera/DockButton";
 import { useSetting } from "#hooks/useSaved";
 
-export default memo(function ViewButtons({ turns, square }) {
+export default function ViewButtons({ turns, square }) {
   const [mono, setMono] = useSetting("monoView");
   const [maskStyle, setMaskStyle] = useSetting("maskStyle");
   const [portrait, setPortrait] = useSetting("portraitFrame");
@@ -28,4 +27,4 @@ export default memo(function ViewButtons({ turns, square }) {
       />
     </>
   );
-});
+}

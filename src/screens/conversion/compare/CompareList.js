@@ -1,4 +1,3 @@
-import { memo, useMemo } from "react";
 import { FlatList } from "react-native";
 import CardSlice from "#components/CardSlice";
 import LensRow from "#components/LensRow";
@@ -51,31 +50,28 @@ function setRows(set, basis) {
   ]);
 }
 
-const Slice = memo(function Slice({ row: { Row, props, slice } }) {
+function Slice({ row: { Row, props, slice } }) {
   return (
     <CardSlice {...slice}>
       <Row {...props} />
     </CardSlice>
   );
-});
+}
 
 /** The chart and every set's lenses as one virtualised list, so that a thousand lenses open as fast as ten. */
 export default function CompareList({ sets, basis, onBasis }) {
   const width = useCardWidth();
-  const rows = useMemo(() => {
-    const filled = sets
-      .map((set, index) => ({ ...set, tone: seriesTone(index) }))
-      .filter(({ lenses }) => lenses.length);
-    return [
-      ...chartRows(
-        filled.filter(({ gate }) => gate),
-        basis,
-        onBasis,
-        width,
-      ),
-      ...filled.flatMap((set) => setRows(set, basis)),
-    ];
-  }, [sets, basis, onBasis, width]);
+
+  const filled = sets.map((set, index) => ({ ...set, tone: seriesTone(index) })).filter(({ lenses }) => lenses.length);
+  const rows = [
+    ...chartRows(
+      filled.filter(({ gate }) => gate),
+      basis,
+      onBasis,
+      width,
+    ),
+    ...filled.flatMap((set) => setRows(set, basis)),
+  ];
   return (
     <FlatList
       {...usePageScrolling()}

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import Field from "#components/Field";
 import { equivalentAperture } from "#photography/optics/closeFocus";
 import { trimmedText } from "#utils/numbers";
@@ -14,7 +14,7 @@ const APERTURE = {
   prefix: /^([fƒ][/:]?|1:) ?/,
 };
 
-function AperturePanel({ gate }) {
+export default function AperturePanel({ gate }) {
   const [text, setText] = useState("22");
   const { value, error } = readQuantity(text, APERTURE);
   const equivalent = value && equivalentAperture(value, gate);
@@ -30,5 +30,3 @@ function AperturePanel({ gate }) {
     </>
   );
 }
-
-export default memo(AperturePanel);

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 import { G, Line, Rect } from "react-native-svg";
 import Drawing from "#components/Drawing";
@@ -15,7 +14,7 @@ const SHARED_MEASURES = { diagonal: "diagonal", long: "long side", short: "short
 const centred = (width, height) => ({ x: -width / 2, y: -height / 2, width, height, rx: 3, strokeWidth: 2 });
 
 /** Both frames as they cover the scene: 35 mm is enlarged until the chosen measure is the same in both. */
-const Frames = memo(function Frames({ gate, basis }) {
+function Frames({ gate, basis }) {
   const { accent, amber } = usePalette();
   const crop = cropFactor(gate, basis);
   const small = { widthMm: FULL_FRAME.widthMm / crop, heightMm: FULL_FRAME.heightMm / crop };
@@ -46,7 +45,7 @@ const Frames = memo(function Frames({ gate, basis }) {
       }}
     </Drawing>
   );
-});
+}
 
 export default function FramesDrawing({ gate, lens, basis }) {
   return (

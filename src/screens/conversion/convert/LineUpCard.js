@@ -1,4 +1,3 @@
-import { memo } from "react";
 import Card from "#components/Card";
 import ThemedText from "#components/ThemedText";
 import TileGrid from "#components/TileGrid";
@@ -34,7 +33,7 @@ function LensTile({ lens, gate, chosen, onPick }) {
 }
 
 /** A roll-film camera's lenses, each already converted. */
-function LineUpCard({ gate, lenses, chosenId, onPick }) {
+export default function LineUpCard({ gate, lenses, chosenId, onPick }) {
   return (
     <Card title="Its lenses">
       <TileGrid label="Its lenses" tileWidth={76}>
@@ -45,5 +44,3 @@ function LineUpCard({ gate, lenses, chosenId, onPick }) {
     </Card>
   );
 }
-
-export default memo(LineUpCard);

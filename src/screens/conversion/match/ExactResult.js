@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { ScrollView, Text, View } from "react-native";
 import ResultCard from "#components/ResultCard";
 import ThemedText from "#components/ThemedText";
@@ -6,7 +5,7 @@ import { wholeFocalText } from "#photography/gear/words";
 import { matchingFocal } from "#photography/optics/conversion";
 import { trimmedText } from "#utils/numbers";
 
-const ExactFigure = memo(function ExactFigure({ likedMm, exactMm }) {
+function ExactFigure({ likedMm, exactMm }) {
   return (
     <View accessible className="items-center">
       <ThemedText tabular testID="match-exact" className="text-xl font-black text-accent min-[360px]:text-2xl">
@@ -16,7 +15,7 @@ const ExactFigure = memo(function ExactFigure({ likedMm, exactMm }) {
       <ThemedText variant="caption">for {trimmedText(likedMm, 1)}</ThemedText>
     </View>
   );
-});
+}
 
 export default function ExactResult({ from, liked, gate, basis }) {
   const matches = liked.map((likedMm) => ({ likedMm, exactMm: matchingFocal(likedMm, from, gate, basis) }));

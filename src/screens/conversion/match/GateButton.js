@@ -6,7 +6,8 @@ import ThemedText from "#components/ThemedText";
 import Touchable from "#components/Touchable";
 
 /** One end of the match. */
-export default function GateButton({ purpose, gate, name = gate?.name ?? "Choose", ...picker }) {
+export default function GateButton({ purpose, gate, setName, ...picker }) {
+  const name = setName ?? gate?.name ?? "Choose";
   const [picking, setPicking] = useState(false);
   return (
     <>

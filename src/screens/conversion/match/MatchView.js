@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useDeferredValue } from "react";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button from "#components/Button";
@@ -22,10 +22,7 @@ export default function MatchView({ gate, onGate, question, onQuestion, basis, o
   const { bottom } = useSafeAreaInsets();
   const lensSets = useSaved((state) => state.lensSets);
   const from = useGate(question.from);
-  const asked = useMemo(
-    () => ({ from, liked: from && gate ? question.liked : [], gate, basis }),
-    [from, question, gate, basis],
-  );
+  const asked = { from, liked: from && gate ? question.liked : [], gate, basis };
   // The exact figures are painted first, and the lenses near them follow.
   const listed = useDeferredValue(asked);
   const { matches, chosenFor, choose } = useMatches(listed);

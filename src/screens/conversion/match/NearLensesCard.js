@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import Card from "#components/Card";
 import GlyphIcon from "#components/GlyphIcon";
 import ListRow from "#components/ListRow";
@@ -24,7 +24,7 @@ const wordsFor = (candidate, gate) => ({
     : `No lenses are listed for ${gate.name}`,
 });
 
-function NearLensesCard({ match, gate, chosenId, onChoose }) {
+export default function NearLensesCard({ match, gate, chosenId, onChoose }) {
   const [browsing, setBrowsing] = useState(false);
   const title = `Near ${wholeFocalText(match.exactMm)} mm`;
   const near = match.ranked.filter(({ close }) => close);
@@ -81,5 +81,3 @@ function NearLensesCard({ match, gate, chosenId, onChoose }) {
     </Card>
   );
 }
-
-export default memo(NearLensesCard);

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import Card from "#components/Card";
 import Chip from "#components/Chip";
@@ -18,14 +18,14 @@ export default function QuestionCard({ from, gate, onGate, question, onQuestion,
   const setOptions = useLensSetOptions();
   const [typing, setTyping] = useState(false);
   const { liked, offered, setName, error } = question;
-  const toggle = useCallback(({ focalMm }) => onQuestion((before) => toggling(before, focalMm)), [onQuestion]);
+  const toggle = ({ focalMm }) => onQuestion((before) => toggling(before, focalMm));
   return (
     <Card>
       <View className="flex-row items-center gap-1.5">
         <GateButton
           purpose="From"
           gate={from}
-          name={setName}
+          setName={setName}
           firstOptions={setOptions}
           onPick={(picked, { set }) => onQuestion(set ? questionFromSet(set) : questionFromGate(picked))}
         />

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from "react";
+import { useState } from "react";
 import Button from "#components/Button";
 import ListRow from "#components/ListRow";
 import PickerModal from "#components/PickerModal";
@@ -7,10 +7,12 @@ import { stepsText } from "#photography/darkroom/nSteps";
 
 function ProfilePickerModal({ profiles, chosen, onForm, onClose }) {
   const [, chooseName] = useSetting("lastDevProfileName");
-  const options = useMemo(
-    () => profiles.map(({ id, name, steps }) => ({ id, title: name, subtitle: stepsText(steps), keywords: name })),
-    [profiles],
-  );
+  const options = profiles.map(({ id, name, steps }) => ({
+    id,
+    title: name,
+    subtitle: stepsText(steps),
+    keywords: name,
+  }));
 
   function startProfile() {
     onClose();
@@ -30,7 +32,7 @@ function ProfilePickerModal({ profiles, chosen, onForm, onClose }) {
 }
 
 /** Shows the chosen profile, and opens the picker. `onForm({})` asks for a new profile. */
-function ProfilePickerRow(props) {
+export default function ProfilePickerRow(props) {
   const [picking, setPicking] = useState(false);
   const name = props.chosen?.name;
   return (
@@ -45,5 +47,3 @@ function ProfilePickerRow(props) {
     </>
   );
 }
-
-export default memo(ProfilePickerRow);

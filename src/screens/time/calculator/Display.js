@@ -1,4 +1,4 @@
-import { memo, useRef } from "react";
+import { useRef } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import ResultCard from "#components/ResultCard";
 import ThemedText from "#components/ThemedText";
@@ -21,9 +21,9 @@ const DisplayText = ({ className, ...props }) => (
   />
 );
 
-const Tape = memo(function Tape({ lines }) {
+function Tape({ lines }) {
   return <DisplayText className="pb-1 text-base text-muted">{lines.map(({ text }) => text).join("\n")}</DisplayText>;
-});
+}
 
 export default function Display({ expression, seconds, error, tape }) {
   const { height, fontScale } = useWindowDimensions();

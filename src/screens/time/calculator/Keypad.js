@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 import GlyphIcon from "#components/GlyphIcon";
 import ThemedText from "#components/ThemedText";
@@ -45,7 +44,7 @@ function Key({ symbol, onKey }) {
 }
 
 /** Its rows share whatever height the display leaves. */
-function Keypad({ onKey }) {
+export default function Keypad({ onKey }) {
   return (
     <View role="group" aria-label="Keypad" className="-m-[3px] max-h-[600px] flex-[7] min-[360px]:-m-1">
       {ROWS.map((row) => (
@@ -58,5 +57,3 @@ function Keypad({ onKey }) {
     </View>
   );
 }
-
-export default memo(Keypad);

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 import GlyphIcon from "#components/GlyphIcon";
 import ThemedText from "#components/ThemedText";
@@ -11,7 +10,7 @@ import { joinClasses } from "#utils/joinClasses";
 // Five fit the narrowest phone.
 const CELL_WIDTH = 50;
 
-function ProfileRow({ profile, chosen, onEdit }) {
+export default function ProfileRow({ profile, chosen, onEdit }) {
   const { name, steps } = profile;
   const notes = [chosen && "In use", steps.some((step) => step.startingPoint) && "Starting point, to be tested"].filter(
     Boolean,
@@ -46,5 +45,3 @@ function ProfileRow({ profile, chosen, onEdit }) {
     </Touchable>
   );
 }
-
-export default memo(ProfileRow);

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import Card from "#components/Card";
 import ListRow from "#components/ListRow";
 import ThemedText from "#components/ThemedText";
@@ -7,7 +6,7 @@ import { addDevProfile } from "#photography/darkroom/devProfiles";
 import { STARTING_PROFILES, stepsText } from "#photography/darkroom/nSteps";
 
 /** The ready sets of factors that are not yet among `profiles`. One tap adds a set and chooses it. */
-function StartingPoints({ profiles }) {
+export default function StartingPoints({ profiles }) {
   const apply = useApply();
   const offered = STARTING_PROFILES.filter(({ name }) => !profiles.some((profile) => profile.name === name));
   if (!offered.length) return null;
@@ -30,5 +29,3 @@ function StartingPoints({ profiles }) {
     </Card>
   );
 }
-
-export default memo(StartingPoints);

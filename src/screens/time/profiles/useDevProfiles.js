@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useSaved } from "#hooks/useSaved";
 import { profilesOf } from "#photography/darkroom/devProfiles";
 
@@ -6,6 +5,6 @@ import { profilesOf } from "#photography/darkroom/devProfiles";
 export function useDevProfiles() {
   const records = useSaved((state) => state.devProfiles);
   const chosenName = useSaved((state) => state.settings.lastDevProfileName);
-  const profiles = useMemo(() => profilesOf(records), [records]);
+  const profiles = profilesOf(records);
   return { profiles, chosen: profiles.find(({ name }) => name === chosenName) };
 }
