@@ -30,6 +30,7 @@ const DEVICE_PACKAGES = [
   "@shopify/react-native-skia",
   "expo-audio",
   "expo-camera",
+  "expo-device",
   "expo-file-system",
   "expo-gl",
   "expo-haptics",
@@ -63,6 +64,7 @@ const zones = [
     message: "This subject does not build on that one.",
   })),
   { target: "./src/photography", from: ["./src/state", "./src/theme"], message: "Photography uses only utils." },
+  { target: "./src/state", from: "./src/photography", message: "The store is told what it holds by AppShell." },
   { target: above("device"), from: "./src/device", message: "Devices are passed in by App.js." },
   { target: ["./src", "./App.js"], from: ["./dev", "./test"], message: "The app ships without dev/ and test/." },
 ];

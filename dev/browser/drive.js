@@ -20,6 +20,14 @@ const control = (page, name) =>
 
 const tap = (page, name) => control(page, name).click();
 
+/** Two raw clicks on the spot where a control is, whatever has come to lie there by the second. */
+async function doubleTap(page, name, gapMs = 150) {
+  await control(page, name).click({ trial: true });
+  const { x, y, width, height } = await control(page, name).boundingBox();
+  const click = () => page.mouse.click(x + width / 2, y + height / 2);
+  await Promise.all([click(), page.waitForTimeout(gapMs).then(click)]);
+}
+
 const field = (page, label) => page.getByRole("textbox", { name: label, exact: true }).last();
 
 const type = (page, label, text) => field(page, label).fill(text);
@@ -31,4 +39,4 @@ async function pick(page, opener, query, row) {
   await tap(page, row);
 }
 
-module.exports = { control, field, openApp, pick, tap, type };
+module.exports = { control, doubleTap, field, openApp, pick, tap, type };

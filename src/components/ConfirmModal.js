@@ -1,37 +1,11 @@
-import { ScrollView, View } from "react-native";
 import Button from "./Button";
-import GlyphIcon from "./GlyphIcon";
-import IconWell from "./IconWell";
-import Overlay from "./Overlay";
-import ThemedText from "./ThemedText";
+import DialogModal from "./DialogModal";
 
 /** Asks before something is lost. Open while mounted. */
-export default function ConfirmModal({
-  title,
-  message,
-  icon = "trash-outline",
-  confirmTitle = "Delete",
-  cancelTitle = "Cancel",
-  onConfirm,
-  onClose,
-}) {
+export default function ConfirmModal({ confirmTitle = "Delete", onConfirm, ...dialog }) {
   return (
-    <Overlay label={title} onClose={onClose}>
-      <View className="m-auto max-h-[85%] w-[88%] max-w-[340px] rounded-card border border-thumb bg-card">
-        <ScrollView keyboardShouldPersistTaps="handled" className="grow-0" contentContainerClassName="gap-2.5 p-5">
-          <View className="items-center gap-2 pb-2">
-            <IconWell round tone="error" size={56}>
-              <GlyphIcon name={icon} tone="error" size={26} />
-            </IconWell>
-            <ThemedText variant="title" role="heading" className="w-full text-center">
-              {title}
-            </ThemedText>
-            <ThemedText className="w-full text-center text-muted">{message}</ThemedText>
-          </View>
-          <Button variant="danger" title={confirmTitle} onPress={onConfirm} />
-          <Button variant="quiet" title={cancelTitle} onPress={onClose} />
-        </ScrollView>
-      </View>
-    </Overlay>
+    <DialogModal tone="error" icon="trash-outline" {...dialog}>
+      <Button variant="danger" title={confirmTitle} onPress={onConfirm} />
+    </DialogModal>
   );
 }

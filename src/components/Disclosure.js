@@ -2,9 +2,9 @@ import { useState } from "react";
 import Card from "./Card";
 import ListRow from "./ListRow";
 
-/** A card that shows its content on request. */
-export default function Disclosure({ title, subtitle, children }) {
-  const [open, setOpen] = useState(false);
+/** A card that shows its content on request. Folding unmounts the content, so what is typed there must be resumed. */
+export default function Disclosure({ title, subtitle, startsOpen = false, children }) {
+  const [open, setOpen] = useState(startsOpen);
   return (
     <Card className={open ? "pt-3" : "py-3"}>
       <ListRow

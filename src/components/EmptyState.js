@@ -1,11 +1,17 @@
 import { View } from "react-native";
+import { useStorageTrouble } from "#hooks/useSaved";
 import Card from "./Card";
 import IconWell from "./IconWell";
 import ThemedText from "./ThemedText";
 import ToolIcon from "./ToolIcon";
 
-/** Says what is missing; `children` are the buttons that supply it. */
-export default function EmptyState({ icon, tone = "accent", title, message, children }) {
+/**
+ * Says what is missing; `children` are the buttons that supply it. `of` is the stored key that is empty: while that
+ * cannot be read, it says so instead.
+ */
+export default function EmptyState({ of, icon, tone = "accent", children, ...words }) {
+  const trouble = useStorageTrouble(of);
+  const { title, message } = (of && trouble) ?? words;
   return (
     <Card className="pt-7">
       <View className="items-center gap-2 pb-2">

@@ -1,8 +1,11 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Platform, TextInput, useWindowDimensions, View } from "react-native";
 import { useAnnouncement } from "#hooks/useAnnouncement";
+import { MAX_HELD_LENGTH } from "#utils/addressParams";
 import { joinClasses } from "#utils/joinClasses";
+import Offers from "./Offers";
 import ThemedText from "./ThemedText";
+import Touchable from "./Touchable";
 
 const KEYPADS = {
   decimal: "decimal-pad",
@@ -11,16 +14,72 @@ const KEYPADS = {
   text: "default",
 };
 
-// Above every limit that a reader enforces: a huge paste is still refused in words, but is never laid out.
-const MAX_HELD_LENGTH = 1000;
+// In a browser, a press on a button would take the focus, and the keyboard with it.
+const KEEP_FOCUS = Platform.select({ web: { tabIndex: -1, onMouseDown: (event) => event.preventDefault() } });
 
-/** A labelled input with its unit, and its error or `hint` beneath. `beside` is a control that shares its row. */
-export default function Field({ label, unit, error, hint, keypad = "decimal", beside, className, ...input }) {
+/** A decimal pad has the largest keys, but no slash, quote, plus or letter. */
+function KeypadSwitch({ keypad, onSwitch }) {
+  const decimal = keypad === "decimal";
+  return (
+    <Touchable
+      {...KEEP_FOCUS}
+      label={decimal ? "More keys" : "Number pad"}
+      className="absolute bottom-0 right-0 items-end justify-end p-1.5"
+      onPress={() => onSwitch(decimal ? "symbols" : "decimal")}
+    >
+      <View className="rounded-thumb bg-accent-tint px-1.5 py-1">
+        <ThemedText maxFontSizeMultiplier={1.2} className="text-2xs font-bold text-accent">
+          {decimal ? "a/b" : "123"}
+        </ThemedText>
+      </View>
+    </Touchable>
+  );
+}
+
+/**
+ * A labelled input with its unit, and its error or `hint` beneath. `offers` are a reader's: a tap on one types it.
+ * `beside` is a control that shares its row.
+ */
+export default function Field({
+  label,
+  unit,
+  error,
+  hint,
+  offers,
+  keypad = "decimal",
+  beside,
+  className,
+  onBlur,
+  ...input
+}) {
   const { fontScale } = useWindowDimensions();
   const [focused, setFocused] = useState(false);
+  const [switchedKeypad, switchKeypad] = useState(null);
   const [labelHeight, setLabelHeight] = useState(18 * fontScale);
+  const textInput = useRef(null);
+  const refocusing = useRef(false);
   const numeric = keypad !== "text";
   useAnnouncement(error);
+
+  // An open keyboard keeps its layout until its field is focused again.
+  useEffect(() => {
+    if (!switchedKeypad) return;
+    refocusing.current = true;
+    textInput.current.blur();
+    textInput.current.focus();
+  }, [switchedKeypad]);
+
+  function gainFocus() {
+    refocusing.current = false;
+    setFocused(true);
+  }
+
+  function loseFocus() {
+    if (refocusing.current) return;
+    setFocused(false);
+    switchKeypad(null);
+    onBlur?.();
+  }
 
   return (
     <View className={joinClasses("gap-1.5", className)}>
@@ -44,18 +103,19 @@ export default function Field({ label, unit, error, hint, keypad = "decimal", be
             {unit ? <ThemedText variant="caption">{unit}</ThemedText> : null}
           </View>
           <TextInput
+            ref={textInput}
             aria-label={label}
             aria-invalid={Boolean(error)}
             accessibilityHint={unit}
-            keyboardType={KEYPADS[keypad]}
+            keyboardType={KEYPADS[switchedKeypad ?? keypad]}
             returnKeyType="done"
             autoCapitalize={numeric ? "none" : "sentences"}
             autoComplete="off"
             autoCorrect={false}
-            selectTextOnFocus={numeric}
+            selectTextOnFocus={numeric && !switchedKeypad}
             maxLength={MAX_HELD_LENGTH}
-            onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
+            onFocus={gainFocus}
+            onBlur={loseFocus}
             className={joinClasses(
               "relative min-h-14 w-full px-3 pb-1 font-semibold text-ink placeholder:text-muted web:outline-none web:placeholder-shown:text-ink",
               numeric ? "text-[24px]" : "text-[18px]",
@@ -63,6 +123,9 @@ export default function Field({ label, unit, error, hint, keypad = "decimal", be
             style={{ paddingTop: labelHeight + 5 }}
             {...input}
           />
+          {focused && keypad === "decimal" && (
+            <KeypadSwitch keypad={switchedKeypad ?? keypad} onSwitch={switchKeypad} />
+          )}
         </View>
         {beside}
       </View>
@@ -72,6 +135,7 @@ export default function Field({ label, unit, error, hint, keypad = "decimal", be
         </ThemedText>
       ) : null}
       {hint && !error ? <ThemedText variant="caption">{hint}</ThemedText> : null}
+      {offers?.length > 0 && <Offers offers={offers} onTake={({ text }) => input.onChangeText(text)} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import Button from "./Button";
 import ConfirmModal from "./ConfirmModal";
+import DialogModal from "./DialogModal";
 import Field from "./Field";
 import SheetModal from "./SheetModal";
 
@@ -14,9 +15,9 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
 
   const entries = fields.map(({ name, read, initial, optional, half, ...props }) => {
     const text = typed[name] ?? initial ?? "";
-    const { value, error } = read(text);
+    const { value, error, offers } = read(text);
     const missing = value === undefined && !optional ? `${props.label} is needed.` : undefined;
-    return { name, text, value, half, props, fault: error ?? missing, error };
+    return { name, text, value, half, props: { offers, ...props }, fault: error ?? missing, error };
   });
 
   function type(name, text) {
@@ -55,22 +56,44 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
  * A sheet of `fields`, open while mounted. A field is Field's props plus { name, read, initial, optional, half }, where
  * read(text) gives { value } or { error }. `onSubmit` gets the values by name once all are valid, and the sheet then
  * closes. `children` go above the button (`submitTitle`) and `footer` below it.
+ *
+ * `query(values)` may first ask about values that are valid but unlikely: it gives { title, message, answers }, where
+ * each answer is a { title, values } to submit.
  */
-export default function FormModal({ title, onSubmit, onClose, footer, ...form }) {
+export default function FormModal({ title, onSubmit, onClose, query, footer, ...form }) {
   const [edited, setEdited] = useState(false);
   const [leaving, setLeaving] = useState(false);
+  const [question, setQuestion] = useState(null);
 
   function finish(values) {
     onClose();
     onSubmit(values);
   }
 
+  function review(values) {
+    const doubt = query?.(values);
+    if (doubt) setQuestion(doubt);
+    else finish(values);
+  }
+
   return (
     <>
       <SheetModal title={title} onClose={edited ? () => setLeaving(true) : onClose}>
-        <Form {...form} onEdit={setEdited} onSubmit={finish} />
+        <Form {...form} onEdit={setEdited} onSubmit={review} />
         {footer}
       </SheetModal>
+      {question && (
+        <DialogModal
+          title={question.title}
+          message={question.message}
+          cancelTitle="Keep editing"
+          onClose={() => setQuestion(null)}
+        >
+          {question.answers.map((answer) => (
+            <Button key={answer.title} variant="tinted" title={answer.title} onPress={() => finish(answer.values)} />
+          ))}
+        </DialogModal>
+      )}
       {leaving && (
         <ConfirmModal
           title="Discard changes?"

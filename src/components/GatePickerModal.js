@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useResumedField } from "#hooks/useResumed";
 import { useApply, useSaved } from "#hooks/useSaved";
 import { useServices } from "#hooks/useServices";
 import { noteRecentGate } from "#photography/gear/formatChanges";
@@ -21,7 +22,7 @@ export default function GatePickerModal({
   const { saved } = useServices();
   const apply = useApply();
   const customFormats = useSaved((state) => state.customFormats);
-  const recentGates = useSaved((state) => state.settings.recentGates);
+  const [recentGates] = useResumedField("gear", "recentGates");
   const [adding, setAdding] = useState(false);
   const options = [...(firstOptions ?? []), ...gateOptions(customFormats, !formatsOnly)].filter(
     ({ gate }) => gate.formatId !== exceptFormatId,

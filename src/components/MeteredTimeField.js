@@ -8,7 +8,7 @@ function echoOf(seconds, remark) {
   return `That is ${[spelledTime(seconds), fraction && `or ${fraction}`, remark].filter(Boolean).join(", ")}.`;
 }
 
-/** The field for the `input` that useMeteredTime gives. It says how it read the text, ending with any `remark`. */
+/** A time field, whose `input` has its text and its reading. It says how it read the text, ending with any `remark`. */
 export default function MeteredTimeField({ input, remark }) {
   return (
     <Field
@@ -17,6 +17,7 @@ export default function MeteredTimeField({ input, remark }) {
       keypad="symbols"
       value={input.text}
       error={input.error}
+      offers={input.offers}
       hint={input.value ? echoOf(input.value, remark) : `Such as ${TIME_EXAMPLES}.`}
       onChangeText={input.type}
     />

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-
 import { useReducedMotion } from "#hooks/useReducedMotion";
 import { useServices, useSlice } from "#hooks/useServices";
 import FaultBoundary from "./FaultBoundary";
+import TapShield from "./TapShield";
 import ToastStack from "./ToastStack";
 
 /**
@@ -9,10 +10,11 @@ import ToastStack from "./ToastStack";
  * closing. Toasts move into it, so that they stay on top.
  */
 export default function OverlayHost() {
-  const layers = useSlice(useServices().overlays, (state) => state.layers);
+  const { overlays, taps } = useServices();
+  const layers = useSlice(overlays, (state) => state.layers);
   const reducedMotion = useReducedMotion();
   const top = layers.at(-1);
-  if (!top) return <ToastStack />;
+  if (!top) return <TapShield />;
 
   return (
     <Modal
@@ -25,13 +27,19 @@ export default function OverlayHost() {
     >
       {layers.map((layer) => (
         <View key={layer.id} aria-hidden={layer !== top} inert={layer !== top} style={StyleSheet.absoluteFill}>
-          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0 bg-black/50" onPress={layer.onClose} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            className="absolute inset-0 bg-black/50"
+            onPress={(event) => taps.getState().admits(event) && layer.onClose()}
+          />
           <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
             <FaultBoundary onFault={layer.onFault}>{layer.children}</FaultBoundary>
           </KeyboardAvoidingView>
         </View>
       ))}
-      <ToastStack />
+      <ToastStack overLayers />
+      <TapShield />
     </Modal>
   );
 }

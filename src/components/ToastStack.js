@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "#hooks/useAnnouncement";
 import { useServices, useSlice } from "#hooks/useServices";
@@ -22,20 +22,31 @@ function Toast({ message, onExpire }) {
   );
 }
 
-/** At the top, where neither the keyboard nor a thumb on the shutter hides it. */
-export default function ToastStack() {
-  const { messages, expire } = useSlice(useServices().toasts, (state) => state);
-  const { top } = useSafeAreaInsets();
+function Toasts({ overLayers }) {
+  const { messages, floors, expire } = useSlice(useServices().toasts, (state) => state);
+  const { bottom } = useSafeAreaInsets();
+  const floor = overLayers ? 0 : Math.max(0, ...Object.values(floors));
   return (
-    <View
-      role="status"
-      aria-live="polite"
-      className="absolute left-4 right-4 items-center gap-2"
-      style={{ top: top + 9, pointerEvents: "none" }}
-    >
+    <View className="items-center gap-2 px-4" style={{ paddingBottom: bottom + floor + 12 }}>
       {messages.map((message) => (
         <Toast key={message} message={message} onExpire={expire} />
       ))}
     </View>
   );
 }
+
+/** Low on the screen, clear of titles, badges and answers, and above the keyboard. One `overLayers` serves sheets. */
+export default function ToastStack({ overLayers = false }) {
+  const { toasts, overlays } = useServices();
+  const any = useSlice(toasts, ({ messages }) => messages.length > 0);
+  const layered = useSlice(overlays, ({ layers }) => layers.length > 0);
+  return (
+    <KeyboardAvoidingView role="status" aria-live="polite" behavior="padding" style={styles.stack}>
+      {any && layered === overLayers && <Toasts overLayers={overLayers} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { position: "absolute", inset: 0, justifyContent: "flex-end", pointerEvents: "none" },
+});

@@ -1,6 +1,7 @@
+import { download } from "./download";
+
 // Chromium silently drops the eleventh download in a second.
 const BURST = { downloads: 10, ms: 1100 };
-const LINK_LIFE_MS = 10000;
 const recentTimes = [];
 
 async function waitForTurn() {
@@ -15,8 +16,6 @@ export const gallery = {
 
   async add(jpeg, name) {
     await waitForTurn();
-    const href = URL.createObjectURL(new Blob([jpeg], { type: "image/jpeg" }));
-    Object.assign(document.createElement("a"), { href, download: name }).click();
-    setTimeout(URL.revokeObjectURL, LINK_LIFE_MS, href);
+    download(jpeg, "image/jpeg", name);
   },
 };

@@ -1,12 +1,14 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
-import { Platform, useColorScheme } from "react-native";
+import { AppState, Platform, useColorScheme } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import OverlayHost from "#components/OverlayHost";
 import { PaletteContext } from "#hooks/usePalette";
 import { ServicesContext } from "#hooks/useServices";
+import { STORED_DATA } from "#photography/storedData";
 import { createOverlayStore } from "#state/overlayStore";
 import { openSavedStore } from "#state/savedStore";
+import { createTapGuard } from "#state/tapGuard";
 import { createToastStore } from "#state/toastStore";
 import { PALETTES } from "#theme/tokens";
 import ToolStack from "./ToolStack";
@@ -16,8 +18,20 @@ const LEFT_TO_RIGHT = Platform.select({ native: { direction: "ltr" } });
 
 async function startServices(devices) {
   const toasts = createToastStore();
-  const saved = await openSavedStore(devices.storage, toasts.getState().notify);
-  return { devices, saved, toasts, overlays: createOverlayStore() };
+  const saved = await openSavedStore(STORED_DATA, devices, toasts.getState().notify);
+  return { devices, saved, toasts, overlays: createOverlayStore(), taps: createTapGuard() };
+}
+
+/** Follows other tabs, and makes sure of any unsaved change before the system can stop the app. */
+function keepInStep({ saved, devices }) {
+  const unwatch = devices.storage.watch(() => saved.sync({ reread: true }));
+  const subscription = AppState.addEventListener("change", (state) => saved.sync({ reread: state === "active" }));
+  saved.correctCopies();
+  return () => {
+    unwatch();
+    subscription.remove();
+    saved.close();
+  };
 }
 
 /** The whole app, on whatever devices it is given. */
@@ -27,6 +41,7 @@ export default function AppShell({ devices }) {
   useEffect(() => {
     startServices(devices).then(setServices);
   }, [devices]);
+  useEffect(() => (services ? keepInStep(services) : undefined), [services]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: palette.page, ...LEFT_TO_RIGHT }}>

@@ -1,6 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { View } from "react-native";
 import FaultBoundary from "#components/FaultBoundary";
+import ToastStack from "#components/ToastStack";
 import { usePalette } from "#hooks/usePalette";
 import { useReducedMotion } from "#hooks/useReducedMotion";
 import { PALETTES } from "#theme/tokens";
@@ -27,14 +29,17 @@ export default function ToolStack() {
       linking={LINKING}
       theme={{ ...base, colors: { ...base.colors, background: palette.page } }}
     >
-      <Stack.Navigator
-        screenLayout={guardedScreen}
-        screenOptions={{ headerShown: false, animation: reducedMotion ? "none" : "default" }}
-      >
-        {ROUTES.map(({ name, title, component, options }) => (
-          <Stack.Screen key={name} name={name} component={component} options={{ title, ...options }} />
-        ))}
-      </Stack.Navigator>
+      <View className="flex-1">
+        <Stack.Navigator
+          screenLayout={guardedScreen}
+          screenOptions={{ headerShown: false, animation: reducedMotion ? "none" : "default" }}
+        >
+          {ROUTES.map(({ name, title, component, options }) => (
+            <Stack.Screen key={name} name={name} component={component} options={{ title, ...options }} />
+          ))}
+        </Stack.Navigator>
+        <ToastStack />
+      </View>
     </NavigationContainer>
   );
 }

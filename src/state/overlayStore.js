@@ -1,8 +1,8 @@
-import { create } from "zustand";
+import { createStore } from "zustand";
 
 /** The open sheets and dialogs, lowest first. */
 export const createOverlayStore = () =>
-  create((set) => ({
+  createStore((set) => ({
     layers: [],
     present: (layer) =>
       set(({ layers }) => ({

@@ -1,32 +1,98 @@
-import { create } from "zustand";
-import { createWriter, readAll } from "./persistence";
-import { STORED_KEYS } from "./storageFormat";
+import { createStore } from "zustand";
+import { catalogueCorrections } from "./corrections";
+import { missingFrom } from "./merging";
+import { createPersistence } from "./persistence";
+import { storageFormat } from "./storageFormat";
 
-/** Loads all that the user has saved into a store that writes each change through. */
-export async function openSavedStore(storage, notify) {
-  const { values, unsafeKeys } = await readAll(storage);
-  if (unsafeKeys.size) notify("Some saved data could not be read. It has not been erased.");
-  const store = create(() => values);
+const RETRY_MS = { first: 500, longest: 30000 };
 
-  // A key that could not be read at start-up may answer later; what it held then joins what was done since.
-  function rejoin(key, stored) {
-    const current = store.getState()[key];
-    if (key === "settings") {
-      const changed = Object.entries(current).filter(([name, value]) => value !== values.settings[name]);
-      return { ...stored, ...Object.fromEntries(changed) };
-    }
-    return [...stored.filter(({ id }) => !current.some((record) => record.id === id)), ...current];
+const MESSAGES = {
+  newer: "Your data is from a newer Swingback. Update the app: this version will save nothing.",
+  unreadable: "Some saved data could not be read. It has not been erased.",
+  unsaved: "Could not save. Swingback will keep trying.",
+  recovered: "Your changes are saved now.",
+  notDeleted: "Not deleted: some saved data that may need it could not be read yet.",
+};
+
+/** Loads all that is saved on `devices.storage`, as `data` describes it, into a store that writes each change through. */
+export async function openSavedStore(data, devices, notify) {
+  const format = storageFormat(data);
+  const store = createStore(() => format.blank);
+  const status = createStore(() => ({ newer: false, settled: true, unread: [], damaged: [], unsaved: [] }));
+  const persistence = createPersistence(devices, format, store);
+  let queue = Promise.resolve();
+  let retry = { ms: RETRY_MS.first };
+  let closed = false;
+  let failureTold = false;
+
+  function report(outcome) {
+    const before = status.getState();
+    const unreadable = ({ unread, damaged }) => unread.length + damaged.length > 0;
+    if (outcome.newer && !before.newer) notify(MESSAGES.newer);
+    if (unreadable(outcome) && !unreadable(before)) notify(MESSAGES.unreadable);
+    if (failureTold && !outcome.unsaved.length) notify(MESSAGES.recovered);
+    failureTold &&= outcome.unsaved.length > 0;
+    status.setState(outcome);
+
+    clearTimeout(retry.timer);
+    retry =
+      outcome.settled || closed
+        ? { ms: RETRY_MS.first }
+        : { timer: setTimeout(sync, retry.ms), ms: Math.min(retry.ms * 2, RETRY_MS.longest) };
+    return outcome;
   }
 
-  const write = createWriter({
-    storage,
-    unsafeKeys,
-    valueOf: (key) => store.getState()[key],
-    onRecovered: (key, stored) => store.setState({ [key]: rejoin(key, stored) }),
-    onFailure: () => notify("Could not save. Your change is kept until the app closes."),
-  });
-  store.subscribe((state, previous) => write(STORED_KEYS.filter((key) => state[key] !== previous[key])));
-  // Damage is set aside now, so that the next launch has nothing to report.
-  write(STORED_KEYS.filter((key) => unsafeKeys.get(key) === "damaged"));
-  return store;
+  /** Writes whatever is unsaved. With `reread`, also takes in whatever another tab has saved. */
+  function sync({ reread = false } = {}) {
+    queue = queue.then(() => persistence.sync({ reread })).then(report);
+    return queue;
+  }
+
+  function removesOnUnread(key, before, after) {
+    const { unread } = status.getState();
+    const related = [...format.usersOf(key), ...format.usedBy(key)];
+    return (
+      key in format.collections && related.some((other) => unread.includes(other)) && missingFrom(after, before)[0]
+    );
+  }
+
+  /** Makes a change at once. Resolves to whether it was written, and only then says `successMessage`. */
+  async function apply(change, successMessage) {
+    const before = store.getState();
+    const after = { ...before, ...change(before) };
+    const keys = format.keys.filter((key) => after[key] !== before[key]);
+    if (keys.some((key) => removesOnUnread(key, before[key], after[key]))) {
+      notify(MESSAGES.notDeleted);
+      return false;
+    }
+    if (!keys.length && !successMessage) return true;
+    store.setState(after);
+
+    const { unsaved, unread, newer } = await sync();
+    const failed = keys.length ? unsaved.filter((key) => keys.includes(key)) : unsaved;
+    const lost = failed.some((key) => !format.isToolKey(key));
+    // Where a tool was left is written at every key press, so its failure is told once.
+    if (lost || (failed.length && !failureTold && !newer && !unread.length)) {
+      notify(newer ? MESSAGES.newer : MESSAGES.unsaved);
+      failureTold = !newer;
+    }
+    if (!lost && successMessage) notify(successMessage);
+    return !lost;
+  }
+
+  await sync();
+  return {
+    format,
+    status,
+    getState: store.getState,
+    subscribe: store.subscribe,
+    apply,
+    sync,
+    // A catalogue that fails to load is tried again at the next launch.
+    correctCopies: () => catalogueCorrections(format.collections, store.getState()).then(apply, () => false),
+    close() {
+      closed = true;
+      clearTimeout(retry.timer);
+    },
+  };
 }

@@ -20,7 +20,7 @@ export const plainTyping = (text) =>
 const decimal = (text) => Number(text.replace(",", "."));
 
 /** Every value that an unsigned numeral can mean, smallest first: none for 1.2.3, two for 1,000. */
-export function readingsOf(numeral) {
+export function readingsOf(numeral, doubtsPoint) {
   const mixed = /^(\d+)[ -](\d+)\/(\d+)$/.exec(numeral);
   if (mixed) return Number(mixed[2]) < Number(mixed[3]) ? [Number(mixed[1]) + mixed[2] / mixed[3]] : [];
 
@@ -35,7 +35,7 @@ export function readingsOf(numeral) {
   const readings = /^(\d+[.,]?\d*|[.,]\d+)$/.test(numeral) ? [decimal(numeral)] : [];
   const grouped = /^([1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)(?!\2)([.,]\d+)?$/.exec(numeral);
   // The app writes decimals with a point, so 2.125 is plain. Only a trailing zero (1.500) hints at thousands.
-  if (grouped && !/^\d+\.\d\d[1-9]$/.test(numeral)) {
+  if (grouped && (doubtsPoint || !/^\d+\.\d\d[1-9]$/.test(numeral))) {
     readings.push(decimal(grouped[1].replace(/\D/g, "") + (grouped[3] ?? "")));
   }
   return readings;

@@ -28,3 +28,13 @@ export function spelledTime(seconds) {
   const units = ["h", "min", "s"].slice(-parts.length);
   return parts.flatMap((part, index) => (Number(part) ? `${Number(part)} ${units[index]}` : [])).join(" ");
 }
+
+/** A day in the user's own way of writing it. `time` is anything that Date takes. */
+export const dayText = (time) =>
+  new Date(time).toLocaleDateString(undefined, { day: "numeric", month: "short", year: "numeric" });
+
+/** The local day, for a file's name: 2027-01-07. */
+export function dayStamp(time) {
+  const date = new Date(time);
+  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+}

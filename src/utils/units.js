@@ -18,3 +18,9 @@ export const TIME_UNITS = unitTable(
   [60, "m min mins minute minutes '"],
   [3600, "h hr hrs hour hours"],
 );
+
+/** For each table, into how many of the next unit down a unit of this size divides. */
+export const SUBDIVISIONS = new Map([
+  [LENGTH_UNITS, new Map([[LENGTH_UNITS.get("ft"), 12]])],
+  [TIME_UNITS, new Map(["h", "min"].map((unit) => [TIME_UNITS.get(unit), 60]))],
+]);

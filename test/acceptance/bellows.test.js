@@ -132,9 +132,8 @@ test("a shot outlives a restart, but after half an hour only its lens is left", 
   await restartApp("/bellows", devices);
   expect(typed()).toEqual(["150", "225", "1/8", "4"]);
 
-  const settings = devices.storage.read("settings");
-  settings.lastShot.at -= 31 * 60 * 1000;
-  await restartApp("/bellows", { stored: { settings } });
+  devices.clock.advance(31 * 60 * 1000);
+  await restartApp("/bellows", devices);
   expect(typed()).toEqual(["150", "", "", ""]);
 });
 

@@ -97,10 +97,11 @@ test("a recipe is saved, renamed and deleted", async () => {
   expect(result("volume-a")).toBe("15.6 ml");
 });
 
-test("a recipe comes back with the volume that it was last mixed at", async () => {
+test("a recipe comes back with the volume that it was updated to", async () => {
   const devices = await openApp("/developer", { stored: SAMPLE_DARKROOM });
   await tap("Tri-X in HC-110 B");
   await type("Total volume", "320");
+  await tap("Update recipe");
   await tap("PMK for 8×10 trays");
   expect(field("Total volume")).toHaveDisplayValue("1500");
   await restartApp("/developer", devices);

@@ -77,7 +77,6 @@ test("a time is typed once, whichever tool comes first and by whichever way", as
   await tap("Correct for reciprocity");
   expect(result("corrected-time")).toBe("1:49");
   await restartApp("/reciprocity", devices);
-  await tap("Use 36 s from Bellows");
   expect(result("corrected-time")).toBe("1:49");
 });
 
@@ -169,7 +168,7 @@ test("deleting the film in use empties the picker, even when a link chose it", a
   expect(control("Choose a film")).toBeOnTheScreen();
   expect(result("corrected-time")).toBeUndefined();
   expect(field("Metered time")).toHaveDisplayValue("10");
-  expect(storage.read("settings").lastFilmProfileId).toBeNull();
+  expect(storage.read("left.reciprocity").filmId).toBeNull();
 });
 
 test("deleting another film keeps the choice, and deleting the last asks for a new one", async () => {

@@ -138,7 +138,7 @@ describe("Development Profiles", () => {
     await tap("Back");
     expect(control("Development profile: none")).toBeOnTheScreen();
     expect(result("adjusted-time")).toBeUndefined();
-    expect(storage.read("settings").lastDevProfileName).toBeNull();
+    expect(storage.read("left.adjust").profileId).toBeNull();
     expect(storage.read("devProfiles").map(({ name }) => name)).toEqual(["FP4 in Rodinal", "FP4 in Rodinal"]);
   });
 

@@ -120,10 +120,10 @@ test("the label follows a pinch and settles on a near lens, and only then is any
   expect(result("focal-label")).toBe("117 mm");
   await gesture("Pinch", "onUpdate", { scale: 1.6 });
   expect(result("focal-label")).toBe("144 mm");
-  expect(storage.read("settings")).toBeNull();
+  expect(storage.read("left.viewfinder")).toBeNull();
   await gesture("Pinch", "onEnd", { scale: 1.6 });
   expect(result("focal-label")).toBe("150 mm");
-  expect(storage.read("settings").lastFraming.focalMm).toBe(150);
+  expect(storage.read("left.viewfinder").framing.focalMm).toBe(150);
   await pinch(0.8);
   expect(result("focal-label")).toBe("120 mm");
   await pinch(1000);

@@ -85,7 +85,7 @@ test("a calibration replaces the assumed camera, and can be reset", async () => 
   expect((await savedShare(kit))[0]).toBeCloseTo(56 / 80 / 1.1, 3);
 
   for (const name of ["Back", "Settings", "Reset Main camera"]) await tap(name);
-  expect(storage.read("settings").calibrations).toEqual({});
+  expect(storage.read("phone").calibrations["test phone"]).toEqual({});
 });
 
 test("each camera has its own calibration, and a slip of the unit is refused", async () => {
@@ -99,5 +99,5 @@ test("each camera has its own calibration, and a slip of the unit is refused", a
   expect(control("Save calibration")).toBeDisabled();
   await type("Distance", "100");
   await tap("Save calibration");
-  expect(storage.read("settings").calibrations).toEqual({ main: 24, ultraWide: 14.42 });
+  expect(storage.read("phone").calibrations["test phone"]).toEqual({ main: 24, ultraWide: 14.42 });
 });

@@ -64,6 +64,8 @@ test("an address opened directly goes back to Home, and an unknown one opens Hom
   await openApp(page, "/settings");
   await tap(page, "Back");
   await expect(page.getByRole("heading", { name: "Swingback", exact: true })).toBeVisible();
+  // As the service worker answers it.
+  await page.route("/nowhere", (route) => route.fulfill({ path: "dist/index.html" }));
   await page.goto("/nowhere");
   await expect(page.getByRole("heading", { name: "Swingback", exact: true })).toBeVisible();
 });

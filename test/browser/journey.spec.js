@@ -48,7 +48,6 @@ test("a day with a 4×5, from a fresh install to a restart, with nothing typed t
   await page.goto("/");
   await expect(control(page, /^Lens Sets/)).toContainText("1 set, 4 lenses");
   await tap(page, /^Reciprocity/);
-  await tap(page, "Use 36 s from Bellows");
   await shown("corrected-time").toHaveText("1:49");
   await goHomeTo(/^Developer/);
   await shown(/^volume-/).toHaveText(["4.9 ml", "4.9 ml", "490.2 ml"]);

@@ -1,7 +1,10 @@
+import { readFileSync } from "node:fs";
 import { expect } from "@playwright/test";
 import { test } from "./guardedTest";
 
 // A browser's camera never arrives mirrored or turned as a phone's does, so this runs the same modules on such frames.
+
+const sourceAt = (url) => readFileSync(`.${new URL(url).pathname}.js`, "utf8").replaceAll('from "#', 'from "/src/');
 
 // Runs in the page. The scene is four greys, 0 to 3 in reading order; each answer is their order as the user sees them.
 async function throughPhone({ turns, mirror }) {
@@ -59,7 +62,9 @@ for (const [held, turns, mirror, readTopLeft] of [
   ["on its right side", 3, "y", 1],
 ]) {
   test(`a phone held ${held} mirrors a negative left to right, live and saved`, async ({ page }) => {
-    await page.route("/src/**", (route) => route.fulfill({ path: `.${new URL(route.request().url()).pathname}.js` }));
+    await page.route("/src/**", (route) =>
+      route.fulfill({ contentType: "text/javascript", body: sourceAt(route.request().url()) }),
+    );
     await page.goto("/");
     const seen = (order) => ({ live: order, saved: order, readTopLeft });
     expect(await page.evaluate(throughPhone, { turns })).toEqual(seen([0, 1, 2, 3]));

@@ -2,6 +2,8 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { installation } from "#device/installation";
 import AppShell from "#navigation/AppShell";
+import { fakeClock } from "../fakes/fakeClock";
+import { fakeFiles } from "../fakes/fakeFiles";
 import { memoryStorage } from "../fakes/memoryStorage";
 
 const CONTROL_ROLES = /^(button|radio|tab|checkbox|switch)$/;
@@ -13,6 +15,9 @@ const settle = () => act(async () => {});
 export async function openApp(address = "/", { stored, ...extraDevices } = {}) {
   const devices = {
     storage: memoryStorage(stored),
+    clock: fakeClock(),
+    files: fakeFiles(),
+    phoneKind: "test phone",
     haptics: { light: jest.fn(), medium: jest.fn() },
     installation,
     ...extraDevices,
@@ -53,4 +58,18 @@ export async function pick(opener, query, row) {
   await tap(opener);
   await type("Search", query);
   await tap(row);
+}
+
+// What a decimal pad has, in one region or another. The app's other keyboards have every character.
+const DECIMAL_KEYS = /^[\d.,]*$/;
+
+/** Types as a finger must: key by key, and only what the field's keyboard has, asking for more keys if it offers them. */
+export async function keyIn(label, text) {
+  await act(async () => fireEvent(field(label), "focus"));
+  const lacksKeys = () => field(label).props.keyboardType === "decimal-pad" && !DECIMAL_KEYS.test(text);
+  if (lacksKeys()) await tap("More keys");
+  expect(lacksKeys()).toBe(false);
+  await type(label, "");
+  for (const key of text) await type(label, field(label).props.value + key);
+  await act(async () => ["focus", "blur"].forEach((event) => fireEvent(field(label), event)));
 }

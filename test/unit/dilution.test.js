@@ -3,7 +3,7 @@ import * as v from "valibot";
 import { splitMix } from "#photography/darkroom/dilution";
 import { readNFactor, readPart, readVolume, readWater } from "#photography/darkroom/inputs";
 import { DILUTIONS } from "#photography/darkroom/readyDilutions";
-import { DARKROOM_COLLECTIONS } from "#photography/darkroom/records";
+import { DARKROOM_DATA } from "#photography/darkroom/records";
 import { dilutionText, syringeText } from "#photography/darkroom/words";
 import { vesselFor } from "#screens/developer/vessels";
 
@@ -73,7 +73,9 @@ test("a recipe that the fields accept is one that loads again", () => {
   const accepted = (read) => typed.map((text) => read(text, "Part").value).filter((value) => value !== undefined);
   const fields = { partA: accepted(readPart), water: accepted(readWater), lastVolumeMl: accepted(readVolume) };
   fc.assert(
-    fc.property(fc.record(fields), (recipe) => v.is(DARKROOM_COLLECTIONS.recipes, { id: "a", name: "A", ...recipe })),
+    fc.property(fc.record(fields), (recipe) =>
+      v.is(DARKROOM_DATA.collections.recipes.record, { id: "a", name: "A", ...recipe }),
+    ),
   );
 });
 

@@ -40,6 +40,14 @@ test("Android does not mirror the app", () => {
   expect(native.android.manifest.manifest.application[0].$["android:supportsRtl"]).toBe("false");
 });
 
+test("Android has room for several times the largest backup", () => {
+  expect(native.android.gradleProperties).toContainEqual({
+    type: "property",
+    key: "AsyncStorage_db_size_in_MB",
+    value: "100",
+  });
+});
+
 test("Android asks for the camera, adding photos and location, and drops what the libraries would add", () => {
   const named = (removed) =>
     native.android.manifest.manifest["uses-permission"]

@@ -1,16 +1,17 @@
 import fc from "fast-check";
+import * as v from "valibot";
 import { addFilmProfile } from "#photography/exposure/changes";
 import { FILMS } from "#photography/exposure/films";
 import { readExponent, readThreshold } from "#photography/exposure/inputs";
 import { reciprocityExposure } from "#photography/exposure/reciprocity";
 import { meteredStepFor, PLOT, plotOf } from "#screens/reciprocity/curvePlot";
-import { decodeStored } from "#state/storageFormat";
+import { EXPOSURE_DATA } from "#photography/exposure/records";
 import { isPastTheClock } from "#utils/timeText";
 import published from "../fixtures/publishedReciprocity.json";
 
 const named = (name) => FILMS.find((film) => film.name === name);
 const corrected = (film, seconds) => reciprocityExposure(film, seconds).correctedS;
-const loads = (record) => !decodeStored("filmProfiles", JSON.stringify([record])).damaged;
+const loads = (record) => v.is(EXPOSURE_DATA.collections.filmProfiles.record, record);
 const recordOf = (film) => addFilmProfile("id", { name: "Film", ...film })({ filmProfiles: [] }).filmProfiles[0];
 
 // Even in stops, from 0.001 to 36,000 s.

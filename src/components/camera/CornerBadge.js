@@ -7,6 +7,7 @@ export default function CornerBadge({ name, title, subtitle, end, testID, ...but
   const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
   return (
     <Touchable
+      repeats
       label={`${name}: ${title}, ${subtitle}`}
       haptic="light"
       className={joinClasses(

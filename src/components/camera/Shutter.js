@@ -32,6 +32,7 @@ export default function Shutter({ camera, viewNow }) {
 
   return (
     <Touchable
+      repeats
       label="Shutter"
       accessibilityHint={pending ? `Saving ${countText(pending, "photo")}` : undefined}
       haptic="medium"

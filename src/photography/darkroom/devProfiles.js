@@ -1,4 +1,4 @@
-import { editSettings, newId, repointSetting, together } from "#utils/changes";
+import { leave, leftIn, newId, together } from "#utils/changes";
 
 // A development profile is all the records that share a name: one for each step, N−2 to N+2.
 
@@ -21,16 +21,21 @@ const replaceRecords =
 
 const recordsOf = ({ name, steps }) => steps.map((step) => ({ ...step, id: step.id ?? newId(), name }));
 
-const passChoice = (from, to) => repointSetting("lastDevProfileName", from, to);
+export const chooseDevProfile = (profileId) => leave("adjust", { profileId });
 
 /** A new profile is the one that the user is about to apply, so it is chosen too. */
-export const addDevProfile = (profile) =>
-  together(
-    replaceRecords(profile.name, recordsOf(profile)),
-    editSettings({ lastDevProfileName: profile.name, lastDevStep: null }),
-  );
+export function addDevProfile(profile) {
+  const records = recordsOf(profile);
+  return together(replaceRecords(profile.name, records), leave("adjust", { profileId: records[0].id, step: null }));
+}
 
-export const editDevProfile = (name, profile) =>
-  together(replaceRecords(name, recordsOf(profile)), passChoice(name, profile.name));
+// The choice goes by one of the profile's records, which an edit may drop.
+const replaceProfile = (name, records) => (state) => {
+  const chosen = state.devProfiles.find(({ id }) => id === leftIn(state, "adjust").profileId);
+  const choice = chosen?.name === name ? { profileId: records[0]?.id ?? null } : {};
+  return together(replaceRecords(name, records), leave("adjust", choice))(state);
+};
 
-export const removeDevProfile = (name) => together(replaceRecords(name, []), passChoice(name, null));
+export const editDevProfile = (name, profile) => replaceProfile(name, recordsOf(profile));
+
+export const removeDevProfile = (name) => replaceProfile(name, []);

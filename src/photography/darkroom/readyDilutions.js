@@ -1,34 +1,42 @@
-const twoPart = (partA, partB, water, label) => ({ partA, partB, water, label });
-const onePlus = (water, label) => twoPart(1, null, water, label);
+const twoPart = (id, developer, [partA, partB, water], label) => ({ id, developer, partA, partB, water, label });
+const onePlus = (id, developer, water, label) => twoPart(id, developer, [1, null, water], label);
 
-// docs/tools/developer.md says where the figures come from.
-const DEVELOPERS = {
-  "Pyrocat-HD": [twoPart(1, 1, 100, "Standard"), twoPart(2, 2, 100, "Strong"), twoPart(1, 1, 150, "Minimal agitation")],
-  PMK: [twoPart(1, 2, 100, "Standard")],
-  "510-Pyro": [onePlus(100, "Standard"), onePlus(200), onePlus(300), onePlus(500)],
-  Rodinal: [onePlus(25), onePlus(50), onePlus(100)],
-  "HC-110": [
-    onePlus(15, "Dilution A"),
-    onePlus(31, "Dilution B"),
-    onePlus(19, "Dilution C"),
-    onePlus(39, "Dilution D"),
-    onePlus(47, "Dilution E"),
-    onePlus(79, "Dilution F"),
-    onePlus(119, "Dilution G"),
-    onePlus(63, "Dilution H"),
-    onePlus(150, "Dilution J"),
-  ],
-  "HC-110 stock solution": [onePlus(3, "Dilution A"), onePlus(7, "Dilution B")],
-  "Ilfotec HC": [onePlus(15), onePlus(31), onePlus(47)],
-  "Ilfotec DD-X": [onePlus(4)],
-  "Ilfosol 3": [onePlus(9), onePlus(14)],
-  "Ilfotec LC29": [onePlus(9), onePlus(19), onePlus(29)],
-  "D-76": [onePlus(1)],
-  "ID-11": [onePlus(1), onePlus(3)],
-  Xtol: [onePlus(1)],
-  "T-Max Developer": [onePlus(4)],
-};
-
-export const DILUTIONS = Object.entries(DEVELOPERS).flatMap(([developer, dilutions]) =>
-  dilutions.map((dilution) => ({ id: `${developer} ${dilution.partA}+${dilution.water}`, developer, ...dilution })),
-);
+// Recipes keep these ids, so they never change. docs/tools/developer.md says where the figures come from.
+export const DILUTIONS = [
+  twoPart("pyrocat-hd-1-1-100", "Pyrocat-HD", [1, 1, 100], "Standard"),
+  twoPart("pyrocat-hd-2-2-100", "Pyrocat-HD", [2, 2, 100], "Strong"),
+  twoPart("pyrocat-hd-1-1-150", "Pyrocat-HD", [1, 1, 150], "Minimal agitation"),
+  twoPart("pmk-1-2-100", "PMK", [1, 2, 100], "Standard"),
+  onePlus("510-pyro-1-100", "510-Pyro", 100, "Standard"),
+  onePlus("510-pyro-1-200", "510-Pyro", 200),
+  onePlus("510-pyro-1-300", "510-Pyro", 300),
+  onePlus("510-pyro-1-500", "510-Pyro", 500),
+  onePlus("rodinal-1-25", "Rodinal", 25),
+  onePlus("rodinal-1-50", "Rodinal", 50),
+  onePlus("rodinal-1-100", "Rodinal", 100),
+  onePlus("hc-110-1-15", "HC-110", 15, "Dilution A"),
+  onePlus("hc-110-1-31", "HC-110", 31, "Dilution B"),
+  onePlus("hc-110-1-19", "HC-110", 19, "Dilution C"),
+  onePlus("hc-110-1-39", "HC-110", 39, "Dilution D"),
+  onePlus("hc-110-1-47", "HC-110", 47, "Dilution E"),
+  onePlus("hc-110-1-79", "HC-110", 79, "Dilution F"),
+  onePlus("hc-110-1-119", "HC-110", 119, "Dilution G"),
+  onePlus("hc-110-1-63", "HC-110", 63, "Dilution H"),
+  onePlus("hc-110-1-150", "HC-110", 150, "Dilution J"),
+  onePlus("hc-110-stock-1-3", "HC-110 stock solution", 3, "Dilution A"),
+  onePlus("hc-110-stock-1-7", "HC-110 stock solution", 7, "Dilution B"),
+  onePlus("ilfotec-hc-1-15", "Ilfotec HC", 15),
+  onePlus("ilfotec-hc-1-31", "Ilfotec HC", 31),
+  onePlus("ilfotec-hc-1-47", "Ilfotec HC", 47),
+  onePlus("ilfotec-dd-x-1-4", "Ilfotec DD-X", 4),
+  onePlus("ilfosol-3-1-9", "Ilfosol 3", 9),
+  onePlus("ilfosol-3-1-14", "Ilfosol 3", 14),
+  onePlus("ilfotec-lc29-1-9", "Ilfotec LC29", 9),
+  onePlus("ilfotec-lc29-1-19", "Ilfotec LC29", 19),
+  onePlus("ilfotec-lc29-1-29", "Ilfotec LC29", 29),
+  onePlus("d-76-1-1", "D-76", 1),
+  onePlus("id-11-1-1", "ID-11", 1),
+  onePlus("id-11-1-3", "ID-11", 3),
+  onePlus("xtol-1-1", "Xtol", 1),
+  onePlus("t-max-1-4", "T-Max Developer", 4),
+];

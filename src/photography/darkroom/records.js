@@ -1,25 +1,72 @@
 import * as v from "valibot";
-import { finiteField, idField, rangeField } from "#utils/storedFields";
-import { BASE_TIME_LIMITS, N_FACTOR_LIMITS, VOLUME_LIMITS } from "./inputs";
+import { COPY_FIELDS, finiteField, idField, rangeField, typedField } from "#utils/storedFields";
+import { N_FACTOR_LIMITS, VOLUME_LIMITS } from "./inputs";
 
 const partField = v.pipe(finiteField, v.minValue(0));
-const dilution = { partA: partField, partB: v.nullish(partField), water: v.pipe(finiteField, v.gtValue(0)) };
-const volumeField = rangeField(VOLUME_LIMITS);
-const step = { id: idField, n: rangeField({ min: -2, max: 2 }) };
-
-export const DARKROOM_COLLECTIONS = {
-  devProfiles: v.looseObject({
-    ...step,
-    name: v.string(),
-    factor: rangeField(N_FACTOR_LIMITS),
-    startingPoint: v.nullish(v.boolean()),
-  }),
-  recipes: v.looseObject({ id: idField, name: v.string(), ...dilution, lastVolumeMl: volumeField }),
+export const DILUTION_FIELDS = {
+  partA: partField,
+  partB: v.nullish(partField),
+  water: v.pipe(finiteField, v.gtValue(0)),
 };
+export const volumeField = rangeField(VOLUME_LIMITS);
+export const STEP_FIELDS = { id: idField, n: rangeField({ min: -2, max: 2 }) };
 
-export const DARKROOM_SETTINGS = {
-  lastMix: v.nullish(v.looseObject({ ...dilution, totalMl: volumeField, sourceId: v.nullish(v.string()) }), null),
-  lastDevProfileName: v.nullish(v.string(), null),
-  lastDevStep: v.nullish(v.looseObject(step), null),
-  lastBaseTimeS: v.nullish(rangeField(BASE_TIME_LIMITS), null),
+export const partsOf = ({ partA, partB, water }) => ({ partA, partB, water });
+
+const sumLine = { text: v.string(), seconds: v.optional(finiteField) };
+
+export const DARKROOM_DATA = {
+  collections: {
+    devProfiles: {
+      words: ["development profile"],
+      naming: "groups",
+      record: v.looseObject({
+        ...STEP_FIELDS,
+        name: v.string(),
+        factor: rangeField(N_FACTOR_LIMITS),
+        startingPoint: v.nullish(v.boolean()),
+      }),
+    },
+    recipes: {
+      words: ["recipe"],
+      naming: "each",
+      catalogue: async () =>
+        new Map((await import("./readyDilutions")).DILUTIONS.map((dilution) => [dilution.id, partsOf(dilution)])),
+      record: v.looseObject({
+        id: idField,
+        name: v.string(),
+        ...DILUTION_FIELDS,
+        lastVolumeMl: volumeField,
+        ...COPY_FIELDS,
+      }),
+    },
+  },
+  tools: {
+    // The first mix has no part B, which a newcomer typing 1+31 over it would leave in by mistake.
+    mix: {
+      totalMl: typedField("500"),
+      partA: typedField("1"),
+      partB: typedField(),
+      water: typedField("50"),
+      sourceId: v.optional(v.nullable(v.string()), "rodinal-1-50"),
+    },
+    adjust: {
+      // Any one of the profile's records.
+      profileId: v.nullish(v.string(), null),
+      step: v.nullish(v.looseObject(STEP_FIELDS), null),
+      // Null while the field follows the calculator.
+      base: v.nullish(v.string(), null),
+    },
+    calculator: {
+      terms: v.optional(
+        v.pipe(
+          v.array(v.object({ operator: v.picklist(["+", "−", "×", "÷"]), ...sumLine })),
+          v.check(([first]) => !first || first.operator === "+"),
+        ),
+        [],
+      ),
+      closed: v.optional(v.boolean(), false),
+      tape: v.optional(v.array(v.object(sumLine)), []),
+    },
+  },
 };

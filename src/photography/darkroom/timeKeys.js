@@ -54,12 +54,17 @@ export function pressKey(calculator, key) {
   return { tape, terms: continuing ? withOperator(terms, key) : withCharacter(terms, key), closed: false };
 }
 
+// "÷ 0" is on its way to ÷ 0.5, and "7:3" to 7:30, until another key says otherwise.
+function finishedPart(terms) {
+  const last = terms.at(-1);
+  const before = terms.slice(0, -1);
+  if (!last || (last.operator === "÷" && /^0\.?0{0,3}$/.test(last.text))) return before;
+  return [...before, { ...last, text: last.text.replace(/:\d$/, ":") }];
+}
+
 /** What the display shows: the `expression`, its live value in `seconds`, and any `error`. */
 export function readoutOf({ terms, closed, tape }) {
-  const last = terms.at(-1);
-  // "÷ 0" is on its way to ÷ 0.5 until another key says otherwise.
-  const unfinished = !closed && last?.operator === "÷" && /^0\.?0{0,3}$/.test(last.text);
-  const { seconds, error } = evaluateSum(unfinished ? terms.slice(0, -1) : terms);
+  const { seconds, error } = evaluateSum(closed ? terms : finishedPart(terms));
   return {
     expression: sumText(terms) + (closed && !error ? " =" : ""),
     seconds: seconds ?? (error ? tape.at(-1)?.seconds : 0),

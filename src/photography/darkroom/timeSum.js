@@ -35,8 +35,10 @@ function productsOf(terms) {
 function readTerm({ text, seconds }) {
   if (seconds !== undefined) return { value: seconds };
   if (text.length > MAX_TERM_LENGTH) return { error: `A number has ${MAX_TERM_LENGTH} characters at most.` };
+  // The keypad's point is always a decimal point.
+  if (/^\d+\.?\d*$/.test(text)) return { value: Number(text) };
   // "7:" is on its way to 7:30, and is 7:00 until then.
-  return readDuration(text.replace(/[:.]$/, "$&0"), ANY_SIZE);
+  return readDuration(text.replace(/:$/, ":00").replace(/\.$/, ""), ANY_SIZE);
 }
 
 /** The outcome after each term in turn. It stops at a term that makes no sense, but not at a total out of bounds. */

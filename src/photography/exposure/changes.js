@@ -1,23 +1,24 @@
-import { addRecords, editSettings, removeRecord, repointSetting, together } from "#utils/changes";
-import { nearestExponent } from "./reciprocity";
+import { addRecords, leave, leftIn, removeRecord, together } from "#utils/changes";
+import { freeName } from "#utils/names";
+import { filmFigures } from "./films";
 
-/** `film` is a published one, or what the user typed. Every record has an exponent, even where a table overrules it. */
-export const addFilmProfile = (id, { name, exponent, thresholdS, note, table }) =>
-  addRecords("filmProfiles", { id, name, exponent: exponent ?? nearestExponent(table), thresholdS, note, table });
+/** `film` is a published one, or what the user typed. */
+export const addFilmProfile = (id, film) => (state) =>
+  addRecords("filmProfiles", {
+    id,
+    name: freeName(film.name, state.filmProfiles),
+    note: film.note,
+    ...filmFigures(film),
+    catalogueId: film.id,
+  })(state);
 
-export const chooseFilmProfile = (id) => editSettings({ lastFilmProfileId: id });
+export const chooseFilmProfile = (filmId) => leave("reciprocity", { filmId });
 
-export const chosenFilmProfile = ({ filmProfiles, settings }) =>
-  filmProfiles.find(({ id }) => id === settings.lastFilmProfileId);
+export const chosenFilmProfile = (state) =>
+  state.filmProfiles.find(({ id }) => id === leftIn(state, "reciprocity").filmId);
 
 export const removeFilmProfile = (id) =>
-  together(removeRecord("filmProfiles", id), repointSetting("lastFilmProfileId", id, null));
-
-const EXPOSURE_LIFE_MS = 30 * 60 * 1000;
-
-export const rememberBellows = (lastBellows, exposure) =>
-  editSettings({ lastBellows, lastShot: { ...exposure, at: Date.now() } });
-
-/** The close-up being worked on. It lapses, so that the morning's filter cannot slip into the evening's exposure. */
-export const currentExposure = ({ settings: { lastShot } }) =>
-  lastShot && Math.abs(Date.now() - lastShot.at) < EXPOSURE_LIFE_MS ? lastShot : null;
+  together(
+    removeRecord("filmProfiles", id),
+    leave("reciprocity", ({ filmId }) => (filmId === id ? { filmId: null } : {})),
+  );

@@ -1,9 +1,10 @@
 import { FORMATS } from "#photography/gear/formats";
 import { choiceInAddress, choiceOf, gateOf, UNKNOWN_FORMAT } from "#photography/gear/gates";
-import { readLength } from "#photography/gear/lengths";
+import { readFocal } from "#photography/gear/lengths";
 import { normalFocal } from "#photography/optics/conversion";
 import { focalOn } from "#photography/optics/lensFocals";
 import { paramText } from "#utils/addressParams";
+import { leftIn } from "#utils/changes";
 
 // A choice is { formatId, cameraId, setId, focalMm, lensId }. Whatever it leaves out follows from the rest.
 
@@ -16,12 +17,14 @@ export function ownSet(sets, { formatId, cameraId }) {
 }
 
 /** From the address, else the last visit. `problem` says what was wrong with the address. */
-export function openingChoice(params, sets, { settings, customFormats }) {
+export function openingChoice(params, sets, state) {
+  const { settings, customFormats } = state;
+  const { framing } = leftIn(state, "viewfinder");
   const setOf = (setId) => sets.find(({ id }) => id === setId);
   const asked = choiceInAddress(params);
   const askedGate = asked && gateOf(asked, customFormats);
   const askedSet = setOf(paramText(params?.set));
-  const { value: focalMm, error } = readLength(paramText(params?.focal) ?? "", "Focal length");
+  const { value: focalMm, error } = readFocal(paramText(params?.focal) ?? "");
   const problem =
     (asked && !askedGate && UNKNOWN_FORMAT) ||
     (params?.set != null && !askedSet && UNKNOWN_SET) ||
@@ -32,7 +35,7 @@ export function openingChoice(params, sets, { settings, customFormats }) {
     const set = askedSet ?? (lastSet?.formatId === askedGate.formatId && !askedGate.camera ? lastSet : null);
     return { ...choiceOf(askedGate ?? askedSet), setId: set?.id, focalMm, problem };
   }
-  const last = settings.lastFraming && gateOf(settings.lastFraming, customFormats) && settings.lastFraming;
+  const last = framing && gateOf(framing, customFormats) && framing;
   return {
     ...(last || choiceOf(setOf(settings.lastLensSetId) ?? {})),
     setId: settings.lastLensSetId,

@@ -1,9 +1,12 @@
-import { addRecords, editRecord, editSettings, removeRecord, together } from "#utils/changes";
+import { addRecords, editRecord, editSettings, fillRecords, leave, removeRecord, together } from "#utils/changes";
 import { choiceOf } from "./gates";
 
 // The widest image that each film takes.
 const SMALL_FILM_MM = 35;
 const ROLL_FILM_MM = 62;
+
+const RECENT_GATES = 4;
+const FORGOTTEN_LENS = { gate: null, focal: null, lensId: null };
 
 function formatFields({ name, sides }) {
   const heightMm = Math.min(...sides);
@@ -18,24 +21,25 @@ export const editCustomFormat = (id, format) => editRecord("customFormats", id, 
 
 /** `heir` is the gate that takes over the format's sets, and its place as the default. An unused format needs none. */
 export const removeCustomFormat = (id, heir) =>
-  together(removeRecord("customFormats", id), ({ lensSets, settings }) => ({
-    lensSets: lensSets.map((set) => (set.formatId === id ? { ...set, ...choiceOf(heir) } : set)),
-    settings: {
-      ...settings,
-      defaultFormatId: settings.defaultFormatId === id ? heir.formatId : settings.defaultFormatId,
-      lastConversion: settings.lastConversion?.formatId === id ? null : settings.lastConversion,
-    },
-  }));
+  together(
+    removeRecord("customFormats", id),
+    fillRecords("lensSets", ({ formatId }) => formatId === id && choiceOf(heir)),
+    editSettings(({ defaultFormatId }) => (defaultFormatId === id ? { defaultFormatId: heir.formatId } : {})),
+    leave("conversion", ({ gate }) => (gate?.formatId === id ? FORGOTTEN_LENS : {})),
+  );
 
 // The remembered choices go too, or the new default would never be seen.
 export const chooseDefaultFormat = (formatId) =>
-  editSettings({ defaultFormatId: formatId, lastConversion: null, lastFraming: null, lastLensSetId: null });
-
-const RECENT_GATES = 4;
-
-export const noteRecentGate = (gate) => (state) => {
-  const others = state.settings.recentGates.filter(
-    ({ formatId, cameraId }) => formatId !== gate.formatId || cameraId !== gate.cameraId,
+  together(
+    editSettings({ defaultFormatId: formatId, lastLensSetId: null }),
+    leave("conversion", FORGOTTEN_LENS),
+    leave("viewfinder", { framing: null }),
   );
-  return editSettings({ recentGates: [choiceOf(gate), ...others].slice(0, RECENT_GATES) })(state);
-};
+
+export const noteRecentGate = (gate) =>
+  leave("gear", ({ recentGates }) => {
+    const others = recentGates.filter(
+      ({ formatId, cameraId }) => formatId !== gate.formatId || cameraId !== gate.cameraId,
+    );
+    return { recentGates: [choiceOf(gate), ...others].slice(0, RECENT_GATES) };
+  });

@@ -14,6 +14,7 @@ export function gateOf({ formatId, cameraId }, customFormats = []) {
   if (!format) return null;
   const camera = CAMERAS.find((candidate) => candidate.id === cameraId && candidate.formatId === formatId);
   const sides = camera?.gateMm ?? [format.widthMm, format.heightMm];
+  const widthMm = Math.max(...sides);
   return {
     formatId,
     cameraId: camera?.id,
@@ -23,9 +24,28 @@ export function gateOf({ formatId, cameraId }, customFormats = []) {
     // As said in a sentence: "150 mm on 4×5".
     shortName: FORMATS.includes(format) ? format.name.replace(/ (in|cm)$/, "") : format.name,
     group: format.group,
-    widthMm: Math.max(...sides),
+    widthMm,
     heightMm: Math.min(...sides),
+    takesViewLenses: camera ? camera.kind === "view" : format.group === "large" || widthMm >= PANORAMIC_FROM_MM,
   };
+}
+
+/** A set's own gate, then one for each back or mask. All have its camera and its `setId`. None if its format is lost. */
+export function gatesOfSet(set, customFormats) {
+  const own = gateOf(set, customFormats);
+  if (!own) return [];
+  const camera = set.ownCamera
+    ? { name: own.name, kind: own.takesViewLenses ? "view" : "roll", ...own.camera, ...set.ownCamera }
+    : own.camera;
+  const backs = [...new Set(set.backs)].filter((formatId) => formatId !== set.formatId);
+  return [own, ...backs.flatMap((formatId) => gateOf({ formatId }, customFormats) ?? [])].map((gate) => ({
+    ...gate,
+    camera,
+    cameraId: own.cameraId,
+    name: camera?.name ?? gate.name,
+    takesViewLenses: own.takesViewLenses,
+    setId: set.id,
+  }));
 }
 
 /** The part of a gate that is stored. */
@@ -33,9 +53,6 @@ export const choiceOf = ({ formatId, cameraId }) => ({ formatId, cameraId });
 
 /** The part of a gate that goes in an address. */
 export const gateParams = ({ formatId, cameraId }) => ({ format: formatId, ...(cameraId && { camera: cameraId }) });
-
-export const takesViewLenses = ({ camera, group, widthMm }) =>
-  camera ? camera.kind === "view" : group === "large" || widthMm >= PANORAMIC_FROM_MM;
 
 /** The format and camera that an address asks for, if any. */
 export const choiceInAddress = (params) =>

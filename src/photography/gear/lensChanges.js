@@ -1,6 +1,7 @@
-import { addRecords, newId, removeRecord, repointSetting, together } from "#utils/changes";
-import { MAX_NAME_LENGTH } from "#utils/names";
+import { addRecords, editSettings, leave, newId, removeRecord, together } from "#utils/changes";
+import { fittedName, freeName } from "#utils/names";
 import { choiceOf } from "./gates";
+import { lensFigures } from "./records";
 
 export const inOrder = (records) => [...records].sort((a, b) => a.order - b.order);
 
@@ -10,30 +11,19 @@ const lensesOfSet = (state, setId) => state.lenses.filter((lens) => lens.setId =
 
 export const addLenses = (setId, lenses) => (state) => {
   const first = nextOrder(lensesOfSet(state, setId));
-  const records = lenses.map(({ focalMm, label, zoomMaxMm, kind, flangeMm }, index) => ({
+  const records = lenses.map(({ label, unit, pupilRatio, catalogueId, edited, ...lens }, index) => ({
     id: newId(),
     setId,
-    focalMm,
-    label,
     order: first + index,
-    zoomMaxMm,
-    kind,
-    flangeMm,
+    ...lensFigures(lens),
+    ...{ label, unit, pupilRatio, catalogueId, edited },
   }));
   return addRecords("lenses", ...records)(state);
 };
 
-// Leaves room for " kit" and a number.
-const STEM_LENGTH = MAX_NAME_LENGTH - 10;
-
 /** "Pentax 67 kit", or "Pentax 67 kit 2" when that is taken. */
-export function freeSetName(lensSets, gate) {
-  const stem = `${[...(gate.camera ? gate.name : gate.shortName)].slice(0, STEM_LENGTH).join("")} kit`;
-  const taken = new Set(lensSets.map(({ name }) => name));
-  let name = stem;
-  for (let copy = 2; taken.has(name); copy++) name = `${stem} ${copy}`;
-  return name;
-}
+export const freeSetName = (lensSets, gate) =>
+  freeName(fittedName(gate.camera ? gate.name : gate.shortName, " kit"), lensSets);
 
 export const addLensSet =
   ({ id, name, gate, lenses = [] }) =>
@@ -47,8 +37,12 @@ export const removeLensSet = (id) =>
   together(
     removeRecord("lensSets", id),
     ({ lenses }) => ({ lenses: lenses.filter(({ setId }) => setId !== id) }),
-    repointSetting("lastLensSetId", id, null),
+    editSettings(({ lastLensSetId }) => (lastLensSetId === id ? { lastLensSetId: null } : {})),
   );
+
+/** Puts one of a set's backs on its camera, for every tool. */
+export const chooseBack = (setId, formatId) =>
+  leave("gear", ({ backsInUse }) => ({ backsInUse: { ...backsInUse, [setId]: formatId } }));
 
 // Renumbers all the siblings, because stored orders may have gaps or ties.
 function moveAmong(records, siblings, id, step) {

@@ -7,7 +7,7 @@ import ScreenFrame from "#components/ScreenFrame";
 import ScrollPage from "#components/ScrollPage";
 import ThemedText from "#components/ThemedText";
 import UnitSegments from "#components/UnitSegments";
-import { useSetting } from "#hooks/useSaved";
+import { useResumedField } from "#hooks/useResumed";
 import { readDistance } from "#photography/gear/lengths";
 import SightingCard from "./SightingCard";
 
@@ -32,7 +32,7 @@ function useDistanceField(label, unit) {
 }
 
 function Calibration() {
-  const [distanceUnit] = useSetting("distanceUnit");
+  const [distanceUnit] = useResumedField("gear", "distanceUnit");
   const [unit, setUnit] = useState(distanceUnit === "ft" ? "in" : "cm");
   const [widthMm, widthField] = useDistanceField("Width", unit);
   const [distanceMm, distanceField] = useDistanceField("Distance", unit);

@@ -1,55 +1,35 @@
-import { useEffect, useState } from "react";
 import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
 import { useDefaultGate, useGate } from "#hooks/useGate";
-import { useLengthInput } from "#hooks/useLengthInput";
-import { useApply } from "#hooks/useSaved";
-import { useServices } from "#hooks/useServices";
+import { useResumed } from "#hooks/useResumed";
 import { choiceInAddress, choiceOf } from "#photography/gear/gates";
-import { readFocal } from "#photography/gear/lengths";
+import { entryInAddress, lengthInput, readFocal } from "#photography/gear/lengths";
 import { standardFocalFor } from "#photography/optics/usualFocals";
 import { paramText } from "#utils/addressParams";
-import { editSettings } from "#utils/changes";
 
-function startingFocal(typed, last, gate) {
-  if (typed === undefined) return { mm: last?.focalMm ?? standardFocalFor(gate), unit: last?.unit ?? "mm" };
-  const { value } = readFocal(typed);
-  return value ? { mm: value, unit: "mm" } : { text: typed, unit: "mm" };
-}
+const inAddress = (params) => ({
+  ...(params?.format != null && { gate: choiceInAddress(params), focal: null, lensId: null }),
+  ...(params?.focal != null && { focal: entryInAddress(paramText(params.focal)), lensId: null }),
+});
 
 /** The gate and lens being converted: from the address, else the last visit, else the default format. */
 export function useLensChoice(params) {
-  const { saved } = useServices();
-  const apply = useApply();
+  const [left, edit] = useResumed("conversion", () => inAddress(params));
   const defaultGate = useDefaultGate();
-  const [last] = useState(() => (params?.format == null ? saved.getState().settings.lastConversion : null));
-  const [choice, setChoice] = useState(choiceInAddress(params) ?? last ?? defaultGate);
-  const [lensId, setLensId] = useState(params?.focal == null ? last?.lensId : undefined);
+  const choice = left.gate ?? choiceOf(defaultGate);
   const gate = useGate(choice);
-  const focal = useLengthInput(readFocal, () => startingFocal(paramText(params?.focal), last, gate ?? defaultGate));
-  const { value: focalMm, unit, fill, type } = focal;
-
+  const { lensId } = left;
   const catalogue = useCatalogueLenses(gate && (gate.camera || lensId) ? gate : null);
+
+  const entry = left.focal ?? { mm: standardFocalFor(gate ?? defaultGate), unit: "mm" };
+  const focal = lengthInput(readFocal, entry, (next) => edit({ gate: choice, focal: next, lensId: next.mm && lensId }));
   // A remembered zoom or fisheye must not read as a plain lens while the catalogue loads.
-  const waiting = Boolean(lensId) && !catalogue;
-  const lens = gate && focalMm && !waiting ? (catalogue?.find(({ id }) => id === lensId) ?? { focalMm }) : null;
-
-  useEffect(() => {
-    if (gate) apply(editSettings({ lastConversion: { ...choiceOf(gate), focalMm, unit, lensId } }));
-  }, [apply, gate, focalMm, unit, lensId]);
-
+  const known = gate && focal.value && (!lensId || catalogue);
   return {
     gate,
-    lens,
+    lens: known ? (catalogue?.find(({ id }) => id === lensId) ?? { focalMm: focal.value }) : null,
     focal,
     catalogue,
-    chooseGate: setChoice,
-    chooseLens: (chosen) => {
-      setLensId(chosen.id);
-      fill(chosen.focalMm);
-    },
-    typeFocal: (text) => {
-      setLensId(undefined);
-      type(text);
-    },
+    chooseGate: (chosen) => edit({ gate: choiceOf(chosen), focal: entry }),
+    chooseLens: (chosen) => edit({ gate: choice, lensId: chosen.id, focal: { unit: entry.unit, mm: chosen.focalMm } }),
   };
 }

@@ -1,13 +1,14 @@
 import DeleteRecordButton from "#components/DeleteRecordButton";
 import FormModal from "#components/FormModal";
 import ThemedText from "#components/ThemedText";
-import { useApply } from "#hooks/useSaved";
+import { useApply, useSaved } from "#hooks/useSaved";
 import { mixText } from "#photography/darkroom/words";
 import { editRecord, removeRecord } from "#utils/changes";
 import { nameField } from "#utils/names";
 
 export default function RecipeModal({ recipe, onClose }) {
   const apply = useApply();
+  const recipes = useSaved((state) => state.recipes);
 
   function remove() {
     onClose();
@@ -18,12 +19,12 @@ export default function RecipeModal({ recipe, onClose }) {
     <FormModal
       title="Edit recipe"
       submitTitle="Rename"
-      fields={[nameField(recipe.name)]}
+      fields={[nameField("recipe", recipes, { record: recipe })]}
       footer={<DeleteRecordButton kind="recipe" name={recipe.name} onDelete={remove} />}
       onSubmit={(fields) => apply(editRecord("recipes", recipe.id, fields))}
       onClose={onClose}
     >
-      <ThemedText variant="caption">Last mixed as {mixText(recipe.lastVolumeMl, recipe)}.</ThemedText>
+      <ThemedText variant="caption">{mixText(recipe.lastVolumeMl, recipe)}.</ThemedText>
     </FormModal>
   );
 }

@@ -2,32 +2,25 @@ import { useState } from "react";
 import Button from "#components/Button";
 import FormModal from "#components/FormModal";
 import ThemedText from "#components/ThemedText";
-import { useNotify } from "#hooks/useServices";
+import { useSaved } from "#hooks/useSaved";
 import { dilutionText, mixText } from "#photography/darkroom/words";
 import { nameField } from "#utils/names";
 
-export default function SaveRecipeButton({ mixer: { mix, dilution, saveAs } }) {
-  const notify = useNotify();
+export default function SaveRecipeButton({ mixer: { mix, dilution, outdated, update, saveAs } }) {
+  const recipes = useSaved((state) => state.recipes);
   const [naming, setNaming] = useState(false);
-
-  function store({ name }) {
-    saveAs(name);
-    notify("Recipe saved");
-  }
-
   return (
     <>
+      {outdated && <Button variant="tinted" title="Update recipe" accessibilityHint={outdated.name} onPress={update} />}
       <Button icon="bookmark-outline" title="Save as a recipe" disabled={!mix} onPress={() => setNaming(true)} />
       {naming && mix && (
         <FormModal
           title="New recipe"
-          fields={[{ ...nameField(`${dilution?.developer ?? "Mix"} ${dilutionText(mix)}`), selectTextOnFocus: true }]}
-          onSubmit={store}
+          fields={[nameField("recipe", recipes, { suggested: `${dilution?.developer ?? "Mix"} ${dilutionText(mix)}` })]}
+          onSubmit={({ name }) => saveAs(name)}
           onClose={() => setNaming(false)}
         >
-          <ThemedText variant="caption">
-            {mixText(mix.totalMl, mix)}. A recipe remembers the volume that you last mixed.
-          </ThemedText>
+          <ThemedText variant="caption">{mixText(mix.totalMl, mix)}.</ThemedText>
         </FormModal>
       )}
     </>

@@ -1,12 +1,11 @@
-import { useEffect, useState } from "react";
+import { useResumed } from "#hooks/useResumed";
 import { useApply, useSaved } from "#hooks/useSaved";
-import { useServices } from "#hooks/useServices";
-import { sameDilution } from "#photography/darkroom/dilution";
+import { mixTexts, sameDilution } from "#photography/darkroom/dilution";
 import { readPart, readVolume, readWater } from "#photography/darkroom/inputs";
 import { DILUTIONS } from "#photography/darkroom/readyDilutions";
+import { partsOf } from "#photography/darkroom/records";
 import { paramText } from "#utils/addressParams";
-import { addRecords, editRecord, editSettings, newId } from "#utils/changes";
-import { plainNumberText } from "#utils/numbers";
+import { addRecords, editRecord, leave, newId, together } from "#utils/changes";
 
 const READERS = {
   totalMl: readVolume,
@@ -15,28 +14,19 @@ const READERS = {
   water: readWater,
 };
 
-// It has no part B, which a newcomer typing 1+31 over it would leave in by mistake.
-const FIRST_DILUTION = DILUTIONS.find(({ id }) => id === "Rodinal 1+50");
-
-const partsOf = ({ partA, partB, water }) => ({ partA, partB, water });
-
-// A draft holds typed text or a filled-in number for each field, and its `source`: the ready dilution or the recipe
-// that filled it, as that was then.
-function startingDraft(params, { settings: { lastMix }, recipes }) {
-  const last = lastMix ?? { ...FIRST_DILUTION, totalMl: 500, sourceId: FIRST_DILUTION.id };
-  const totalMl = paramText(params?.volume) ?? last.totalMl;
-  const linked = { partA: paramText(params?.a), partB: paramText(params?.b), water: paramText(params?.water) };
-  if (Object.values(linked).some((text) => text !== undefined)) return { totalMl, ...linked };
-  return { totalMl, ...partsOf(last), source: [...recipes, ...DILUTIONS].find(({ id }) => id === last.sourceId) };
+function inAddress({ volume, a, b, water } = {}) {
+  const parts = { partA: paramText(a ?? ""), partB: paramText(b ?? ""), water: paramText(water ?? "") };
+  return {
+    ...(volume != null && { totalMl: paramText(volume) }),
+    ...((a ?? b ?? water) != null && { ...parts, sourceId: null }),
+  };
 }
 
-function readDraft(draft) {
+function readMix(left) {
   const fields = {};
   const mix = {};
   for (const [name, read] of Object.entries(READERS)) {
-    const entry = draft[name] ?? "";
-    const field =
-      typeof entry === "number" ? { text: plainNumberText(entry), value: entry } : { text: entry, ...read(entry) };
+    const field = { text: left[name], ...read(left[name]) };
     fields[name] = { ...field, valid: field.value !== undefined || (name === "partB" && !field.error) };
     mix[name] = field.value ?? null;
   }
@@ -45,42 +35,30 @@ function readDraft(draft) {
 
 /** The mix being made: from the address, else the last visit. `mix` is null until all its `fields` are valid. */
 export function useMix(params) {
-  const { saved } = useServices();
   const apply = useApply();
-  const [draft, setDraft] = useState(() => startingDraft(params, saved.getState()));
-  const { fields, mix } = readDraft(draft);
-  const { source } = draft;
+  const [left, edit] = useResumed("mix", () => inAddress(params));
+  const { sourceId } = left;
+  const recalled = useSaved((state) => state.recipes.find(({ id }) => id === sourceId));
+  const { fields, mix } = readMix(left);
   const { partA, partB, water } = fields;
+  const source = recalled ?? DILUTIONS.find(({ id }) => id === sourceId);
   const unchanged =
     source && partB.valid && sameDilution(source, { partA: partA.value, partB: partB.value, water: water.value });
-  const recipeName = useSaved((state) => state.recipes.find(({ id }) => id === source?.id)?.name);
-  const fromRecipe = recipeName !== undefined;
-
-  useEffect(() => {
-    if (mix) apply(editSettings({ lastMix: { ...mix, sourceId: source?.id } }));
-  }, [apply, mix, source]);
-
-  // A recipe follows the volume in use. Once the parts change, that volume was for another mix, so it gets its own back.
-  const lastVolumeMl = unchanged && mix ? mix.totalMl : source?.lastVolumeMl;
-  useEffect(() => {
-    if (fromRecipe) apply(editRecord("recipes", source.id, { lastVolumeMl }));
-  }, [apply, fromRecipe, source, lastVolumeMl]);
-
-  const fill = (chosen) =>
-    setDraft(({ totalMl }) => ({ totalMl: chosen.lastVolumeMl ?? totalMl, ...partsOf(chosen), source: chosen }));
+  const dilution = unchanged && !recalled ? source : null;
+  const figures = mix && { ...partsOf(mix), lastVolumeMl: mix.totalMl };
 
   return {
     fields,
     mix,
-    recipe: unchanged && fromRecipe ? { id: source.id, name: recipeName } : null,
-    dilution: unchanged && DILUTIONS.includes(source) ? source : null,
-    fill,
-    enter: (name, entry) => setDraft((before) => ({ ...before, [name]: entry })),
+    dilution,
+    recipe: unchanged ? recalled : null,
+    outdated: mix && recalled && (!unchanged || mix.totalMl !== recalled.lastVolumeMl) ? recalled : null,
+    fill: (chosen) => edit({ ...mixTexts({ ...chosen, totalMl: chosen.lastVolumeMl }), sourceId: chosen.id }),
+    enter: (name, text) => edit({ [name]: String(text) }),
+    update: () => apply(editRecord("recipes", sourceId, figures), "Recipe updated"),
     saveAs(name) {
-      const recipe = { id: newId(), name, ...partsOf(mix), lastVolumeMl: mix.totalMl };
-      if (fromRecipe) apply(editRecord("recipes", source.id, { lastVolumeMl: source.lastVolumeMl }));
-      apply(addRecords("recipes", recipe));
-      fill(recipe);
+      const recipe = { id: newId(), name, ...figures, catalogueId: dilution?.id };
+      apply(together(addRecords("recipes", recipe), leave("mix", { sourceId: recipe.id })), "Recipe saved");
     },
   };
 }

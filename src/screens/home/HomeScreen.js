@@ -1,11 +1,13 @@
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import IconButton from "#components/IconButton";
+import StorageNotice from "#components/StorageNotice";
 import ThemedText from "#components/ThemedText";
 import { useGate } from "#hooks/useGate";
 import { useLensSets } from "#hooks/useLensSets";
 import { usePageScrolling } from "#hooks/usePageScrolling";
-import { useSetting } from "#hooks/useSaved";
+import { useResumed } from "#hooks/useResumed";
+import { lengthInput, readFocal } from "#photography/gear/lengths";
 import { lensCountText, mmText } from "#photography/gear/words";
 import { equivalentText } from "#photography/optics/conversion";
 import { countText } from "#utils/numbers";
@@ -16,8 +18,9 @@ import ToolTile from "./ToolTile";
 const TWO_COLUMN_WIDTH = 280;
 
 function ConversionTile() {
-  const [last] = useSetting("lastConversion");
-  const gate = useGate(last ?? {});
+  const [left] = useResumed("conversion");
+  const gate = useGate(left.gate ?? {});
+  const last = { focalMm: left.focal && lengthInput(readFocal, left.focal).value };
   const subtitle =
     gate && last.focalMm
       ? `${mmText(last.focalMm)} on ${gate.shortName} frames like ${equivalentText(last, gate)}\u00a0mm`
@@ -65,6 +68,7 @@ export default function HomeScreen({ navigation }) {
           />
         </View>
         <View className="flex-row flex-wrap gap-3">
+          <StorageNotice />
           <ConversionTile />
           {TOOLS.map((tool) => (
             <ToolTile key={tool.route} {...tool} wide={width / fontScale < TWO_COLUMN_WIDTH} />

@@ -1,11 +1,11 @@
 import DeleteRecordButton from "#components/DeleteRecordButton";
 import FormModal from "#components/FormModal";
 import { useApply } from "#hooks/useSaved";
-import { lengthField } from "#photography/gear/lengths";
+import { focalField } from "#photography/gear/lengths";
 import { addLenses } from "#photography/gear/lensChanges";
 import { lensNameText } from "#photography/gear/words";
 import { editRecord, removeRecord } from "#utils/changes";
-import { nameField } from "#utils/names";
+import { wordsField } from "#utils/names";
 
 // What the catalogue said of a lens no longer holds once its focal length changes.
 const NO_CATALOGUE_FACTS = { zoomMaxMm: undefined, kind: undefined, flangeMm: undefined };
@@ -29,10 +29,7 @@ export default function LensModal({ set, lens, onClose }) {
   return (
     <FormModal
       title={lens ? "Edit lens" : "Add a lens"}
-      fields={[
-        { ...lengthField("focalMm", "Focal length", lens?.focalMm), autoFocus: !lens },
-        { ...nameField(lens?.label), name: "label", label: "Label", unit: "optional", optional: true },
-      ]}
+      fields={[{ ...focalField(lens?.focalMm), autoFocus: !lens }, wordsField("label", "Label", lens?.label)]}
       footer={lens && <DeleteRecordButton kind="lens" name={lensNameText(lens)} onDelete={remove} />}
       onSubmit={store}
       onClose={onClose}

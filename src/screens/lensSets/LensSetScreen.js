@@ -46,7 +46,12 @@ function SetEditor({ set }) {
     </>
   );
   const emptyState = (
-    <EmptyState icon="lenses" title="No lenses in this set" message="Add the ones that you carry, or are thinking of.">
+    <EmptyState
+      of="lenses"
+      icon="lenses"
+      title="No lenses in this set"
+      message="Add the ones that you carry, or are thinking of."
+    >
       {addButtons}
     </EmptyState>
   );
@@ -81,6 +86,7 @@ export default function LensSetScreen({ route, navigation }) {
     <ScreenFrame title="Lens Set">
       <ScrollPage>
         <EmptyState
+          of="lensSets"
           icon="lenses"
           title="This set is not here"
           message="It was deleted, or it belongs to another device."

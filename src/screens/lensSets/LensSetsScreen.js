@@ -52,6 +52,7 @@ export default function LensSetsScreen({ navigation }) {
   const newSetButton = <Button icon="add" title="New lens set" onPress={() => setCreating(true)} />;
   const emptyState = (
     <EmptyState
+      of="lensSets"
       icon="lenses"
       title="No lens sets yet"
       message="A set holds the lenses that you carry for one camera. Compare, the viewfinder and the bellows tool all use them."

@@ -22,7 +22,7 @@ export default function NewLensSetModal({ initialGate, onAdded, onClose }) {
     <FormModal
       title="New lens set"
       submitTitle="Create set"
-      fields={[{ ...nameField(freeSetName(lensSets, gate)), selectTextOnFocus: true }]}
+      fields={[nameField("set", lensSets, { suggested: freeSetName(lensSets, gate) })]}
       onSubmit={create}
       onClose={onClose}
     >

@@ -6,7 +6,7 @@ import Card from "#components/Card";
 import ConfirmModal from "#components/ConfirmModal";
 import FormModal from "#components/FormModal";
 import GateRow from "#components/GateRow";
-import { useApply } from "#hooks/useSaved";
+import { useApply, useSaved } from "#hooks/useSaved";
 import { choiceOf } from "#photography/gear/gates";
 import { removeLensSet } from "#photography/gear/lensChanges";
 import { lensCountText } from "#photography/gear/words";
@@ -17,6 +17,7 @@ import { nameField } from "#utils/names";
 export default function SetCard({ set }) {
   const navigation = useNavigation();
   const apply = useApply();
+  const lensSets = useSaved((state) => state.lensSets);
   const [task, setTask] = useState(null);
   const endTask = () => setTask(null);
   const edit = (fields) => apply(editRecord("lensSets", set.id, fields));
@@ -34,7 +35,12 @@ export default function SetCard({ set }) {
         <Button variant="danger" title="Delete set" className="min-h-11 grow" onPress={() => setTask("delete")} />
       </View>
       {task === "rename" && (
-        <FormModal title="Rename set" fields={[nameField(set.name)]} onSubmit={edit} onClose={endTask} />
+        <FormModal
+          title="Rename set"
+          fields={[nameField("set", lensSets, { record: set })]}
+          onSubmit={edit}
+          onClose={endTask}
+        />
       )}
       {task === "delete" && (
         <ConfirmModal

@@ -35,6 +35,7 @@ export default function BrightnessBar({ thirds, turns, onChange }) {
   const stepButton = (icon, label, step) => (
     <View style={uprightStyle(turns)}>
       <IconButton
+        repeats
         icon={icon}
         label={label}
         disabled={thirds === step * MOST_THIRDS}

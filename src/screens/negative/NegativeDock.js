@@ -4,12 +4,12 @@ import CameraDock from "#components/camera/CameraDock";
 import DockButton from "#components/camera/DockButton";
 import DockIcon from "#components/camera/DockIcon";
 import Shutter from "#components/camera/Shutter";
-import { useSetting } from "#hooks/useSaved";
+import { useResumedField } from "#hooks/useResumed";
 import BrightnessBar from "./BrightnessBar";
 
 export default function NegativeDock({ camera, mono, loupe, printing }) {
   const { bottom } = useSafeAreaInsets();
-  const [mirrorOn, setMirrorOn] = useSetting("negativeMirror");
+  const [mirrorOn, setMirrorOn] = useResumedField("negative", "mirror");
   const { turns } = camera;
   const { optic, share, mirror } = loupe;
   const { compensating, locked, usesLevels, thirds, choose } = printing;

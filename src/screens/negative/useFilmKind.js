@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { useSetting } from "#hooks/useSaved";
+import { useResumedField } from "#hooks/useResumed";
 import { paramText } from "#utils/addressParams";
 
 const SPELLINGS = { colour: /^\s*colou?r\s*$/i, bw: /^\s*b[&/]?w\s*$/i };
 
 /** Whether the film is black and white: by the address, else as last chosen. `problem` is a fault in the address. */
 export function useFilmKind(params) {
-  const [last, setLast] = useSetting("negativeFilm");
+  const [last, setLast] = useResumedField("negative", "film");
   const [asked, setAsked] = useState(paramText(params?.film) ?? "");
   const linked = Object.keys(SPELLINGS).find((kind) => SPELLINGS[kind].test(asked));
   const mono = (linked ?? last) === "bw";

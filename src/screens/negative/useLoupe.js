@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useOptic } from "#hooks/useOptic";
-import { useSetting } from "#hooks/useSaved";
+import { useResumedField } from "#hooks/useResumed";
 import { cameraField, mirrored, scaled, wholePicture } from "#photography/framing/fields";
 import { clamp } from "#utils/numbers";
 
@@ -18,7 +18,7 @@ const FINGERTIP = 12;
 export function useLoupe(camera, stage) {
   const [rested, setRested] = useState(1);
   const [pinchScale, setPinchScale] = useState(1);
-  const [mirrorOn] = useSetting("negativeMirror");
+  const [mirrorOn] = useResumedField("negative", "mirror");
   const main = camera.cameras.find(({ id }) => id === "main");
   const cameras = [{ ...main, maxZoom: Math.min(main.maxZoom ?? 1, MOST_CAMERA_ZOOM) }];
 

@@ -7,23 +7,25 @@ import { filmSummary } from "#photography/exposure/reciprocity";
 import FilmProfileModal from "./FilmProfileModal";
 import { useAddFilm } from "./useAddFilm";
 
-const MAKERS = new Map(FILMS.map(({ name, maker }) => [name, maker]));
+const MAKERS = new Map(FILMS.map(({ id, maker }) => [id, maker]));
 
 const optionOf = (film, section) => ({
-  id: film.id ?? `published ${film.name}`,
+  id: film.maker ? `published ${film.id}` : film.id,
   title: film.name,
   subtitle: filmSummary(film),
   // HP5 Plus is as often written HP5+.
-  keywords: [MAKERS.get(film.name), film.name, film.name.replace(/ plus/i, "+"), film.note].join(" "),
+  keywords: [film.maker ?? MAKERS.get(film.catalogueId), film.name, film.name.replace(/ plus/i, "+"), film.note].join(
+    " ",
+  ),
   section,
   film,
 });
 
 function filmOptions(profiles, unsavedOnly) {
-  const savedNames = new Set(profiles.map(({ name }) => name));
+  const copied = new Set(profiles.map(({ catalogueId }) => catalogueId));
   return [
     ...(unsavedOnly ? [] : profiles.map((profile) => optionOf(profile, "Your films"))),
-    ...FILMS.filter(({ name }) => !savedNames.has(name)).map((film) => optionOf(film, film.maker)),
+    ...FILMS.filter(({ id }) => !copied.has(id)).map((film) => optionOf(film, film.maker)),
   ];
 }
 
@@ -49,7 +51,7 @@ export default function FilmPickerModal({ unsavedOnly, chosenId, onChoose, onClo
         footer={
           <Button variant="tinted" icon="create-outline" title="Enter my own" onPress={() => setEntering(true)} />
         }
-        onPick={({ film }) => (film.id ? onChoose(film.id) : add(film))}
+        onPick={({ film }) => (film.maker ? add(film) : onChoose(film.id))}
         onClose={onClose}
       />
       {entering && <FilmProfileModal onAdded={chooseEntered} onClose={() => setEntering(false)} />}

@@ -1,6 +1,6 @@
 import DeleteRecordButton from "#components/DeleteRecordButton";
 import FormModal from "#components/FormModal";
-import { useApply } from "#hooks/useSaved";
+import { useApply, useSaved } from "#hooks/useSaved";
 import { removeFilmProfile } from "#photography/exposure/changes";
 import { readExponent, readNote, readThreshold } from "#photography/exposure/inputs";
 import { editRecord } from "#utils/changes";
@@ -9,7 +9,8 @@ import { trimmedText } from "#utils/numbers";
 import FilmTable from "./FilmTable";
 import { useAddFilm } from "./useAddFilm";
 
-function fieldsOf({ name, exponent, thresholdS = 1, note, table } = {}) {
+function fieldsOf(profile, profiles) {
+  const { exponent, thresholdS = 1, note, table } = profile ?? {};
   const exponentField = {
     name: "exponent",
     label: "Exponent",
@@ -28,7 +29,7 @@ function fieldsOf({ name, exponent, thresholdS = 1, note, table } = {}) {
     hint: "Times up to this are left as they are.",
   };
   return [
-    nameField(name),
+    nameField("film", profiles, { record: profile }),
     ...(table ? [thresholdField] : [exponentField, thresholdField]),
     { name: "note", label: "Note", unit: "optional", keypad: "text", read: readNote, initial: note, optional: true },
   ];
@@ -37,6 +38,7 @@ function fieldsOf({ name, exponent, thresholdS = 1, note, table } = {}) {
 /** Edits `profile`, or adds one and gives its id to `onAdded`. */
 export default function FilmProfileModal({ profile, onAdded, onClose }) {
   const apply = useApply();
+  const profiles = useSaved((state) => state.filmProfiles);
   const add = useAddFilm(onAdded);
 
   function remove() {
@@ -47,7 +49,7 @@ export default function FilmProfileModal({ profile, onAdded, onClose }) {
   return (
     <FormModal
       title={profile ? "Edit film profile" : "New film profile"}
-      fields={fieldsOf(profile)}
+      fields={fieldsOf(profile, profiles)}
       footer={profile && <DeleteRecordButton kind="profile" name={profile.name} onDelete={remove} />}
       onSubmit={profile ? (typed) => apply(editRecord("filmProfiles", profile.id, typed)) : add}
       onClose={onClose}

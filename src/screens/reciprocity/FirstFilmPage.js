@@ -20,6 +20,7 @@ export default function FirstFilmPage({ waitingS, onAdded }) {
   return (
     <ScrollPage>
       <EmptyState
+        of="filmProfiles"
         icon="reciprocity"
         tone="red"
         title="Create a film profile"

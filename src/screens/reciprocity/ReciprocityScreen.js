@@ -1,11 +1,11 @@
-import { useState } from "react";
 import Card from "#components/Card";
 import MeteredTimeField from "#components/MeteredTimeField";
 import Notice from "#components/Notice";
 import ScreenFrame from "#components/ScreenFrame";
 import ScrollPage from "#components/ScrollPage";
-import { useMeteredTime } from "#hooks/useMeteredTime";
+import { useResumed } from "#hooks/useResumed";
 import { useSaved } from "#hooks/useSaved";
+import { readMeteredTime } from "#photography/exposure/inputs";
 import { reciprocityExposure } from "#photography/exposure/reciprocity";
 import { paramText } from "#utils/addressParams";
 import { isPastTheClock } from "#utils/timeText";
@@ -22,15 +22,13 @@ import { useFilmChoice } from "./useFilmChoice";
 export default function ReciprocityScreen({ route: { params } }) {
   const hasProfiles = useSaved((state) => state.filmProfiles.length > 0);
   const { film, unknown, choose } = useFilmChoice(paramText(params?.profile));
-  const time = useMeteredTime(paramText(params?.time));
-  const [carriedText, setCarriedText] = useState(params?.from === "bellows" ? time.text : null);
-  const carried = time.text === carriedText;
+  const [left, edit] = useResumed(
+    "reciprocity",
+    () => params?.time != null && { time: paramText(params.time), carried: params.from === "bellows" },
+  );
+  const time = { ...readMeteredTime(left.time), text: left.time, type: (text) => edit({ time: text, carried: false }) };
+  const { carried } = left;
   const exposure = film && time.value ? reciprocityExposure(film, time.value) : null;
-
-  function takeCarried(text) {
-    setCarriedText(text);
-    time.type(text);
-  }
 
   return (
     <ScreenFrame title="Reciprocity">
@@ -41,7 +39,7 @@ export default function ReciprocityScreen({ route: { params } }) {
             {unknown && <Notice tone="error">The link names a film that is not on this device. Choose one.</Notice>}
             <MeteredTimeField input={time} remark={carried && "with bellows and any filter"} />
             <TimeChips seconds={time.value} onPick={time.type} />
-            {!carried && <BellowsTimeButton time={time} onTake={takeCarried} />}
+            {!carried && <BellowsTimeButton time={time} onTake={(text) => edit({ time: text, carried: true })} />}
             {exposure && <RangeNotice film={film} exposure={exposure} />}
           </Card>
           {film && (

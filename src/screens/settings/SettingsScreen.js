@@ -2,10 +2,12 @@ import Card from "#components/Card";
 import GateRow from "#components/GateRow";
 import ScreenFrame from "#components/ScreenFrame";
 import ScrollPage from "#components/ScrollPage";
+import StorageNotice from "#components/StorageNotice";
 import { useDefaultGate } from "#hooks/useGate";
 import { useApply } from "#hooks/useSaved";
 import { chooseDefaultFormat } from "#photography/gear/formatChanges";
 import AboutCard from "./AboutCard";
+import BackupCard from "./BackupCard";
 import CameraCards from "./CameraCards";
 import CustomFormats from "./CustomFormats";
 import InstallRow from "./InstallRow";
@@ -16,6 +18,7 @@ export default function SettingsScreen() {
   return (
     <ScreenFrame title="Settings">
       <ScrollPage>
+        <StorageNotice />
         <Card title="Formats">
           <GateRow
             formatsOnly
@@ -27,6 +30,7 @@ export default function SettingsScreen() {
           <CustomFormats />
         </Card>
         <CameraCards />
+        <BackupCard />
         <InstallRow />
         <AboutCard />
       </ScrollPage>

@@ -14,6 +14,7 @@ export default function DevProfilesScreen() {
   const newProfileButton = <Button icon="add" title="New profile" onPress={() => setForm({})} />;
   const emptyState = (
     <EmptyState
+      of="devProfiles"
       icon="time"
       tone="teal"
       title="No profiles yet"

@@ -1,8 +1,9 @@
-import { useReducer, useState } from "react";
+import { useState } from "react";
 import PageColumn from "#components/PageColumn";
 import ScreenFrame from "#components/ScreenFrame";
 import Segments from "#components/Segments";
-import { BLANK_CALCULATOR, pressKey, readoutOf } from "#photography/darkroom/timeKeys";
+import { useResumed } from "#hooks/useResumed";
+import { pressKey, readoutOf } from "#photography/darkroom/timeKeys";
 import { paramText } from "#utils/addressParams";
 import AdjustView from "./adjust/AdjustView";
 import CalculatorView from "./calculator/CalculatorView";
@@ -13,8 +14,10 @@ const MODES = [
 ];
 
 export default function TimeScreen({ route: { params } }) {
-  const [calculator, press] = useReducer(pressKey, BLANK_CALCULATOR);
-  const [typedBase, setTypedBase] = useState(paramText(params?.base));
+  const [calculator, edit] = useResumed("calculator");
+  const press = (key) => edit((current) => pressKey(current, key));
+  const typedBase = paramText(params?.base);
+  useResumed("adjust", () => typedBase !== undefined && { base: typedBase });
   const [mode, setMode] = useState(params?.mode === "adjust" || typedBase !== undefined ? "adjust" : "calculator");
   const readout = readoutOf(calculator);
   return (
@@ -23,11 +26,7 @@ export default function TimeScreen({ route: { params } }) {
         <Segments tabs label="View" options={MODES} value={mode} onChange={setMode} />
       </PageColumn>
       {mode === "adjust" ? (
-        <AdjustView
-          calculatedS={readout.error ? undefined : readout.seconds}
-          typedBase={typedBase}
-          onTypeBase={setTypedBase}
-        />
+        <AdjustView calculatedS={readout.error ? undefined : readout.seconds} />
       ) : (
         <CalculatorView readout={readout} tape={calculator.tape} onKey={press} />
       )}

@@ -2,7 +2,7 @@ import { useState } from "react";
 import Button from "#components/Button";
 import FormModal from "#components/FormModal";
 import PickerModal from "#components/PickerModal";
-import { lengthField } from "#photography/gear/lengths";
+import { focalField } from "#photography/gear/lengths";
 import { mmText } from "#photography/gear/words";
 import { equivalentText } from "#photography/optics/conversion";
 import { focalsOf } from "#photography/optics/lensFocals";
@@ -18,7 +18,7 @@ export default function FocalPickerModal({ framing, onClose }) {
       <FormModal
         title="Try a focal length"
         submitTitle="Show it"
-        fields={[lengthField("focalMm", "Focal length", focalMm)]}
+        fields={[focalField(focalMm)]}
         onSubmit={chooseFocal}
         onClose={onClose}
       />

@@ -1,15 +1,17 @@
 import DockButton from "#components/camera/DockButton";
+import { useResumedField } from "#hooks/useResumed";
 import { useSetting } from "#hooks/useSaved";
 
 export default function ViewButtons({ turns, square }) {
-  const [mono, setMono] = useSetting("monoView");
+  const [mono, setMono] = useResumedField("viewfinder", "mono");
   const [maskStyle, setMaskStyle] = useSetting("maskStyle");
-  const [portrait, setPortrait] = useSetting("portraitFrame");
+  const [portrait, setPortrait] = useResumedField("viewfinder", "portrait");
   const dimmed = maskStyle === "dim";
   return (
     <>
       <DockButton turns={turns} icon="contrast" title="Mono" on={mono} onPress={() => setMono(!mono)} />
       <DockButton
+        repeats
         turns={turns}
         icon="scan"
         title={`Mask: ${maskStyle}`}
@@ -17,6 +19,7 @@ export default function ViewButtons({ turns, square }) {
         onPress={() => setMaskStyle(dimmed ? "hide" : "dim")}
       />
       <DockButton
+        repeats
         turns={turns}
         icon="sync"
         title="Turn frame"

@@ -10,7 +10,7 @@ import Shutter from "#components/camera/Shutter";
 import UprightLayer from "#components/camera/UprightLayer";
 import { useCamera } from "#hooks/useCamera";
 import { useLeaveAfterPhotos } from "#hooks/useLeaveAfterPhotos";
-import { useSetting } from "#hooks/useSaved";
+import { useResumedField } from "#hooks/useResumed";
 import { useStageSize } from "#hooks/useStageSize";
 import { mmText } from "#photography/gear/words";
 import { MONO } from "#utils/colourMatrix";
@@ -28,7 +28,7 @@ function Viewfinder({ route, navigation }) {
   const [stage, measureStage] = useStageSize();
   const plan = useFramePlan(framing, camera, stage);
   const leave = useLeaveAfterPhotos();
-  const [mono] = useSetting("monoView");
+  const [mono] = useResumedField("viewfinder", "mono");
   const [pickingSet, setPickingSet] = useState(false);
 
   const { gate, focalMm, lens } = framing;

@@ -1,11 +1,11 @@
 import { useOptic } from "#hooks/useOptic";
-import { useSetting } from "#hooks/useSaved";
+import { useResumedField } from "#hooks/useResumed";
 import { cameraField, fillOf, filmField, framedShare, stageLayout, turned } from "#photography/framing/fields";
 
 /** Which optic frames a lens, the `share` of its picture that a photo keeps, and the same frame's `layout` on a stage. */
 export function useFramePlan({ gate, exactMm }, camera, stage) {
   const { cameras, aspect, turns, plain } = camera;
-  const [portrait] = useSetting("portraitFrame");
+  const [portrait] = useResumedField("viewfinder", "portrait");
   const film = filmField(gate, exactMm, portrait !== (turns % 2 === 1));
   const { optic, running } = useOptic(film, camera);
   const fieldOf = ({ equivalentMm }) => cameraField(equivalentMm, aspect);

@@ -9,7 +9,7 @@ import { LENGTH_LIMITS } from "#photography/gear/lengths";
 import { cropFactor, normalFocal } from "#photography/optics/conversion";
 import { nextFocal, settledFocal } from "#photography/optics/lensFocals";
 import { usualFocalsFor } from "#photography/optics/usualFocals";
-import { editSettings } from "#utils/changes";
+import { editSettings, leave, together } from "#utils/changes";
 import { clamp } from "#utils/numbers";
 
 // The 35 mm equivalents between which a pinch moves.
@@ -49,9 +49,9 @@ export function useFraming(params) {
   const exactMm = pinchScale ? pinched(focal.focalMm, pinchScale, gate) : focal.focalMm;
 
   function choose(nextGate, nextSet, { focalMm, lensId } = {}) {
-    const lastFraming = { ...choiceOf(nextGate), focalMm: focalMm && Math.min(focalMm, LENGTH_LIMITS.max), lensId };
-    setChoice({ ...lastFraming, setId: nextSet?.id });
-    apply(editSettings({ lastFraming, lastLensSetId: nextSet?.id ?? null }));
+    const framing = { ...choiceOf(nextGate), focalMm: focalMm && Math.min(focalMm, LENGTH_LIMITS.max), lensId };
+    setChoice({ ...framing, setId: nextSet?.id });
+    apply(together(leave("viewfinder", { framing }), editSettings({ lastLensSetId: nextSet?.id ?? null })));
   }
 
   function chooseGate(nextGate, own = ownSet(sets, nextGate)) {

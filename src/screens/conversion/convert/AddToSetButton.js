@@ -3,7 +3,6 @@ import Button from "#components/Button";
 import PickerModal from "#components/PickerModal";
 import { useLensSetOptions } from "#hooks/useLensSetOptions";
 import { useApply, useSaved } from "#hooks/useSaved";
-import { useNotify } from "#hooks/useServices";
 import { addLenses, addLensSet, freeSetName } from "#photography/gear/lensChanges";
 import { spanText } from "#photography/gear/words";
 import { equivalentText } from "#photography/optics/conversion";
@@ -11,7 +10,6 @@ import { newId } from "#utils/changes";
 
 function SetPickerModal({ gate, lens, onClose }) {
   const apply = useApply();
-  const notify = useNotify();
   const lensSets = useSaved((state) => state.lensSets);
   const existing = useLensSetOptions();
   const suits = (option) => option.gate.formatId === gate.formatId;
@@ -22,8 +20,10 @@ function SetPickerModal({ gate, lens, onClose }) {
   ].map((option) => ({ ...option, value: `${equivalentText(lens, option.gate)} mm`, detail: "on 35 mm" }));
 
   function add({ set, title }) {
-    apply(set ? addLenses(set.id, [lens]) : addLensSet({ id: newId(), name: title, gate, lenses: [lens] }));
-    notify(`${spanText(lens)} mm added to ${title}`);
+    apply(
+      set ? addLenses(set.id, [lens]) : addLensSet({ id: newId(), name: title, gate, lenses: [lens] }),
+      `${spanText(lens)} mm added to ${title}`,
+    );
   }
 
   return <PickerModal title={`Add the ${spanText(lens)} mm to`} options={options} onPick={add} onClose={onClose} />;

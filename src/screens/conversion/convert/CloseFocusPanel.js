@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { View } from "react-native";
 import Button from "#components/Button";
 import LengthField from "#components/LengthField";
-import { useLengthInput } from "#hooks/useLengthInput";
 import { bellowsDraw } from "#photography/exposure/bellows";
-import { lengthFieldText, readExtension } from "#photography/gear/lengths";
+import { lengthFieldText, lengthInput, readExtension } from "#photography/gear/lengths";
 import { imageDistance, measuringHint, tooShortText } from "#photography/optics/closeFocus";
 import { equivalentText } from "#photography/optics/conversion";
 import { trimmedText } from "#utils/numbers";
@@ -12,7 +12,8 @@ import PanelAnswer from "./PanelAnswer";
 
 export default function CloseFocusPanel({ gate, lens, unit }) {
   const navigation = useNavigation();
-  const draw = useLengthInput(readExtension, { text: "", unit });
+  const [entry, setEntry] = useState({ unit });
+  const draw = lengthInput(readExtension, entry, setEntry);
   const measured = Boolean(lens && draw.value);
   const imageMm = measured && imageDistance(lens, draw.value);
   const focuses = measured && Boolean(bellowsDraw(lens, draw.value).factor);

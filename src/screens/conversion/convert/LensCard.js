@@ -8,17 +8,12 @@ import CatalogueLensRow from "./CatalogueLensRow";
 import FocalChips from "./FocalChips";
 
 export default function LensCard({ choice }) {
-  const { gate, lens, focal, chooseGate, chooseLens, typeFocal } = choice;
+  const { gate, lens, focal, chooseGate, chooseLens } = choice;
   return (
     <Card className="pt-3">
       <GateRow gate={gate} onPick={chooseGate} />
       {!gate && <Notice tone="error">{UNKNOWN_FORMAT}</Notice>}
-      <LengthField
-        label="Focal length"
-        input={focal}
-        hint={lens?.system && lensNameText(lens)}
-        onChangeText={typeFocal}
-      />
+      <LengthField label="Focal length" input={focal} hint={lens?.system && lensNameText(lens)} />
       {gate && !gate.camera && <FocalChips gate={gate} focalMm={focal.value} onPick={chooseLens} />}
       {gate?.camera?.kind === "view" && <CatalogueLensRow gate={gate} lens={lens} onPick={chooseLens} />}
       {lens?.kind === "fisheye" && (

@@ -1,5 +1,5 @@
 import Disclosure from "#components/Disclosure";
-import { gateParams, takesViewLenses } from "#photography/gear/gates";
+import { gateParams } from "#photography/gear/gates";
 import { lengthFieldText } from "#photography/gear/lengths";
 import ViewfinderButton from "#screens/conversion/ViewfinderButton";
 import AddToSetButton from "./AddToSetButton";
@@ -26,7 +26,7 @@ export default function LensDetails({ choice, basis, onBasis }) {
       <Disclosure title="What it takes in">
         <ScenePanel gate={gate} lens={straightLens} />
       </Disclosure>
-      {takesViewLenses(gate) && (
+      {gate.takesViewLenses && (
         <Disclosure title="Coverage and movements">
           <CoveragePanel gate={gate} lens={lens} onPick={chooseLens} />
         </Disclosure>

@@ -1,5 +1,5 @@
 import Notice from "#components/Notice";
-import { useSetting } from "#hooks/useSaved";
+import { useResumedField } from "#hooks/useResumed";
 import { sceneText } from "#photography/gear/words";
 import { reachOf } from "#photography/optics/coverage";
 
@@ -12,7 +12,7 @@ const VERDICTS = {
 };
 
 export default function ReachNotice({ camera, lens }) {
-  const [unit] = useSetting("distanceUnit");
+  const [unit] = useResumedField("gear", "distanceUnit");
   const { verdict, neededMm, nearestMm } = reachOf(lens, camera);
   const sentences = [
     neededMm

@@ -1,14 +1,14 @@
 import { useState } from "react";
 import Field from "#components/Field";
 import UnitSegments from "#components/UnitSegments";
-import { useSetting } from "#hooks/useSaved";
+import { useResumedField } from "#hooks/useResumed";
 import { readDistance } from "#photography/gear/lengths";
 import { mmText, sceneText } from "#photography/gear/words";
 import { sceneSize } from "#photography/optics/closeFocus";
 import PanelAnswer from "./PanelAnswer";
 
 export default function ScenePanel({ gate, lens }) {
-  const [unit, setUnit] = useSetting("distanceUnit");
+  const [unit, setUnit] = useResumedField("gear", "distanceUnit");
   const [text, setText] = useState("10");
   const distance = readDistance(text, "Distance", unit);
   const scene = lens && distance.value && sceneSize(lens.focalMm, gate, distance.value);

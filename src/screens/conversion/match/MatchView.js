@@ -1,13 +1,11 @@
 import { useDeferredValue } from "react";
 import { FlatList, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import ActionBar from "#components/ActionBar";
 import Button from "#components/Button";
-import PageColumn from "#components/PageColumn";
 import PinnedAnswer from "#components/PinnedAnswer";
 import { useGate } from "#hooks/useGate";
 import { usePageScrolling } from "#hooks/usePageScrolling";
 import { useApply, useSaved } from "#hooks/useSaved";
-import { useNotify } from "#hooks/useServices";
 import { addLensSet, freeSetName } from "#photography/gear/lensChanges";
 import { lensCountText } from "#photography/gear/words";
 import { newId } from "#utils/changes";
@@ -18,8 +16,6 @@ import { useMatches } from "./useMatches";
 
 export default function MatchView({ gate, onGate, question, onQuestion, basis, onBasis, onMode }) {
   const apply = useApply();
-  const notify = useNotify();
-  const { bottom } = useSafeAreaInsets();
   const lensSets = useSaved((state) => state.lensSets);
   const from = useGate(question.from);
   const asked = { from, liked: from && gate ? question.liked : [], gate, basis };
@@ -31,8 +27,7 @@ export default function MatchView({ gate, onGate, question, onQuestion, basis, o
 
   function saveKit() {
     const name = freeSetName(lensSets, gate);
-    apply(addLensSet({ id: newId(), name, gate: listed.gate, lenses: kit }));
-    notify(`Saved as ${name}`);
+    apply(addLensSet({ id: newId(), name, gate: listed.gate, lenses: kit }), `Saved as ${name}`);
     onMode("compare");
   }
 
@@ -56,13 +51,14 @@ export default function MatchView({ gate, onGate, question, onQuestion, basis, o
           <NearLensesCard match={item} gate={listed.gate} chosenId={chosenFor(item)?.id} onChoose={choose} />
         )}
       />
-      <PageColumn className="pt-2.5" style={{ paddingBottom: Math.max(bottom, 10) }}>
+      <ActionBar>
         <Button
+          className="grow"
           title={kit.length ? `Save ${lensCountText(kit.length)} as a set` : "Choose lenses to save"}
           disabled={!kit.length}
           onPress={saveKit}
         />
-      </PageColumn>
+      </ActionBar>
     </>
   );
 }

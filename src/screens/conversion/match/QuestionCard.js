@@ -8,7 +8,7 @@ import Notice from "#components/Notice";
 import TileGrid from "#components/TileGrid";
 import { useLensSetOptions } from "#hooks/useLensSetOptions";
 import { UNKNOWN_FORMAT } from "#photography/gear/gates";
-import { lengthField } from "#photography/gear/lengths";
+import { focalField } from "#photography/gear/lengths";
 import { liking, questionFromGate, questionFromSet, toggling } from "#photography/optics/matchQuestion";
 import BasisChoice from "#screens/conversion/BasisChoice";
 import FocalChip from "#screens/conversion/FocalChip";
@@ -52,7 +52,7 @@ export default function QuestionCard({ from, gate, onGate, question, onQuestion,
         <FormModal
           title="Another lens"
           submitTitle="Match it"
-          fields={[{ ...lengthField("focalMm", "Focal length"), autoFocus: true }]}
+          fields={[{ ...focalField(), autoFocus: true }]}
           onSubmit={({ focalMm }) => onQuestion(liking(question, [...liked, focalMm]))}
           onClose={() => setTyping(false)}
         />

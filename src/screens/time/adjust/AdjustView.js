@@ -5,7 +5,7 @@ import Card from "#components/Card";
 import Notice from "#components/Notice";
 import ScrollPage from "#components/ScrollPage";
 import ThemedText from "#components/ThemedText";
-import { useSetting } from "#hooks/useSaved";
+import { useResumedField } from "#hooks/useResumed";
 import { everyStep, stepInUse } from "#photography/darkroom/nSteps";
 import { boundedTime } from "#photography/darkroom/timeSum";
 import ProfileModal from "#screens/time/profiles/ProfileModal";
@@ -20,11 +20,11 @@ import { useBaseTime } from "./useBaseTime";
 const timedSteps = ({ steps }, baseS) =>
   everyStep(steps).map((step) => (step.factor && baseS ? { ...step, ...boundedTime(baseS * step.factor) } : step));
 
-export default function AdjustView({ calculatedS, typedBase, onTypeBase }) {
+export default function AdjustView({ calculatedS }) {
   const navigation = useNavigation();
-  const base = useBaseTime(typedBase, calculatedS);
+  const base = useBaseTime(calculatedS);
   const { profiles, chosen: profile } = useDevProfiles();
-  const [lastStep, chooseStep] = useSetting("lastDevStep");
+  const [lastStep, chooseStep] = useResumedField("adjust", "step");
   const [form, setForm] = useState(null);
   const steps = profile ? timedSteps(profile, base.value) : [];
   const step = stepInUse(steps, lastStep);
@@ -32,7 +32,7 @@ export default function AdjustView({ calculatedS, typedBase, onTypeBase }) {
   return (
     <ScrollPage answer={<AdjustedResult baseS={base.value} step={step} />}>
       <Card>
-        <BaseTimeField base={base} onType={onTypeBase} />
+        <BaseTimeField base={base} onType={base.type} />
       </Card>
       {profiles.length ? (
         <Card className="gap-2 py-3">

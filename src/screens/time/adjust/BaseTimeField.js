@@ -23,7 +23,7 @@ function echoOf({ value, fromCalculator }, doubtful) {
     : `That is ${spelledTime(value)}.`;
 }
 
-/** `onType(undefined)` hands the field back to the calculator. */
+/** `onType(null)` hands the field back to the calculator. */
 export default function BaseTimeField({ base, onType }) {
   const { text, value, error, answerS } = base;
   const inMinutes = likelyMeant(base);
@@ -55,7 +55,7 @@ export default function BaseTimeField({ base, onType }) {
           icon="calculator-outline"
           title={`Use the result, ${timerText(answerS)}`}
           haptic="light"
-          onPress={() => onType(undefined)}
+          onPress={() => onType(null)}
         />
       )}
     </>

@@ -2,11 +2,11 @@ import { useState } from "react";
 import Button from "#components/Button";
 import ListRow from "#components/ListRow";
 import PickerModal from "#components/PickerModal";
-import { useSetting } from "#hooks/useSaved";
+import { useResumedField } from "#hooks/useResumed";
 import { stepsText } from "#photography/darkroom/nSteps";
 
 function ProfilePickerModal({ profiles, chosen, onForm, onClose }) {
-  const [, chooseName] = useSetting("lastDevProfileName");
+  const [, chooseId] = useResumedField("adjust", "profileId");
   const options = profiles.map(({ id, name, steps }) => ({
     id,
     title: name,
@@ -25,7 +25,7 @@ function ProfilePickerModal({ profiles, chosen, onForm, onClose }) {
       options={options}
       chosenId={chosen?.id}
       footer={<Button variant="tinted" icon="add" title="New profile" onPress={startProfile} />}
-      onPick={({ title }) => chooseName(title)}
+      onPick={({ id }) => chooseId(id)}
       onClose={onClose}
     />
   );

@@ -24,6 +24,7 @@ function Key({ symbol, onKey }) {
   return (
     <View className={joinClasses("p-[3px] min-[360px]:p-1", wide ? "w-1/2" : "w-1/4")}>
       <Touchable
+        repeats
         label={label}
         haptic="light"
         // A press in the gap between two keys still counts.

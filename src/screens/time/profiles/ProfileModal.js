@@ -6,32 +6,15 @@ import { addDevProfile, editDevProfile, removeDevProfile } from "#photography/da
 import { readNFactor } from "#photography/darkroom/inputs";
 import { everyStep } from "#photography/darkroom/nSteps";
 import { stepText } from "#photography/darkroom/words";
-import { nameField, readName } from "#utils/names";
+import { nameField } from "#utils/names";
 import { plainNumberText } from "#utils/numbers";
 import { useDevProfiles } from "./useDevProfiles";
-
-const folded = (name) => name.normalize().toLowerCase();
-
-function freeName(taken) {
-  let name = "My profile";
-  for (let copy = 2; taken.has(folded(name)); copy++) name = `My profile ${copy}`;
-  return name;
-}
 
 /** Edits all the steps of `profile`, starting at step `focusN` if given, or adds a profile. */
 export default function ProfileModal({ profile, focusN, onClose }) {
   const apply = useApply();
   const { profiles } = useDevProfiles();
-  const taken = new Set(profiles.flatMap(({ name }) => (name === profile?.name ? [] : folded(name))));
   const steps = everyStep(profile?.steps ?? []);
-
-  // Under another profile's name, these factors would replace that one's.
-  function readFreeName(text) {
-    const { value, error } = readName(text);
-    return value && value !== profile?.name && taken.has(folded(value))
-      ? { error: "Another profile has this name. Edit that one, or change this name." }
-      : { value, error };
-  }
 
   const factorFields = steps.map(({ n, factor }, index) => ({
     name: String(index),
@@ -63,10 +46,7 @@ export default function ProfileModal({ profile, focusN, onClose }) {
   return (
     <FormModal
       title={profile ? "Edit profile" : "New profile"}
-      fields={[
-        { ...nameField(profile?.name ?? freeName(taken)), read: readFreeName, selectTextOnFocus: !profile },
-        ...factorFields,
-      ]}
+      fields={[nameField("profile", profiles, { record: profile, suggested: "My profile" }), ...factorFields]}
       footer={profile && <DeleteRecordButton kind="profile" name={profile.name} onDelete={remove} />}
       onSubmit={store}
       onClose={onClose}
