@@ -22,6 +22,7 @@ export const ROUTES = [
   lazyRoute("Developer", "Developer", () => import("#screens/developer/DeveloperScreen")),
   lazyRoute("Time", "Time Calculator", () => import("#screens/time/TimeScreen")),
   lazyRoute("DevProfiles", "Development Profiles", () => import("#screens/time/DevProfilesScreen")),
+  lazyRoute("Timer", "Timer", () => import("#screens/timer/TimerScreen")),
   lazyRoute("LensSets", "Lens Sets", () => import("#screens/lensSets/LensSetsScreen")),
   lazyRoute("LensSet", "Lens Set", () => import("#screens/lensSets/LensSetScreen")),
   lazyRoute("Settings", "Settings", () => import("#screens/settings/SettingsScreen")),
