@@ -24,12 +24,12 @@ export default function GatePickerModal({
   const customFormats = useSaved((state) => state.customFormats);
   const [recentGates] = useResumedField("gear", "recentGates");
   const [adding, setAdding] = useState(false);
-  const options = [...(firstOptions ?? []), ...gateOptions(customFormats, !formatsOnly)].filter(
-    ({ gate }) => gate.formatId !== exceptFormatId,
-  );
+  const options = gateOptions(customFormats, !formatsOnly).filter(({ gate }) => gate.formatId !== exceptFormatId);
+  const chosenSet =
+    chosen?.setId && firstOptions?.find(({ gate }) => gate.setId === chosen.setId && gate.formatId === chosen.formatId);
 
   function pick(option) {
-    apply(noteRecentGate(option.gate));
+    if (!option.gate.setId) apply(noteRecentGate(option.gate));
     onPick(option.gate, option);
   }
 
@@ -45,7 +45,8 @@ export default function GatePickerModal({
         placeholder={formatsOnly ? "4×5, 645, XPan…" : "4×5, 645, Pentax 67…"}
         options={options}
         recent={recentGates.flatMap((choice) => options.filter(({ id }) => id === gateOptionId(choice)))}
-        chosenId={chosen && gateOptionId(chosen)}
+        first={firstOptions}
+        chosenId={chosenSet ? chosenSet.id : chosen && gateOptionId(chosen)}
         footer={<Button variant="tinted" icon="add" title="Add a custom format" onPress={() => setAdding(true)} />}
         onPick={pick}
         onClose={onClose}

@@ -3,8 +3,8 @@ import { gateDetailText } from "#photography/gear/gateOptions";
 import GatePickerModal from "./GatePickerModal";
 import ListRow from "./ListRow";
 
-/** Shows the chosen format or camera, and opens the picker. */
-export default function GateRow({ gate, purpose = "Format or camera", formatsOnly, inset, onPick }) {
+/** Shows the chosen format or camera, and opens the picker. `onPick` gets a gate, and the option that held it. */
+export default function GateRow({ gate, purpose = "Format or camera", formatsOnly, firstOptions, inset, onPick }) {
   const [picking, setPicking] = useState(false);
   return (
     <>
@@ -19,6 +19,7 @@ export default function GateRow({ gate, purpose = "Format or camera", formatsOnl
         <GatePickerModal
           title={purpose}
           formatsOnly={formatsOnly}
+          firstOptions={firstOptions}
           chosen={gate}
           onPick={onPick}
           onClose={() => setPicking(false)}

@@ -30,14 +30,25 @@ function lensOptions(lenses, gate) {
   );
 }
 
-/** The catalogue's lenses for a gate, those that fit first. `onPick` gets a lens. */
-export default function LensPickerModal({ gate, chosenId, onPick, onClose }) {
+const ownOptions = (lenses, gate) =>
+  lenses.map((lens) => ({
+    id: lens.id,
+    title: lensNameText(lens),
+    value: `${equivalentText(lens, gate)} mm`,
+    detail: "on 35 mm",
+    section: "Your lenses",
+    lens,
+  }));
+
+/** The user's `firstLenses`, then the catalogue's for a gate, those that fit first. `onPick` gets a lens. */
+export default function LensPickerModal({ gate, firstLenses, chosenId, onPick, onClose }) {
   const lenses = useCatalogueLenses(gate);
   const options = lensOptions(lenses ?? [], gate);
   return (
     <PickerModal
       title="Lenses"
       placeholder="Name or focal length"
+      first={ownOptions(firstLenses ?? [], gate)}
       options={options}
       chosenId={chosenId}
       onPick={({ lens }) => onPick(lens)}

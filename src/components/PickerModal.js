@@ -35,13 +35,13 @@ const searchedText = ({ title, subtitle = "", keywords }) => keywords ?? `${titl
 // Rows are reused by position, so that a key press changes their text and mounts nothing.
 const positionOf = (_, index) => String(index);
 
-function OptionList({ options, search, recent = [], chosenId, placeholder, footer, onPick }) {
+function OptionList({ options, search, first, recent = [], chosenId, placeholder, header, footer, onPick }) {
   const [query, setQuery] = useState("");
   const [typing, setTyping] = useState(false);
   const list = useRef(null);
   const shown = query.trim()
     ? search(query)
-    : [...recent.map((option) => ({ ...option, section: "Recent" })), ...options];
+    : [...first, ...recent.map((option) => ({ ...option, section: "Recent" })), ...options];
   useLayoutEffect(() => {
     if (query) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
@@ -72,6 +72,7 @@ function OptionList({ options, search, recent = [], chosenId, placeholder, foote
             onPick={onPick}
           />
         )}
+        ListHeaderComponent={header ? <View className="gap-3 pt-2">{header}</View> : null}
         ListEmptyComponent={
           query ? (
             <ThemedText className="py-8 text-center text-muted">Nothing matches. Try fewer words.</ThemedText>
@@ -85,16 +86,23 @@ function OptionList({ options, search, recent = [], chosenId, placeholder, foote
 
 /**
  * A searchable sheet, open while mounted, that closes on a choice. An option is { id, title }, with any of subtitle,
- * value, detail, section and keywords (searched in place of its title and subtitle). `recent` options come first.
+ * value, detail, section and keywords (searched in place of its title and subtitle). Above `options` come the
+ * `header`, the `first` options, and those that are `recent`.
  */
-export default function PickerModal({ title, options, onPick, onClose, ...list }) {
+export default function PickerModal({ title, first = [], options, onPick, onClose, ...list }) {
   const pick = (option) => {
     onClose();
     onPick(option);
   };
   return (
     <SheetModal tall title={title} onClose={onClose}>
-      <OptionList {...list} options={options} search={createSearch(options, searchedText)} onPick={pick} />
+      <OptionList
+        {...list}
+        first={first}
+        options={options}
+        search={createSearch([...first, ...options], searchedText)}
+        onPick={pick}
+      />
     </SheetModal>
   );
 }

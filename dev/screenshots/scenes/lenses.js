@@ -1,9 +1,8 @@
-const { pick, tap, type } = require("../../browser/drive");
+const { pick, tap } = require("../../browser/drive");
 const { LONG_NAMES, manyLenses, SAMPLE_KIT } = require("../../sampleData");
 
 const MATCH = "/conversion?mode=match&format=4x5&like=24,35,50,85";
 const COMPARE = "/conversion?mode=compare";
-const FIELD_KIT = { address: "/lens-set?id=field", stored: SAMPLE_KIT };
 
 const WORDY = {
   customFormats: [
@@ -49,34 +48,4 @@ module.exports = [
     stored: SAMPLE_KIT,
     act: inTurn("Add to a lens set"),
   },
-  { name: "sets-empty", address: "/lens-sets" },
-  { name: "sets", address: "/lens-sets", stored: SAMPLE_KIT },
-  { name: "sets-reorder", address: "/lens-sets", stored: WORDY, act: inTurn("Reorder") },
-  { name: "sets-new", address: "/lens-sets", act: inTurn("New lens set") },
-  { name: "set-empty", address: "/lens-sets", act: inTurn("New lens set", "Create set") },
-  { name: "set", ...FIELD_KIT },
-  { name: "set-long-names", address: "/lens-set?id=set0", stored: WORDY },
-  {
-    name: "set-lens-error",
-    ...FIELD_KIT,
-    act: (page) =>
-      tap(page, /^150 mm/)
-        .then(() => type(page, "Focal length", "12abc"))
-        .then(() => tap(page, "Save")),
-  },
-  {
-    name: "set-discard",
-    ...FIELD_KIT,
-    act: (page) =>
-      tap(page, "Rename")
-        .then(() => type(page, "Name", "Hills"))
-        .then(() => tap(page, "Close")),
-  },
-  { name: "set-delete", ...FIELD_KIT, act: inTurn("Delete set") },
-  { name: "set-missing", address: "/lens-set?id=gone" },
-  { name: "settings", address: "/settings" },
-  { name: "settings-long-names", address: "/settings", stored: WORDY },
-  { name: "settings-new-format", address: "/settings", act: inTurn("Add a custom format", "Save") },
-  { name: "settings-delete-format", address: "/settings", stored: WORDY, act: inTurn(/^Delete /) },
-  { name: "home-damaged-storage", address: "/", stored: { lenses: "[{" } },
 ];

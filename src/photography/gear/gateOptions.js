@@ -17,6 +17,10 @@ const NICKNAMES = new Map(
     "6x12": "612 panoramic",
     "6x17": "617 panoramic",
     "6x24": "624 panoramic",
+    "54x40": "Phase One IQ3 IQ4 Hasselblad H6D",
+    "44x33": "Fujifilm GFX Hasselblad X1D X2D 907X CFV Pentax 645D 645Z",
+    "aps-c": "Fujifilm X-T5 X-H2 X100 Nikon DX Sony",
+    "four-thirds": "Micro MFT M43 Olympus Lumix",
     "hasselblad-v": "500cm 501cm 503cw swc",
     "pentax-67": "67ii",
     "mamiya-7": "7ii",
@@ -57,13 +61,16 @@ export function gateOptions(customFormats, withCameras) {
     (section) =>
     ({ id }) =>
       optionOf(gateOf({ formatId: id }, customFormats), section);
+  const groupOptions = (...groups) =>
+    groups.flatMap((group) =>
+      FORMATS.filter((format) => format.group === group).map(formatOption(FORMAT_GROUPS[group])),
+    );
   return [
     ...customFormats.map(formatOption("Your formats")),
-    ...Object.entries(FORMAT_GROUPS).flatMap(([group, section]) =>
-      FORMATS.filter((format) => format.group === group).map(formatOption(section)),
-    ),
+    ...groupOptions("medium", "large", "35mm"),
     ...(withCameras ? CAMERAS : []).map(({ id, formatId, kind }) =>
       optionOf(gateOf({ formatId, cameraId: id }), CAMERA_SECTIONS[kind]),
     ),
+    ...groupOptions("sensor", "instant", "back"),
   ];
 }

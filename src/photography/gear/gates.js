@@ -5,6 +5,9 @@ import { FORMATS } from "./formats";
 // From 6×12 up, roll film is shot through large-format lenses.
 const PANORAMIC_FROM_MM = 112;
 
+const takesViewLenses = ({ group, sheet, widthMm, heightMm }) =>
+  group === "large" || group === "back" || Boolean(sheet) || Math.max(widthMm, heightMm) >= PANORAMIC_FROM_MM;
+
 /**
  * A gate is the image area behind a lens: a format's, or a camera's own where it differs. Its width is the long side.
  * Returns null for a format that does not exist.
@@ -26,7 +29,7 @@ export function gateOf({ formatId, cameraId }, customFormats = []) {
     group: format.group,
     widthMm,
     heightMm: Math.min(...sides),
-    takesViewLenses: camera ? camera.kind === "view" : format.group === "large" || widthMm >= PANORAMIC_FROM_MM,
+    takesViewLenses: camera ? camera.kind === "view" : takesViewLenses(format),
   };
 }
 

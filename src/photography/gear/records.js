@@ -15,12 +15,14 @@ export const lengthEntry = v.object({
 });
 
 /** The figures that a saved lens takes from the catalogue, or from a lens in another set. */
-export const lensFigures = ({ focalMm, zoomMaxMm, kind, flangeMm, circleMm, aperture }) => ({
+export const lensFigures = ({ focalMm, zoomMaxMm, kind, flangeMm, circleMm, circleAtF, sourced, aperture }) => ({
   focalMm,
   zoomMaxMm,
   kind,
   flangeMm,
   circleMm,
+  circleAtF,
+  sourced,
   aperture,
 });
 
@@ -56,6 +58,9 @@ export const GEAR_DATA = {
         kind: v.nullish(v.string()),
         flangeMm: v.nullish(storedLength),
         circleMm: v.nullish(positive),
+        // The stop at which the circle was measured, where it is not f/22.
+        circleAtF: v.nullish(positive),
+        sourced: v.nullish(v.boolean()),
         aperture: v.nullish(positive),
         pupilRatio: v.nullish(positive),
         unit: v.nullish(v.picklist(["mm", "in"])),

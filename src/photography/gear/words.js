@@ -23,5 +23,24 @@ export function sceneText(lengthsMm, unit) {
   return `${lengthsMm.map((mm) => trimmedText(mm / LENGTH_UNITS.get(shown), 1)).join(" × ")} ${shown}`;
 }
 
+const EIGHTHS = ["", ..."⅛¼⅜½⅝¾⅞"];
+
+/** Inches as they are engraved: 7¼, or 6.3 where no eighth is near. */
+export function inchesText(mm) {
+  const inches = mm / LENGTH_UNITS.get("in");
+  const eighths = Math.round(inches * 8);
+  if (Math.abs(inches - eighths / 8) > 0.01) return trimmedText(inches, 2);
+  return `${Math.floor(eighths / 8) || ""}${EIGHTHS[eighths % 8]}`;
+}
+
+/** A lens's length in its own unit: "150 mm", "18–55 mm" or "7¼ in". */
+export const focalText = (lens) => (lens.unit === "in" ? `${spanText(lens, inchesText)} in` : `${spanText(lens)} mm`);
+
+/** Whose figure a lens's circle is: "sourced" or "approximate" from the catalogue, or else "yours". */
+export function circleSourceOf({ catalogueId, edited, sourced }) {
+  if (!catalogueId || edited?.includes("circleMm")) return "yours";
+  return sourced ? "sourced" : "approximate";
+}
+
 /** "105 mm SMC Pentax 67 f/2.4", or just "105 mm". */
-export const lensNameText = (lens) => [spanText(lens), "mm", lens.label].filter(Boolean).join(" ");
+export const lensNameText = (lens) => [focalText(lens), lens.label].filter(Boolean).join(" ");
