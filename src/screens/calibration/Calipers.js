@@ -13,7 +13,16 @@ function Jaw({ at }) {
   );
 }
 
-/** Two lines, `gap` of the stage's width apart. Dragging either moves both, and `onGap` gets the new gap. */
+function Cross() {
+  return (
+    <View className="h-8 w-8 items-center justify-center rounded-full bg-black/50" style={{ pointerEvents: "none" }}>
+      <View className="absolute h-0.5 w-5 bg-white" />
+      <View className="h-5 w-0.5 bg-white" />
+    </View>
+  );
+}
+
+/** Two lines about a cross, `gap` of the stage's width apart. Dragging either moves both, and tells `onGap`. */
 export default function Calipers({ width, gap, onGap }) {
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -21,7 +30,8 @@ export default function Calipers({ width, gap, onGap }) {
     .onUpdate(({ x }) => onGap(Math.abs((2 * x) / width - 1)));
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
-      <View collapsable={false} className="absolute inset-0">
+      <View collapsable={false} className="absolute inset-0 items-center justify-center">
+        <Cross />
         <Jaw at={(width * (1 - gap)) / 2} />
         <Jaw at={(width * (1 + gap)) / 2} />
       </View>
