@@ -6,6 +6,13 @@ jest.mock("@shopify/react-native-skia", () => ({
   Skia: require("@shopify/react-native-skia/lib/commonjs/skia/web").JsiSkApi(global.CanvasKit),
 }));
 
+// Another runtime gets only the text that Babel made of a worklet and what it captured, so that is all that runs here.
+jest.mock("react-native-worklets", () => ({
+  createWorkletRuntime: () => require("node:vm").createContext(),
+  runOnRuntimeAsync: async (runtime, { __initData, __closure }, ...args) =>
+    require("node:vm").runInContext(`(${__initData.code})`, runtime).apply({ __closure }, args),
+}));
+
 beforeAll(() => require("@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb").LoadSkiaWeb());
 
 const INVERSION = [-1, 0, 0, 0, 1, 0, -1, 0, 0, 1, 0, 0, -1, 0, 1, 0, 0, 0, 1, 0];
@@ -15,12 +22,12 @@ test.each([
   ["an inversion", { matrix: INVERSION, bend: 0 }, [55, 155, 215]],
   // With a bend of a half, 1 − 2v ÷ (1 + v).
   ["a bent inversion", { matrix: INVERSION, bend: 0.5 }, [31, 111, 186]],
-])("Skia passes a JPEG through %s", (_, colour, expected) => {
+])("Skia passes a JPEG through %s, away from the app's runtime", async (_, colour, expected) => {
   const { AlphaType, ColorType, ImageFormat, Skia } = require("@shopify/react-native-skia");
   const { recolour } = require("../../src/device/recolour");
   const surface = Skia.Surface.Make(48, 32);
   surface.getCanvas().clear(Skia.Color("rgb(200, 100, 40)"));
-  const jpeg = recolour(surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, 100), colour);
+  const jpeg = await recolour(surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, 100), colour);
 
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(jpeg));
   const pixel = image.readPixels(47, 31, {
