@@ -23,6 +23,8 @@ async function addServiceWorker(folder) {
     globPatterns: ["**/*"],
     // Workbox's own list leaves out assets/node_modules, where the icon font is.
     globIgnores: ["*/index.html", "metadata.json", "sw.js"],
+    // Cached under its own address, a script is compiled once, at installation.
+    dontCacheBustURLsMatching: /[-.][\da-f]{32}\./,
     navigateFallback: "index.html",
     // An update waits until every page has closed, so that an open one keeps all of its chunks.
     skipWaiting: false,
