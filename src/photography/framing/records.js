@@ -8,7 +8,16 @@ export const framingField = v.looseObject({
   ...GATE_CHOICE,
   focalMm: v.optional(storedLength),
   lensId: v.optional(v.string()),
+  setId: v.optional(v.string()),
+  // The set's own gate at the time. When that changes, the viewfinder follows.
+  setGate: v.optional(v.looseObject(GATE_CHOICE)),
+  // The format from which taps began to go round the set's backs.
+  firstBack: v.optional(v.string()),
+  // After "Add lenses": the sets that had lenses already. The next set to get one takes over.
+  filledBefore: v.optional(v.array(v.string())),
 });
+
+export const MONO_FILTERS = ["yellow", "orange", "red", "green"];
 
 /** The measured 35 mm equivalents of one phone's rear cameras, by their ids. */
 export const calibrationsField = v.record(v.string(), rangeField(CAMERA_EQUIVALENT_LIMITS));
@@ -25,7 +34,9 @@ export const FRAMING_DATA = {
     viewfinder: {
       framing: v.nullish(framingField, null),
       mono: v.optional(v.boolean(), false),
+      filter: v.nullish(v.picklist(MONO_FILTERS), null),
       portrait: v.optional(v.boolean(), false),
+      allLenses: v.optional(v.boolean(), false),
     },
   },
 };

@@ -13,15 +13,22 @@ const holdTo = (label, open) => ({
   onAccessibilityAction: open,
 });
 
-function sourceText({ gate, set, ownsLenses }) {
-  if (gate.camera && gate.cameraId !== set?.cameraId) return gate.name;
-  return ownsLenses || set?.formatId === gate.formatId ? set.name : areaText(gate);
+function sourceText({ gate, set }) {
+  if (gate.camera && !gate.setId) return gate.name;
+  return set ? set.name : areaText(gate);
+}
+
+// Two lenses of one length are told apart by name.
+function lensText({ gate, lenses, lens, focalMm }) {
+  const twin = lens && lenses.some((other) => other.id !== lens.id && other.focalMm === lens.focalMm);
+  const likeness = lens?.kind === "fisheye" ? "fisheye" : `like ${equivalentText({ focalMm }, gate)} mm`;
+  return twin && lens.label ? `${lens.label}, ${likeness}` : likeness;
 }
 
 /** The format and the focal length. A tap moves to the next, and a hold opens the picker. */
 export default function FramingBadges({ framing }) {
   const [picking, setPicking] = useState(null);
-  const { gate, focalMm, lens } = framing;
+  const { gate, focalMm } = framing;
   const close = () => setPicking(null);
   return (
     <>
@@ -38,7 +45,7 @@ export default function FramingBadges({ framing }) {
         name="Lens"
         testID="focal-label"
         title={mmText(focalMm)}
-        subtitle={lens?.kind === "fisheye" ? "fisheye" : `like ${equivalentText({ focalMm }, gate)} mm`}
+        subtitle={lensText(framing)}
         onPress={framing.nextLens}
         {...holdTo("Choose a lens", () => setPicking("lens"))}
       />

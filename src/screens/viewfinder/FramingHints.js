@@ -1,4 +1,5 @@
 import CameraHint from "#components/camera/CameraHint";
+import { gateParams } from "#photography/gear/gates";
 
 /** Whatever keeps the frame from being the whole truth, and what to do about it. */
 export default function FramingHints({ framing, camera, plan, open }) {
@@ -10,8 +11,8 @@ export default function FramingHints({ framing, camera, plan, open }) {
 
   function addLenses() {
     framing.expectLenses();
-    if (set?.formatId === gate.formatId) open("LensSet", { id: set.id });
-    else open("LensSets");
+    if (set) open("LensSet", { id: set.id });
+    else open("LensSets", gateParams(gate));
   }
 
   if (camera.failed) return null;

@@ -35,7 +35,10 @@ function Viewfinder({ route, navigation }) {
   const { turns } = camera;
   const colour = mono ? MONO : null;
   const open = (name, params) => leave(() => navigation.navigate(name, params));
-  const editSets = () => open("LensSets");
+  function editSets() {
+    if (!framing.ownsLenses) framing.expectLenses();
+    open("LensSets");
+  }
   const viewNow = () => ({ optic: plan.optic, share: plan.share, colour, lens: { gate, focalMm, label: lens?.label } });
 
   return (

@@ -1,15 +1,25 @@
-import { useState } from "react";
-import { useDefaultGate, useGate } from "#hooks/useGate";
+import { useEffect, useState } from "react";
+import { useDefaultGate } from "#hooks/useGate";
 import { useLensSets } from "#hooks/useLensSets";
-import { useApply } from "#hooks/useSaved";
-import { useServices } from "#hooks/useServices";
-import { chosenFocal, nextFormatId, openingChoice, ownSet } from "#photography/framing/choice";
-import { choiceOf } from "#photography/gear/gates";
+import { useResumed } from "#hooks/useResumed";
+import { useApply, useSaved, useSetting } from "#hooks/useSaved";
+import { useDevices } from "#hooks/useServices";
+import {
+  askedIn,
+  followed,
+  framingOf,
+  lookAtGate,
+  lookAtNextFormat,
+  lookThrough,
+  openingFraming,
+  settleOn,
+  viewOf,
+} from "#photography/framing/choice";
 import { LENGTH_LIMITS } from "#photography/gear/lengths";
 import { cropFactor, normalFocal } from "#photography/optics/conversion";
 import { nextFocal, settledFocal } from "#photography/optics/lensFocals";
 import { usualFocalsFor } from "#photography/optics/usualFocals";
-import { editSettings, leave, together } from "#utils/changes";
+import { leave } from "#utils/changes";
 import { clamp } from "#utils/numbers";
 
 // The 35 mm equivalents between which a pinch moves.
@@ -28,65 +38,74 @@ const usualLenses = (gate) =>
     .sort((a, b) => a - b)
     .map((focalMm) => ({ focalMm }));
 
+const filledIds = (sets) => sets.filter(({ lenses }) => lenses.length).map(({ id }) => id);
+
+function useOwned() {
+  const sets = useLensSets();
+  const customFormats = useSaved((state) => state.customFormats);
+  const defaultGate = useDefaultGate();
+  const [lastLensSetId] = useSetting("lastLensSetId");
+  return { sets: sets.filter(({ gate }) => gate), customFormats, defaultGate, lastLensSetId };
+}
+
+function useView(asked, owned) {
+  const apply = useApply();
+  const [{ framing: left }] = useResumed("viewfinder", (before) => ({
+    framing: openingFraming(asked, before.framing, owned),
+  }));
+  const framing = followed(left, owned.sets);
+  const view = viewOf(framing, owned);
+  useEffect(() => {
+    if (framing !== left) apply(settleOn(framing));
+  }, [apply, framing, left]);
+  return [view, framing];
+}
+
 /** The format, lens set and focal length being looked through, and every way to change them. No set is ever edited. */
 export function useFraming(params) {
-  const { saved, devices } = useServices();
+  const { haptics } = useDevices();
   const apply = useApply();
-  const sets = useLensSets();
-  const defaultGate = useDefaultGate();
-  const [made, setChoice] = useState(() => openingChoice(params, sets, saved.getState()));
+  const owned = useOwned();
+  const [asked, setAsked] = useState(() => askedIn(params, owned));
+  const [view, framing] = useView(asked, owned);
   const [pinchScale, setPinchScale] = useState(null);
 
-  const filled = sets.filter((each) => each.gate && each.lenses.length);
-  const added = made.filledBefore && filled.find(({ id }) => !made.filledBefore.includes(id));
-  const choice = added ? { ...choiceOf(added), setId: added.id } : made;
-  const gate = useGate(choice) ?? ownSet(sets, defaultGate)?.gate ?? defaultGate;
-  const chosenSet = sets.find(({ id }) => id === choice.setId);
-  const set = chosenSet?.lenses.length || chosenSet?.formatId === gate.formatId ? chosenSet : ownSet(sets, gate);
-  const owned = set?.lenses ?? [];
-  const lenses = owned.length ? owned : usualLenses(gate);
-  const focal = chosenFocal(choice, owned, gate);
+  const { gate, set, focal } = view;
+  const ownsLenses = Boolean(set?.lenses.length);
+  const lenses = ownsLenses ? set.lenses : usualLenses(gate);
   const exactMm = pinchScale ? pinched(focal.focalMm, pinchScale, gate) : focal.focalMm;
 
-  function choose(nextGate, nextSet, { focalMm, lensId } = {}) {
-    const framing = { ...choiceOf(nextGate), focalMm: focalMm && Math.min(focalMm, LENGTH_LIMITS.max), lensId };
-    setChoice({ ...framing, setId: nextSet?.id });
-    apply(together(leave("viewfinder", { framing }), editSettings({ lastLensSetId: nextSet?.id ?? null })));
+  function choose(change) {
+    setAsked(null);
+    apply(change);
   }
 
-  function chooseGate(nextGate, own = ownSet(sets, nextGate)) {
-    if (own && own !== set) choose(nextGate, own);
-    else choose(nextGate, set, owned.length ? focal : undefined);
-  }
+  const keep = (next) => choose(leave("viewfinder", { framing: next }));
+  const chooseFocal = (next) => keep(framingOf({ gate, set, focal: next }));
 
   return {
     gate,
     set,
-    hasSets: sets.some((each) => each.gate),
+    hasSets: owned.sets.length > 0,
     lenses,
-    ownsLenses: owned.length > 0,
-    lens: pinchScale ? undefined : owned.find(({ id }) => id === focal.lensId),
+    ownsLenses,
+    lens: pinchScale ? undefined : set?.lenses.find(({ id }) => id === focal.lensId),
     // The picture follows a pinch exactly, and the label in whole millimetres.
     exactMm,
     focalMm: pinchScale ? Math.round(exactMm) : exactMm,
-    problem: choice.problem,
-    chooseGate,
-    chooseSet: (nextSet) => choose(nextSet.gate, nextSet),
-    chooseFocal: (next) => choose(gate, set, next),
-    nextLens: () => choose(gate, set, nextFocal(lenses, focal)),
-    nextFormat() {
-      const format = { formatId: nextFormatId(gate.formatId, sets, saved.getState().customFormats) };
-      const own = set?.formatId === format.formatId ? set : ownSet(sets, format);
-      chooseGate(own?.gate ?? format, own);
-    },
-    // Whichever set gets its first lens next takes over, whatever its format.
-    expectLenses: () => setChoice({ ...choice, filledBefore: filled.map(({ id }) => id) }),
+    problem: asked?.problem,
+    chooseGate: (next) => choose(lookAtGate(next, view, owned)),
+    chooseSet: (next) => choose(lookThrough({ gate: next.gate, set: next })),
+    chooseFocal,
+    nextLens: () => chooseFocal(nextFocal(lenses, focal)),
+    nextFormat: () => choose(lookAtNextFormat(view, framing?.firstBack, owned)),
+    expectLenses: () => keep({ ...framingOf({ gate, set, focal: framing }), filledBefore: filledIds(owned.sets) }),
     pinch: setPinchScale,
     endPinch(scale) {
-      const settled = settledFocal(owned, pinched(focal.focalMm, scale, gate));
-      if (settled.lensId) devices.haptics.light();
+      const settled = settledFocal(set?.lenses ?? [], pinched(focal.focalMm, scale, gate));
+      if (settled.lensId) haptics.light();
       setPinchScale(null);
-      choose(gate, set, settled);
+      chooseFocal(settled);
     },
   };
 }
