@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { control, field, openApp, pick, restartApp, result, tap, type } from "../support/driveApp";
+import { control, field, keyIn, openApp, pick, restartApp, result, tap, type } from "../support/driveApp";
 
 const pickGate = (query, row) => pick(/^Format or camera/, query, row);
 const headline = () => ["equivalent", "crop-factor", "angle-diagonal"].map(result);
@@ -90,4 +90,57 @@ test("a screen opened by address goes back to Home, which shows the last answer"
   await openApp("/conversion?format=4x5&focal=150");
   await tap("Back");
   expect(screen.getByText("150 mm on 4×5 frames like 42 mm")).toBeOnTheScreen();
+});
+
+test.each(["f=150", "150/5.6", "15 cm", "150,0", "150 mm f/5.6", "5.9 in"])("%s can be keyed in", async (text) => {
+  await openApp("/conversion?format=4x5&focal=90");
+  await keyIn("Focal length", text);
+  expect(result("equivalent")).toBe("42 mm");
+});
+
+describe("after 12 in on 8×10", () => {
+  beforeEach(async () => {
+    await openApp("/conversion?format=8x10");
+    await type("Focal length", "12");
+    await tap("in");
+  });
+
+  test("a metric camera's lenses are in millimetres", async () => {
+    await pickGate("Pentax 67", /^Pentax 67/);
+    expect(field("Focal length")).toHaveDisplayValue("304.8");
+    await tap(/^105 mm/);
+    expect(field("Focal length")).toHaveDisplayValue("105");
+    await type("Focal length", "55");
+    expect(result("equivalent")).toBe("27 mm");
+  });
+
+  test("check 3 takes no more taps", async () => {
+    await pickGate("6x6", /^6×6$/);
+    await type("Focal length", "80");
+    expect(result("equivalent")).toBe("44 mm");
+  });
+
+  test("another sheet format keeps the inches", async () => {
+    await pickGate("4x5", /^4×5 in$/);
+    expect(field("Focal length")).toHaveDisplayValue("12");
+    expect(result("equivalent")).toBe("86 mm");
+  });
+});
+
+test("a camera with a fixed lens brings that lens", async () => {
+  await openApp("/conversion?format=4x5&focal=150");
+  await pickGate("yashica", /^Yashica Mat/);
+  expect(field("Focal length")).toHaveDisplayValue("80");
+  expect(control(/^80 mm Yashinon/)).toBeChecked();
+  expect(result("equivalent")).toBe("44 mm");
+});
+
+test.each([
+  [/^55–100 mm/, "55–100 mm zoom on 6×7 frames like 27–49 mm"],
+  [/Fisheye/, "35 mm fisheye on 6×7 is like a fisheye of 17 mm"],
+])("Home shows %s as what it is", async (lens, words) => {
+  const devices = await openApp("/conversion?format=6x7&camera=pentax-67");
+  await tap(lens);
+  await restartApp("/", devices);
+  expect(screen.getByText(words)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { openApp, pick, result, tap, type } from "../support/driveApp";
+import { field, keyIn, openApp, pick, restartApp, result, tap, type } from "../support/driveApp";
 
 const FIELD_LENS = "/conversion?format=4x5&focal=150";
 
@@ -62,4 +62,36 @@ test("one tap carries a close focus to Bellows, with a telephoto's optical exten
   await tap("Work out the exposure");
   // 40 mm past its 260 mm flange distance: (440 ÷ 400)².
   expect(result("exposure-factor")).toBe("×1.21");
+});
+
+test.each([
+  [
+    "Aperture and close focus",
+    "Aperture",
+    "equivalent-aperture",
+    { "16 1/2": "f/5.4", "f.8": "f/2.3", "5,6": "f/1.6" },
+  ],
+  ["Aperture and close focus", "Bellows extension", "close-equivalent", { "22,5 cm": "64 mm", "8 7/8 in": "64 mm" }],
+  ["What it takes in", "Distance", "scene-size", { "5' 6\"": "1.2 × 1 m", "30 ft": "7.2 × 5.7 m" }],
+])("in %s, each spelling of %s can be keyed in", async (panel, label, testID, answers) => {
+  await openApp(FIELD_LENS);
+  await tap(panel);
+  for (const [text, answer] of Object.entries(answers)) {
+    await keyIn(label, text);
+    expect(result(testID)).toBe(answer);
+  }
+});
+
+test("a panel keeps its text when folded or left, and its unit follows the focal length's", async () => {
+  const devices = await openApp(FIELD_LENS);
+  await tap("Aperture and close focus");
+  await type("Aperture", "45x");
+  await type("Bellows extension", "225");
+  await tap("Aperture and close focus");
+  await tap("in");
+  await restartApp("/conversion", devices);
+  await tap("Aperture and close focus");
+  expect(field("Aperture")).toHaveDisplayValue("45x");
+  expect(field("Bellows extension")).toHaveDisplayValue("8.86");
+  expect(result("close-equivalent")).toBe("64 mm");
 });

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { manyLenses, SAMPLE_KIT } from "../../dev/sampleData";
-import { control, openApp, pick, results, tap, type } from "../support/driveApp";
+import { control, keyIn, openApp, pick, restartApp, results, tap, type } from "../support/driveApp";
+
+const MATCH = "/conversion?mode=match";
 
 const exact = () => results("match-exact").join(", ");
 
@@ -53,10 +55,72 @@ test("one lens that serves two focal lengths is saved once, on its camera's gate
   expect(storage.read("lenses")).toMatchObject([{ focalMm: 80 }]);
 });
 
-test("a bad focal length in the address, and too many, are refused in words", async () => {
-  await openApp("/conversion?mode=match&format=4x5&like=24,0", { stored: manyLenses(30, 1) });
-  expect(screen.getByText(/Lens 2 in the link: Focal length must be between/)).toBeOnTheScreen();
+test.each([
+  ["24,0", /Lens 2 in the link: Focal length must be between/],
+  [Array.from({ length: 61 }, (_, index) => 20 + index).join(), /60 focal lengths at a time/],
+])("a bad focal length in the address, or too many, are refused in words (%#)", async (like, message) => {
+  await openApp(`/conversion?mode=match&format=4x5&like=${like}`);
+  expect(screen.getByText(message)).toBeOnTheScreen();
   expect(exact()).toBe("");
-  await pick(/^From/, "kit", "Kit 1");
-  expect(screen.getByText(/24 focal lengths at a time/)).toBeOnTheScreen();
+});
+
+test("a set of 30 lenses is matched whole", async () => {
+  await openApp(MATCH, { stored: manyLenses(30, 1) });
+  await pick(/^From/, "kit", /^Kit 1/);
+  expect(results("match-exact")).toHaveLength(30);
+});
+
+describe("nothing that was chosen is dropped", () => {
+  test("ticks survive Compare, Back and a restart", async () => {
+    const devices = await openApp(MATCH);
+    await tap(/^80 mm Schneider/);
+    await tap(/^125 mm \w/);
+    await tap("Compare");
+    await tap("Match");
+    expect(control(/^125 mm \w/)).not.toBeChecked();
+    await tap("Back");
+    await restartApp(MATCH, devices);
+    await tap("Save 3 lenses as a set");
+    expect(devices.storage.read("lenses").map(({ focalMm }) => focalMm)).toEqual([80, 180, 300]);
+  });
+
+  test("From's set is remembered, and picking it again keeps the liked lengths", async () => {
+    const devices = await openApp(MATCH, { stored: SAMPLE_KIT });
+    await pick(/^From/, "hasselblad", /2 lenses/);
+    await tap("50 mm");
+    await restartApp(MATCH, devices);
+    await pick("From: Hasselblad", "hasselblad", /2 lenses/);
+    expect(exact()).toBe("155 mm");
+  });
+
+  test("picking 35 mm again keeps them too, a typed one included", async () => {
+    await openApp(MATCH);
+    await tap("24 mm");
+    await tap("Other");
+    await keyIn("Focal length", "f=40");
+    await tap("Match it");
+    await pick(/^From/, "135", /^35 mm$/);
+    expect(exact()).toBe("124 mm, 141 mm, 177 mm, 301 mm");
+  });
+
+  test("To is Match's own, and leaves Convert's camera alone", async () => {
+    const devices = await openApp("/conversion?format=6x7&camera=pentax-67&focal=105");
+    await tap("Match");
+    await pick("To: 4×5 in", "8x10", /^8×10 in$/);
+    await tap("Convert");
+    expect(control("Format or camera: Pentax 67")).toBeOnTheScreen();
+    await restartApp(`${MATCH}&format=5x7`, devices);
+    await tap("Convert");
+    expect(control("Format or camera: Pentax 67")).toBeOnTheScreen();
+  });
+
+  test("a set or a format that has gone falls back quietly", async () => {
+    const match = { from: { formatId: "gone" }, to: { formatId: "8x10", setId: "gone" }, liked: [400] };
+    await openApp(MATCH, { stored: { "left.match": match, "left.conversion": { gate: { formatId: "gone" } } } });
+    ["From: 35 mm", "To: 8×10 in"].forEach((name) => expect(control(name)).toBeOnTheScreen());
+    expect(results("match-exact")).toHaveLength(4);
+    await tap("Convert");
+    expect(control("Format or camera: 4×5 in")).toBeOnTheScreen();
+    expect(screen.queryByRole("alert")).toBeNull();
+  });
 });

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { control, field, openApp, pick, tap, type } from "../../dev/browser/drive";
+import { control, doubleTap, field, openApp, pick, tap, type } from "../../dev/browser/drive";
 import { manyLenses } from "../../dev/sampleData";
 import { test } from "./guardedTest";
 
@@ -36,6 +36,18 @@ test("a four-lens 4×5 kit is matched and saved in three taps from a fresh insta
   await page.goto("/lens-sets");
   await expect(control(page, /^4×5 kit/)).toContainText("90, 125, 180, 300 mm");
 });
+
+for (const gapMs of [120, 250]) {
+  test(`a double tap on Match's Save, ${gapMs} ms apart, saves once and opens nothing`, async ({ page }) => {
+    await openApp(page, "/conversion?mode=match");
+    await doubleTap(page, "Save 4 lenses as a set", gapMs);
+    await expect(page.getByText("Saved as 4×5 kit")).toBeVisible();
+    await page.waitForTimeout(500);
+    await expect(page.getByTestId("compare-list")).toBeVisible();
+    await expect(page).toHaveURL(/conversion/);
+    expect(await page.evaluate(() => JSON.parse(localStorage.getItem("lensSets")))).toHaveLength(1);
+  });
+}
 
 test("typing in the middle of a sheet's field keeps the caret", async ({ page }) => {
   await openApp(page, "/lens-sets");

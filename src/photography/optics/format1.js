@@ -2,6 +2,7 @@ import * as v from "valibot";
 import { choiceOf } from "#photography/gear/gates";
 import { GATE_CHOICE, storedLength } from "#photography/gear/records";
 import { leave } from "#utils/changes";
+import { traitsOf } from "./lensChoice";
 
 export const MOVED = {
   lastConversion: v.looseObject({
@@ -14,9 +15,12 @@ export const MOVED = {
 
 const oldIdOf = ({ system = "View", focalMm, label }) => `${system}: ${focalMm} ${label}`;
 
-export const migration = ({ lastConversion: last }, { lenses }) =>
-  leave("conversion", {
+export function migration({ lastConversion: last }, { lenses }) {
+  const lens = lenses.find((listed) => oldIdOf(listed) === last?.lensId);
+  return leave("conversion", {
     gate: last && choiceOf(last),
     focal: last?.focalMm && { mm: last.focalMm, unit: last.unit },
-    lensId: lenses.find((lens) => oldIdOf(lens) === last?.lensId)?.id,
+    lensId: lens?.id,
+    lensTraits: lens ? traitsOf(lens) : null,
   });
+}

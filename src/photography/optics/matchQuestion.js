@@ -1,59 +1,81 @@
 import { FULL_FRAME } from "#photography/gear/formats";
+import { choiceInAddress } from "#photography/gear/gates";
 import { readFocal } from "#photography/gear/lengths";
 import { paramText } from "#utils/addressParams";
+import { gearChoiceOf, sameGear } from "./lensChoice";
 import { focalsOf } from "./lensFocals";
 import { standardFocalFor, usualFocalsFor } from "./usualFocals";
 
-// A question is { from, liked, offered }: a gate's choice, the focal lengths liked on it, and those shown as chips.
+// How each choice changes where Match is left: see records.js for the fields.
 
-const MAX_LIKED = 24;
+const MAX_LIKED = 60;
 
 const TOO_MANY = `Match takes ${MAX_LIKED} focal lengths at a time.`;
 
+const CLASSIC = { liked: [24, 35, 50, 85], offered: [20, 24, 28, 35, 50, 85, 105, 135, 200] };
+
 const ascending = (focals) => [...new Set(focals)].sort((a, b) => a - b);
 
-const CLASSIC = {
-  from: { formatId: FULL_FRAME.id },
-  liked: [24, 35, 50, 85],
-  offered: [20, 24, 28, 35, 50, 85, 105, 135, 200],
-};
+function ownFocals(gate, set) {
+  const straight = set?.lenses.filter(({ kind }) => kind !== "fisheye") ?? [];
+  const focals = [...new Set(straight.flatMap(focalsOf).map(({ focalMm }) => focalMm))];
+  if (focals.length > MAX_LIKED)
+    return { liked: focals.slice(0, MAX_LIKED), note: `${TOO_MANY} These are the first in the set.` };
+  if (focals.length) return { liked: focals };
+  return gate.formatId === FULL_FRAME.id ? CLASSIC : { liked: [standardFocalFor(gate)], offered: usualFocalsFor(gate) };
+}
 
-/** The question with other focal lengths liked, or unchanged with an `error` when they are too many. */
-export function liking(question, focals) {
+/** The focal lengths `liked` on a gate or a set, those `offered` as chips, and any `note` about them. */
+export function focalsAsked({ liked, added }, gate, set) {
+  const own = ownFocals(gate, set);
+  return {
+    liked: ascending(liked ?? own.liked),
+    offered: ascending([own.offered ?? [], own.liked, liked ?? [], added].flat()),
+    note: own.note,
+  };
+}
+
+/** These focal lengths as the `liked` ones, or an `error` when they are too many. */
+export function liking(focals) {
   const liked = ascending(focals);
-  if (liked.length > MAX_LIKED) return { ...question, error: TOO_MANY };
-  return { ...question, liked, offered: ascending([...question.offered, ...liked]), error: undefined };
+  return liked.length > MAX_LIKED ? { error: TOO_MANY } : { liked };
 }
 
-export function toggling(question, focal) {
-  const { liked } = question;
-  return liking(question, liked.includes(focal) ? liked.filter((other) => other !== focal) : [...liked, focal]);
-}
+/** A typed focal length keeps its chip when it is no longer liked. */
+export const withAdded = (added, focalMm) => [...new Set([...added, focalMm])].slice(-MAX_LIKED);
 
-export const questionFromGate = (gate) =>
-  gate.formatId === FULL_FRAME.id
-    ? CLASSIC
-    : { from: gate, liked: [standardFocalFor(gate)], offered: usualFocalsFor(gate) };
+export const OWN_FOCALS = { liked: null, added: [] };
 
-export function questionFromSet({ gate, name, lenses }) {
-  const focals = lenses
-    .filter(({ kind }) => kind !== "fisheye")
-    .flatMap(focalsOf)
-    .map(({ focalMm }) => focalMm);
-  return liking({ from: gate, setName: name, liked: [], offered: [] }, focals);
-}
+/** Another From brings its own focal lengths, and the same one keeps those that are liked. */
+export const choosingFrom = (from, next) => ({ from: gearChoiceOf(next), ...(!sameGear(from, next) && OWN_FOCALS) });
 
-export function questionInAddress(params) {
+/** The focal lengths that an address lists, as { liked }, with an `error` and none liked if one is bad. */
+export function likedInAddress(params) {
   const like = paramText(params?.like);
-  if (like === undefined) return CLASSIC;
-  const none = { ...CLASSIC, liked: [] };
+  if (like === undefined) return {};
   const texts = like.split(",", MAX_LIKED + 1);
-  if (texts.length > MAX_LIKED) return { ...none, error: TOO_MANY };
+  if (texts.length > MAX_LIKED) return { liked: [], error: TOO_MANY };
   const readings = texts.map((text) => readFocal(text));
   const bad = readings.findIndex(({ error }) => error);
-  if (bad >= 0) return { ...none, error: `Lens ${bad + 1} in the link: ${readings[bad].error}` };
-  return liking(
-    none,
-    readings.flatMap(({ value }) => value ?? []),
-  );
+  if (bad >= 0) return { liked: [], error: `Lens ${bad + 1} in the link: ${readings[bad].error}` };
+  return liking(readings.flatMap(({ value }) => value ?? []));
+}
+
+/** The fields that an address replaces. Its focal lengths are on 35 mm unless it says otherwise. */
+export function questionInAddress(params, left) {
+  const { liked } = likedInAddress(params);
+  const formatId = paramText(params?.from) || (liked && FULL_FRAME.id);
+  return {
+    ...(params?.format && { to: choiceInAddress(params) }),
+    ...(formatId && choosingFrom(left.from, { formatId })),
+    ...(liked && { liked, added: liked }),
+  };
+}
+
+const gearKey = ({ formatId, cameraId, setId }) => [formatId, cameraId, setId].join(" ");
+
+/** The ticks that were made for this From and To, or none. */
+export function ticksFor(ticks, from, to) {
+  const question = to ? `${gearKey(from)} to ${gearKey(to)}` : "";
+  return ticks?.question === question ? ticks : { question, lensIds: {} };
 }

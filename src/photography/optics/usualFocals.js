@@ -27,7 +27,7 @@ const SPREAD = [0.5, 0.62, 0.8, 1, 1.4, 2];
 /** How far apart two lengths look: by ratio, whichever is larger. */
 export const ratioGap = (a, b) => Math.abs(Math.log(a / b));
 
-const nearestFocal = (focals, targetMm) =>
+export const nearestFocal = (focals, targetMm) =>
   focals.reduce((best, focal) => (ratioGap(focal, targetMm) < ratioGap(best, targetMm) ? focal : best));
 
 export const usualFocalsFor = (gate) =>
@@ -35,5 +35,18 @@ export const usualFocalsFor = (gate) =>
     ? USUAL_FOCALS[gate.formatId]
     : [...new Set(SPREAD.map((share) => nearestFocal(COMMON_FOCALS, share * extentOf(gate))))];
 
-/** The usual lens nearest to the diagonal. */
-export const standardFocalFor = (gate) => nearestFocal(usualFocalsFor(gate), extentOf(gate));
+// The lens of each camera that takes no other. The rest of its line-up came on other bodies.
+const FIXED_LENSES = new Map([
+  ["fuji-ga645", 60],
+  ["fuji-gf670", 80],
+  ["fuji-gw690-gsw690", 90],
+  ["plaubel-makina-67", 80],
+  ["rolleiflex-tlr", 80],
+  ["yashica-mat-124g", 80],
+]);
+
+export const hasFixedLens = (gate) => FIXED_LENSES.has(gate.cameraId);
+
+/** A camera's fixed lens, or else the usual lens nearest to the diagonal. */
+export const standardFocalFor = (gate) =>
+  FIXED_LENSES.get(gate.cameraId) ?? nearestFocal(usualFocalsFor(gate), extentOf(gate));

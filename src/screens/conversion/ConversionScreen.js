@@ -4,7 +4,6 @@ import IconButton from "#components/IconButton";
 import PageColumn from "#components/PageColumn";
 import ScreenFrame from "#components/ScreenFrame";
 import Segments from "#components/Segments";
-import { questionInAddress } from "#photography/optics/matchQuestion";
 import CompareView from "./compare/CompareView";
 import ConvertView from "./convert/ConvertView";
 import { useLensChoice } from "./useLensChoice";
@@ -19,10 +18,14 @@ const MODES = [
 ];
 
 export default function ConversionScreen({ route: { params } }) {
-  const choice = useLensChoice(params);
-  const [mode, setMode] = useState(MODES.find(({ value }) => value === params?.mode)?.value ?? "convert");
+  const choice = useLensChoice(params?.mode === "match" ? undefined : params);
+  // The address is for the view that it opens, and only the first time.
+  const [{ mode, address }, setView] = useState({
+    mode: MODES.find(({ value }) => value === params?.mode)?.value ?? "convert",
+    address: params,
+  });
+  const setMode = (next) => setView({ mode: next });
   const [basis, setBasis] = useState("diagonal");
-  const [question, setQuestion] = useState(() => questionInAddress(params));
   const [explaining, setExplaining] = useState(false);
   const shared = { basis, onBasis: setBasis, onMode: setMode };
   return (
@@ -41,15 +44,7 @@ export default function ConversionScreen({ route: { params } }) {
         <Segments tabs label="Mode" options={MODES} value={mode} onChange={setMode} />
       </PageColumn>
       {mode === "convert" && <ConvertView {...shared} choice={choice} />}
-      {mode === "match" && (
-        <MatchView
-          {...shared}
-          gate={choice.gate}
-          onGate={choice.chooseGate}
-          question={question}
-          onQuestion={setQuestion}
-        />
-      )}
+      {mode === "match" && <MatchView {...shared} address={address} />}
       {mode === "compare" && <CompareView {...shared} />}
       {explaining && <FormulasModal gate={choice.gate} onClose={() => setExplaining(false)} />}
     </ScreenFrame>

@@ -1,35 +1,48 @@
 import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
-import { useDefaultGate, useGate } from "#hooks/useGate";
+import { useGearOrDefault } from "#hooks/useChosenGear";
+import { useDefaultGate } from "#hooks/useGate";
 import { useResumed } from "#hooks/useResumed";
-import { choiceInAddress, choiceOf } from "#photography/gear/gates";
-import { entryInAddress, lengthInput, readFocal } from "#photography/gear/lengths";
-import { standardFocalFor } from "#photography/optics/usualFocals";
-import { paramText } from "#utils/addressParams";
+import { useSaved } from "#hooks/useSaved";
+import { lengthInput, readFocal } from "#photography/gear/lengths";
+import {
+  choosingLens,
+  gearChoiceOf,
+  lensAfterMove,
+  lensInAddress,
+  rememberedLens,
+} from "#photography/optics/lensChoice";
+import { hasFixedLens, standardFocalFor } from "#photography/optics/usualFocals";
 
-const inAddress = (params) => ({
-  ...(params?.format != null && { gate: choiceInAddress(params), focal: null, lensId: null }),
-  ...(params?.focal != null && { focal: entryInAddress(paramText(params.focal)), lensId: null }),
-});
+const listedLens = (catalogue, gate, lensId, focalMm) =>
+  catalogue?.find((lens) => (lensId ? lens.id === lensId : hasFixedLens(gate) && lens.focalMm === focalMm));
 
 /** The gate and lens being converted: from the address, else the last visit, else the default format. */
-export function useLensChoice(params) {
-  const [left, edit] = useResumed("conversion", () => inAddress(params));
-  const defaultGate = useDefaultGate();
-  const choice = left.gate ?? choiceOf(defaultGate);
-  const gate = useGate(choice);
+export function useLensChoice(address) {
+  const [left, edit] = useResumed("conversion", () => lensInAddress(address));
   const { lensId } = left;
-  const catalogue = useCatalogueLenses(gate && (gate.camera || lensId) ? gate : null);
+  const { gate, set } = useGearOrDefault(left.gate, address);
+  const defaultGate = useDefaultGate();
+  const owned = useSaved((state) => lensId && state.lenses.find(({ id }) => id === lensId));
+  const catalogue = useCatalogueLenses(gate?.camera?.kind === "roll" || (lensId && !owned) ? gate : null);
 
-  const entry = left.focal ?? { mm: standardFocalFor(gate ?? defaultGate), unit: "mm" };
-  const focal = lengthInput(readFocal, entry, (next) => edit({ gate: choice, focal: next, lensId: next.mm && lensId }));
-  // A remembered zoom or fisheye must not read as a plain lens while the catalogue loads.
-  const known = gate && focal.value && (!lensId || catalogue);
+  const unit = left.focal?.unit ?? "mm";
+  const entry = owned
+    ? { mm: owned.focalMm, unit }
+    : (left.focal ?? { mm: standardFocalFor(gate ?? defaultGate), unit });
+  const onGate = gate ? { gate: gearChoiceOf(gate) } : {};
+  const focal = lengthInput(readFocal, entry, (next) =>
+    edit({ ...onGate, focal: next, lensId: next.mm ? lensId : null }),
+  );
+  const lens =
+    gate && (owned ?? listedLens(catalogue, gate, lensId, focal.value) ?? rememberedLens({ ...left, focal: entry }));
   return {
     gate,
-    lens: known ? (catalogue?.find(({ id }) => id === lensId) ?? { focalMm: focal.value }) : null,
+    set,
+    lens,
     focal,
     catalogue,
-    chooseGate: (chosen) => edit({ gate: choiceOf(chosen), focal: entry }),
-    chooseLens: (chosen) => edit({ gate: choice, lensId: chosen.id, focal: { unit: entry.unit, mm: chosen.focalMm } }),
+    chooseGate: (next, option) =>
+      edit({ gate: gearChoiceOf(next), ...lensAfterMove({ gate, lens, entry }, next, option?.set) }),
+    chooseLens: (next) => edit({ ...onGate, ...choosingLens(next, unit) }),
   };
 }

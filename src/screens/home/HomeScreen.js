@@ -3,40 +3,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import IconButton from "#components/IconButton";
 import StorageNotice from "#components/StorageNotice";
 import ThemedText from "#components/ThemedText";
-import { useGate } from "#hooks/useGate";
 import { useLensSets } from "#hooks/useLensSets";
 import { usePageScrolling } from "#hooks/usePageScrolling";
-import { useResumed } from "#hooks/useResumed";
-import { lengthInput, readFocal } from "#photography/gear/lengths";
-import { lensCountText, mmText } from "#photography/gear/words";
-import { equivalentText } from "#photography/optics/conversion";
+import { lensCountText } from "#photography/gear/words";
 import { countText } from "#utils/numbers";
+import ConversionTile from "./ConversionTile";
 import { TOOLS } from "./tools";
 import ToolTile from "./ToolTile";
 
 // Below this width for the text size, a title no longer fits half a row.
 const TWO_COLUMN_WIDTH = 280;
-
-function ConversionTile() {
-  const [left] = useResumed("conversion");
-  const gate = useGate(left.gate ?? {});
-  const last = { focalMm: left.focal && lengthInput(readFocal, left.focal).value };
-  const subtitle =
-    gate && last.focalMm
-      ? `${mmText(last.focalMm)} on ${gate.shortName} frames like ${equivalentText(last, gate)}\u00a0mm`
-      : "What any lens is in 35\u00a0mm terms";
-  return (
-    <ToolTile
-      wide
-      lead
-      route="Conversion"
-      title="35 mm Conversion"
-      subtitle={subtitle}
-      icon="conversion"
-      tone="accent"
-    />
-  );
-}
 
 function LensSetsTile() {
   const sets = useLensSets();

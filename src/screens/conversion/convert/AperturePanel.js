@@ -1,12 +1,12 @@
-import { useState } from "react";
 import Field from "#components/Field";
+import { useResumedField } from "#hooks/useResumed";
 import { apertureText, readAperture } from "#photography/gear/apertures";
 import { equivalentAperture } from "#photography/optics/closeFocus";
 import PanelAnswer from "./PanelAnswer";
 
 export default function AperturePanel({ gate }) {
-  const [text, setText] = useState("22");
-  const { value, error } = readAperture(text);
+  const [text, setText] = useResumedField("conversionPanels", "aperture");
+  const { value, error, offers } = readAperture(text);
   const equivalent = value && equivalentAperture(value, gate);
   return (
     <>
@@ -16,7 +16,7 @@ export default function AperturePanel({ gate }) {
         value={value && apertureText(equivalent)}
         note="On 35 mm. Exposure does not change: meter for the aperture that you set."
       />
-      <Field label="Aperture" unit="f-number" value={text} error={error} onChangeText={setText} />
+      <Field label="Aperture" unit="f-number" value={text} error={error} offers={offers} onChangeText={setText} />
     </>
   );
 }

@@ -1,19 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { View } from "react-native";
 import Button from "#components/Button";
 import LengthField from "#components/LengthField";
 import { bellowsDraw } from "#photography/exposure/bellows";
-import { lengthFieldText, lengthInput, readExtension } from "#photography/gear/lengths";
+import { lengthFieldText, readExtension } from "#photography/gear/lengths";
 import { imageDistance, measuringHint, tooShortText } from "#photography/optics/closeFocus";
 import { equivalentText } from "#photography/optics/conversion";
 import { trimmedText } from "#utils/numbers";
 import PanelAnswer from "./PanelAnswer";
+import { usePanelLength } from "./usePanelLength";
 
 export default function CloseFocusPanel({ gate, lens, unit }) {
   const navigation = useNavigation();
-  const [entry, setEntry] = useState({ unit });
-  const draw = lengthInput(readExtension, entry, setEntry);
+  const draw = usePanelLength("extension", readExtension, unit);
   const measured = Boolean(lens && draw.value);
   const imageMm = measured && imageDistance(lens, draw.value);
   const focuses = measured && Boolean(bellowsDraw(lens, draw.value).factor);

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import Field from "#components/Field";
 import UnitSegments from "#components/UnitSegments";
 import { useResumedField } from "#hooks/useResumed";
@@ -9,7 +8,7 @@ import PanelAnswer from "./PanelAnswer";
 
 export default function ScenePanel({ gate, lens }) {
   const [unit, setUnit] = useResumedField("gear", "distanceUnit");
-  const [text, setText] = useState("10");
+  const [text, setText] = useResumedField("conversionPanels", "distance");
   const distance = readDistance(text, "Distance", unit);
   const scene = lens && distance.value && sceneSize(lens.focalMm, gate, distance.value);
   const tooClose = lens && distance.value && !scene;
@@ -26,6 +25,7 @@ export default function ScenePanel({ gate, lens }) {
         hint="From the lens to the subject."
         value={text}
         error={tooClose ? "A lens cannot focus at or inside its own focal length." : distance.error}
+        offers={distance.offers}
         onChangeText={setText}
         beside={<UnitSegments label="Distance unit" units={["m", "ft"]} value={unit} onChange={setUnit} />}
       />

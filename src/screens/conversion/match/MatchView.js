@@ -3,7 +3,6 @@ import { FlatList, View } from "react-native";
 import ActionBar from "#components/ActionBar";
 import Button from "#components/Button";
 import PinnedAnswer from "#components/PinnedAnswer";
-import { useGate } from "#hooks/useGate";
 import { usePageScrolling } from "#hooks/usePageScrolling";
 import { useApply, useSaved } from "#hooks/useSaved";
 import { addLensSet, freeSetName } from "#photography/gear/lensChanges";
@@ -13,15 +12,17 @@ import ExactResult from "./ExactResult";
 import NearLensesCard from "./NearLensesCard";
 import QuestionCard from "./QuestionCard";
 import { useMatches } from "./useMatches";
+import { useQuestion } from "./useQuestion";
 
-export default function MatchView({ gate, onGate, question, onQuestion, basis, onBasis, onMode }) {
+export default function MatchView({ address, basis, onBasis, onMode }) {
   const apply = useApply();
   const lensSets = useSaved((state) => state.lensSets);
-  const from = useGate(question.from);
-  const asked = { from, liked: from && gate ? question.liked : [], gate, basis };
+  const question = useQuestion(address);
+  const { from, to: gate } = question;
+  const asked = { from, liked: gate ? question.liked : [], gate, basis };
   // The exact figures are painted first, and the lenses near them follow.
   const listed = useDeferredValue(asked);
-  const { matches, chosenFor, choose } = useMatches(listed);
+  const { matches, chosenFor, choose } = useMatches(listed, question);
   // One lens can be the nearest to two focal lengths.
   const kit = [...new Map(matches.flatMap((match) => chosenFor(match) ?? []).map((lens) => [lens.id, lens])).values()];
 
@@ -44,7 +45,7 @@ export default function MatchView({ gate, onGate, question, onQuestion, basis, o
         ListHeaderComponent={
           <View className="gap-3">
             <PinnedAnswer inline>{answer}</PinnedAnswer>
-            <QuestionCard {...{ from, gate, onGate, question, onQuestion, basis, onBasis }} />
+            <QuestionCard {...{ question, basis, onBasis }} />
           </View>
         }
         renderItem={({ item }) => (

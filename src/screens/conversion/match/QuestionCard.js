@@ -9,28 +9,26 @@ import TileGrid from "#components/TileGrid";
 import { useLensSetOptions } from "#hooks/useLensSetOptions";
 import { UNKNOWN_FORMAT } from "#photography/gear/gates";
 import { focalField } from "#photography/gear/lengths";
-import { liking, questionFromGate, questionFromSet, toggling } from "#photography/optics/matchQuestion";
 import BasisChoice from "#screens/conversion/BasisChoice";
 import FocalChip from "#screens/conversion/FocalChip";
 import GateButton from "./GateButton";
 
-export default function QuestionCard({ from, gate, onGate, question, onQuestion, basis, onBasis }) {
+export default function QuestionCard({ question, basis, onBasis }) {
   const setOptions = useLensSetOptions();
   const [typing, setTyping] = useState(false);
-  const { liked, offered, setName, error } = question;
-  const toggle = ({ focalMm }) => onQuestion((before) => toggling(before, focalMm));
+  const { from, fromSet, to: gate, liked, offered, error, toggle } = question;
   return (
     <Card>
       <View className="flex-row items-center gap-1.5">
         <GateButton
           purpose="From"
           gate={from}
-          setName={setName}
+          setName={fromSet?.name}
           firstOptions={setOptions}
-          onPick={(picked, { set }) => onQuestion(set ? questionFromSet(set) : questionFromGate(picked))}
+          onPick={question.chooseFrom}
         />
         <GlyphIcon name="arrow-forward" tone="muted" size={18} />
-        <GateButton purpose="To" gate={gate} onPick={(picked) => onGate(picked)} />
+        <GateButton purpose="To" gate={gate} onPick={question.chooseTo} />
       </View>
       {!gate && <Notice tone="error">{UNKNOWN_FORMAT}</Notice>}
       {error && <Notice tone="error">{error}</Notice>}
@@ -53,7 +51,7 @@ export default function QuestionCard({ from, gate, onGate, question, onQuestion,
           title="Another lens"
           submitTitle="Match it"
           fields={[{ ...focalField(), autoFocus: true }]}
-          onSubmit={({ focalMm }) => onQuestion(liking(question, [...liked, focalMm]))}
+          onSubmit={question.add}
           onClose={() => setTyping(false)}
         />
       )}

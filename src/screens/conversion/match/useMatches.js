@@ -1,6 +1,4 @@
-import { useState } from "react";
 import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
-import { gateOptionId } from "#photography/gear/gateOptions";
 import { LENGTH_LIMITS } from "#photography/gear/lengths";
 import { matchingFocal } from "#photography/optics/conversion";
 import { rankLenses } from "#photography/optics/nearLenses";
@@ -15,19 +13,19 @@ function ownFigure(exactMm) {
 function matchOf(likedMm, { from, gate, basis }, lenses) {
   const exactMm = matchingFocal(likedMm, from, gate, basis);
   const ranked = lenses && (lenses.length ? rankLenses(lenses, exactMm, gate) : ownFigure(exactMm));
-  return { key: `${gateOptionId(gate)} ${exactMm}`, likedMm, exactMm, ranked };
+  return { likedMm, exactMm, ranked };
 }
 
 // Only a lens known to suit is chosen for the user.
 const safeChoice = ({ ranked }) => ranked?.find(({ close, fit }) => close && fit === "fits")?.lens;
 
 /** Each liked focal length's exact match, its `ranked` lenses (null while they load), and the lens chosen for it. */
-export function useMatches(asked) {
+export function useMatches(asked, { ticks: { lensIds }, tick }) {
   const lenses = useCatalogueLenses(asked.gate);
-  const [picks, setPicks] = useState({});
+  const pickedFor = ({ likedMm, ranked }) => ranked?.find(({ lens }) => lens.id === lensIds[likedMm])?.lens;
   return {
     matches: asked.liked.map((likedMm) => matchOf(likedMm, asked, lenses)),
-    chosenFor: (match) => (match.key in picks ? picks[match.key] : safeChoice(match)),
-    choose: (match, lens) => setPicks((before) => ({ ...before, [match.key]: lens })),
+    chosenFor: (match) => (match.likedMm in lensIds ? pickedFor(match) : safeChoice(match)),
+    choose: (match, lens) => tick(null, match.likedMm, lens?.id),
   };
 }
