@@ -1,17 +1,20 @@
 import { View } from "react-native";
 import { usePalette } from "#hooks/usePalette";
 import { joinClasses } from "#utils/joinClasses";
+import Badges from "./Badges";
 import GlyphIcon from "./GlyphIcon";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 
 /**
- * A title over a subtitle, with an optional `value` over its `detail` at the right. With `onPress` it is a button,
- * ending in `icon`. `children` are controls of their own beside it. An `inset` row looks like a field.
+ * A title over a subtitle and any `badges`, with an optional `value` over its `detail` (a line, or several) at the
+ * right. With `onPress` it is a button, ending in `icon`. `children` are controls of their own beside it. An `inset`
+ * row looks like a field.
  */
 export default function ListRow({
   title,
   subtitle,
+  badges,
   value,
   detail,
   tone = "accent",
@@ -37,17 +40,18 @@ export default function ListRow({
         <View className="flex-1">
           <ThemedText variant="strong">{title}</ThemedText>
           {subtitle ? <ThemedText variant="caption">{subtitle}</ThemedText> : null}
+          {badges?.length ? <Badges badges={badges} /> : null}
         </View>
         {value ? (
           <View className="max-w-[50%] items-end">
             <ThemedText tabular className="text-right text-lg font-bold" style={{ color: palette[tone] }}>
               {value}
             </ThemedText>
-            {detail ? (
-              <ThemedText variant="caption" className="text-right">
-                {detail}
+            {[detail || []].flat().map((line, place) => (
+              <ThemedText key={place} variant="caption" className="text-right">
+                {line}
               </ThemedText>
-            ) : null}
+            ))}
           </View>
         ) : null}
         {icon ? <GlyphIcon name={icon} tone="accent" size={18} /> : null}

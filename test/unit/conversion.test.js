@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { gateOf } from "#photography/gear/gates";
-import { equivalentAperture, imageDistance, sceneSize } from "#photography/optics/closeFocus";
+import { equivalentAperture, imageDistance, measuringHint, sceneSize } from "#photography/optics/closeFocus";
 import { angleOfView, equivalentFocal, matchingFocal, normalFocal } from "#photography/optics/conversion";
-import { coverageOf, reachOf } from "#photography/optics/coverage";
+import { coverageOf, fitBadges, fitOf, fitText, reachOf } from "#photography/optics/coverage";
 import PUBLISHED from "../fixtures/publishedEquivalents.json";
 
 const format = (formatId) => gateOf({ formatId });
@@ -74,7 +74,9 @@ test.each([
   [{ focalMm: 400, kind: "telephoto", flangeMm: 260 }, "reaches"],
   [{ focalMm: 450 }, "short"],
   [{ focalMm: 300 }, "infinity"],
+  [{ focalMm: 300, flangeMm: 283 }, "distant"],
   [{ focalMm: 47 }, "long"],
+  [{ focalMm: 58, flangeMm: 70 }, "reaches"],
   [{ focalMm: 360, kind: "telephoto" }, "unknown"],
   [{ focalMm: 270, kind: "telephoto" }, "reaches"],
 ])("on 65–300 mm of bellows, %j: %s", (lens, verdict) =>
@@ -83,3 +85,46 @@ test.each([
 
 test("a telephoto racked 40 mm past infinity is 40 mm past its focal length", () =>
   expect(imageDistance({ focalMm: 400, kind: "telephoto", flangeMm: 260 }, 300)).toBe(440));
+
+const DEARDORFF = { kind: "view", formatId: "8x10", maxDrawMm: 760 };
+
+test.each([
+  [35, DEARDORFF, { verdict: "unknown", lacks: "minimum" }],
+  [300, DEARDORFF, { verdict: "reaches" }],
+  [150, { kind: "view" }, { verdict: "unknown", lacks: "maximum" }],
+  [47, { kind: "view", minDrawMm: 65 }, { verdict: "long" }],
+  [300, { minDrawMm: 52, maxDrawMm: 318 }, { verdict: "distant", nearestMm: 5300 }],
+])("%d mm on %j is %j", (focalMm, camera, reach) => expect(reachOf({ focalMm }, camera)).toMatchObject(reach));
+
+test("a flange does not make a lens a telephoto", () => {
+  expect(measuringHint({ focalMm: 90, flangeMm: 97 })).toMatch(/This lens needs about 97 mm/);
+  expect(measuringHint({ focalMm: 400, flangeMm: 260, kind: "telephoto" })).toMatch(/This telephoto/);
+});
+
+test("a circle half a millimetre short only just covers, with no room to move", () => {
+  const lens = { focalMm: 120, circleMm: 312 };
+  expect(coverageOf(312, format("8x10"))).toMatchObject({ covers: true, barely: true, riseMm: 0, shiftMm: 0 });
+  expect(fitOf(lens, format("8x10"))).toBe("fits");
+  expect(fitText(lens, format("8x10"))).toBe("Circle about 312 mm · only just covers");
+  expect(coverageOf(305, format("8x10")).covers).toBe(false);
+});
+
+test("at life size the circle is twice as wide", () =>
+  expect(coverageOf(120, format("4x5"), 1)).toEqual(coverageOf(240, format("4x5"))));
+
+test.each([
+  [{ focalMm: 90, circleMm: 235 }, ["About 54 mm of rise"]],
+  [{ focalMm: 184 }, ["Circle unknown"]],
+  [{ focalMm: 100, circleMm: 117 }, ["Does not cover"]],
+  [{ focalMm: 450, circleMm: 486 }, ["Bellows too short"]],
+  [{ focalMm: 360, circleMm: 500 }, ["Focuses to 4.1 m"]],
+  [{ focalMm: 35, circleMm: 125 }, ["Does not cover", "May need a recessed board"]],
+])("on 4×5 with 52–395 mm of bellows, %j is marked %j", (lens, texts) => {
+  const gate = { ...format("4x5"), camera: { minDrawMm: 52, maxDrawMm: 395 } };
+  expect(fitBadges(lens, gate).map(({ text }) => text)).toEqual(texts);
+});
+
+test("a roll-film camera's saved lens fits, and has no mark", () => {
+  expect(fitOf({ focalMm: 80 }, format("6x6"))).toBe("fits");
+  expect(fitBadges({ focalMm: 80 }, format("6x6"))).toEqual([]);
+});

@@ -1,55 +1,129 @@
+import { FORMATS } from "#photography/gear/formats";
+import { sceneText } from "#photography/gear/words";
 import { imageDistance, infinityDraw, subjectDistance } from "./closeFocus";
 import { extentOf } from "./conversion";
 
-/** Whether an image circle covers the film, and how far it can then move in landscape. Null for an unknown circle. */
-export function coverageOf(circleMm, frame) {
-  if (!circleMm) return null;
-  if (circleMm < extentOf(frame)) return { covers: false };
+// Holders differ by a millimetre or two, and makers round their circles.
+const PRECISION = 0.01;
+
+/**
+ * Whether an image circle `covers` the film, if only `barely`, and how far it can then move. Null for an unknown circle.
+ * `riseMm` and `shiftMm` are for landscape; upright, they change places. Up close, `circleMm` has grown.
+ */
+export function coverageOf(infinityCircleMm, frame, magnification = 0) {
+  if (!infinityCircleMm) return null;
+  const circleMm = infinityCircleMm * (1 + magnification);
+  const margin = circleMm / extentOf(frame) - 1;
+  if (margin < -PRECISION) return { circleMm, covers: false };
   const long = extentOf(frame, "long");
   const short = extentOf(frame, "short");
-  const travel = (along, across) => (Math.sqrt(circleMm ** 2 - across ** 2) - along) / 2;
-  return { covers: true, riseMm: travel(short, long), shiftMm: travel(long, short) };
-}
-
-/** Whether a view camera's bellows suit a lens: "reaches", "infinity", "short", "long" or "unknown". Null with no bellows. */
-export function reachOf(lens, camera) {
-  if (!camera?.maxDrawMm) return null;
-  const neededMm = infinityDraw(lens);
-  if (neededMm === null) return { verdict: lens.focalMm <= camera.maxDrawMm ? "reaches" : "unknown" };
-  if (neededMm > camera.maxDrawMm) return { verdict: "short", neededMm };
-  if (neededMm === camera.maxDrawMm) return { verdict: "infinity", neededMm };
-  if (neededMm < camera.minDrawMm) return { verdict: "long", neededMm };
+  const travel = (along, across) => (margin > 0 ? (Math.sqrt(circleMm ** 2 - across ** 2) - along) / 2 : 0);
   return {
-    verdict: "reaches",
-    neededMm,
-    nearestMm: subjectDistance(lens.focalMm, imageDistance(lens, camera.maxDrawMm)),
+    circleMm,
+    covers: true,
+    barely: margin <= PRECISION,
+    riseMm: travel(short, long),
+    shiftMm: travel(long, short),
   };
 }
+
+// Bellows to spare, as a share of the focal length. Less than the first is lost in the rounding of the figures, and
+// with less than the second a lens focuses no closer than eleven focal lengths.
+const NO_TRAVEL = 0.02;
+const LITTLE_TRAVEL = 0.1;
+
+const DIAGONALS = new Map(FORMATS.map((format) => [format.id, extentOf(format)]));
+
+// With no figure for its minimum, a camera is still sure to focus a normal lens, and to close to half its draw.
+const sureMinimum = ({ formatId, minDrawMm, maxDrawMm = Infinity }) =>
+  minDrawMm ?? Math.min(0.8 * (DIAGONALS.get(formatId) ?? Infinity), maxDrawMm / 2);
+
+/**
+ * Whether a camera's bellows suit a lens, or null with no bellows. The `verdict` is "reaches", "distant" (it focuses
+ * only on far subjects), "infinity", "short", "long" or "unknown", and then `lacks` is "flange", "maximum" or
+ * "minimum". `neededMm` is the draw at infinity and `nearestMm` the closest focus, where they are known.
+ */
+export function reachOf(lens, camera) {
+  const { kind, minDrawMm, maxDrawMm } = camera ?? {};
+  if (kind !== "view" && !minDrawMm && !maxDrawMm) return null;
+  const neededMm = infinityDraw(lens);
+  // A telephoto needs less than its focal length, but more than half of it.
+  const [leastMm, mostMm] = neededMm ? [neededMm, neededMm] : [lens.focalMm / 2, lens.focalMm];
+  if (mostMm < minDrawMm) return { verdict: "long", neededMm };
+  if (!maxDrawMm) return { verdict: "unknown", lacks: "maximum", neededMm };
+  const closes = leastMm >= sureMinimum(camera);
+  if (!neededMm)
+    return closes && mostMm <= maxDrawMm ? { verdict: "reaches" } : { verdict: "unknown", lacks: "flange" };
+
+  const travel = (maxDrawMm - neededMm) / lens.focalMm;
+  if (travel < NO_TRAVEL) return { verdict: travel < 0 ? "short" : "infinity", neededMm };
+  const nearestMm = subjectDistance(lens.focalMm, imageDistance(lens, maxDrawMm));
+  if (!closes) return { verdict: "unknown", lacks: "minimum", neededMm, nearestMm };
+  return { verdict: travel < LITTLE_TRAVEL ? "distant" : "reaches", neededMm, nearestMm };
+}
+
+/** A lens that was made for its camera covers, and needs no circle to say so. */
+export const isMadeFor = (lens, gate) => Boolean(lens.system) || (!gate.takesViewLenses && !lens.circleMm);
 
 // Best first.
 export const FITS = ["fits", "unknown", "bellows", "uncovered"];
 
-/** How a catalogue lens suits a gate, as one of FITS. A roll-film system's own lenses always fit. */
+const REACH_FAULTS = {
+  short: "Bellows too short",
+  infinity: "Focuses at infinity only",
+  long: "May need a recessed board",
+};
+
+const REACH_UNKNOWN = "Bellows reach unknown";
+
+/** How a lens suits a gate, as one of FITS. */
 export function fitOf(lens, gate) {
   if (lens.system) return "fits";
   const coverage = coverageOf(lens.circleMm, gate);
-  const reach = reachOf(lens, gate.camera)?.verdict ?? "reaches";
+  const verdict = reachOf(lens, gate.camera)?.verdict;
   if (coverage?.covers === false) return "uncovered";
-  if (reach !== "reaches" && reach !== "unknown") return "bellows";
-  return coverage && reach === "reaches" ? "fits" : "unknown";
+  if (REACH_FAULTS[verdict]) return "bellows";
+  return (coverage || isMadeFor(lens, gate)) && verdict !== "unknown" ? "fits" : "unknown";
 }
 
-const REACH_NOTES = {
-  short: "bellows too short",
-  infinity: "focuses at infinity only",
-  long: "may need a recessed board",
-  unknown: "bellows reach unknown",
-};
+const closestText = ({ nearestMm }, distanceUnit) => `Focuses to ${sceneText([nearestMm], distanceUnit)}`;
 
-/** A catalogue lens's fit in a few words, for a list row. */
-export function fitText(lens, gate) {
+function reachText(reach, distanceUnit) {
+  if (reach?.verdict === "unknown") return REACH_UNKNOWN;
+  return REACH_FAULTS[reach?.verdict] ?? (reach?.nearestMm && closestText(reach, distanceUnit));
+}
+
+/** A lens's fit in a few words, for a list row. */
+export function fitText(lens, gate, distanceUnit = "m") {
   if (lens.system) return gate.camera ? "" : lens.system;
   const coverage = coverageOf(lens.circleMm, gate);
-  const circle = coverage ? `Circle about ${Math.round(lens.circleMm)} mm` : "Coverage unknown";
-  return [circle, REACH_NOTES[reachOf(lens, gate.camera)?.verdict]].filter(Boolean).join(" · ");
+  return [
+    coverage ? `Circle about ${Math.round(lens.circleMm)} mm` : !isMadeFor(lens, gate) && "Coverage unknown",
+    coverage?.barely && "Only just covers",
+    reachText(reachOf(lens, gate.camera), distanceUnit),
+  ]
+    .filter(Boolean)
+    .map((words, place) => (place ? words.toLowerCase() : words))
+    .join(" · ");
+}
+
+function coverageBadge(lens, gate, unknownText) {
+  const coverage = coverageOf(lens.circleMm, gate);
+  if (!coverage) return !isMadeFor(lens, gate) && { tone: "plain", text: unknownText };
+  if (!coverage.covers) return { tone: "warning", text: "Does not cover" };
+  if (coverage.barely) return { tone: "warning", text: "Only just covers" };
+  return { tone: "good", text: `About ${Math.round(coverage.riseMm)} mm of rise` };
+}
+
+function reachBadge(lens, { camera }, distanceUnit) {
+  const reach = reachOf(lens, camera);
+  if (!reach || reach.verdict === "reaches") return null;
+  return { tone: reach.verdict === "unknown" ? "plain" : "warning", text: reachText(reach, distanceUnit) };
+}
+
+/** What to mark a lens with on a gate: each { text, tone }, "good", "warning" or "plain". Warnings stand alone. */
+export function fitBadges(lens, gate, distanceUnit = "m", unknownCircleText = "Circle unknown") {
+  const badges = [coverageBadge(lens, gate, unknownCircleText), reachBadge(lens, gate, distanceUnit)].filter(Boolean);
+  const warnings = badges.filter(({ tone }) => tone === "warning");
+  return warnings.length ? warnings : badges;
 }
