@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { bellowsDraw, nearestShutterMark } from "#photography/exposure/bellows";
-import { readFilter, readMeteredTime } from "#photography/exposure/inputs";
+import { readMeteredTime } from "#photography/exposure/inputs";
 import { fractionText, thirdsText } from "#photography/exposure/words";
 import { railFor } from "#screens/bellows/cameraOutline";
 import { plainNumberText } from "#utils/numbers";
@@ -54,28 +54,6 @@ test("short times have a fraction and a nearest speed", () => {
   expect([0.001, 0.018, 0.75, 0.99, 2].map(fractionText)).toEqual(["1/1000 s", "1/56 s", "1/1.3 s", null, null]);
   expect(nearestShutterMark(1 / 48)).toEqual({ mark: 60, stops: expect.closeTo(0.32) });
 });
-
-test.each([
-  ["4", "factor", 4],
-  ["2,5", "factor", 2.5],
-  ["3", "stops", 8],
-  ["0", "stops", 1],
-  ["1 1/2", "stops", Math.sqrt(8)],
-  ["× 4", "stops", 4],
-  ["4X", "stops", 4],
-  ["3 Stops", "factor", 8],
-  ["+3", "factor", 8],
-])("a filter of %s, with the switch on %s, is ×%s", (text, unit, factor) => {
-  expect(readFilter(text, unit).value).toBeCloseTo(factor, 9);
-});
-
-test.each([
-  ["0.9", "factor", /between 1 and 1,000,000/],
-  ["-2", "stops", /between 0 and 20 stops/],
-  ["1,000", "factor", /could mean 1 or 1000/],
-  ["x2 stops", "factor", /not a unit/],
-  ["red", "factor", /not a number/],
-])("a filter of %s is refused", (text, unit, message) => expect(readFilter(text, unit).error).toMatch(message));
 
 test("a carried time is read back without doubt, to one part in 100,000", () => {
   const milliseconds = fc.oneof(fc.integer({ min: 1, max: 36000 }), fc.double({ min: 1, max: 36e6, noNaN: true }));

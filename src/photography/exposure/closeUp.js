@@ -1,6 +1,7 @@
 import { lengthInput, readExtension, readFocal } from "#photography/gear/lengths";
 import { bellowsDraw } from "./bellows";
-import { METERED_LIMITS, readFilter, readMeteredTime } from "./inputs";
+import { readFilter } from "./filters";
+import { METERED_LIMITS, readMeteredTime } from "./inputs";
 
 const EXPOSURE_LIFE_MS = 30 * 60 * 1000;
 

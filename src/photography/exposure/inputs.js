@@ -1,7 +1,5 @@
 import { readName } from "#utils/names";
-import { plainTyping } from "#utils/numerals";
 import { readDuration, readQuantity } from "#utils/readQuantity";
-import { unitTable } from "#utils/units";
 
 export const METERED_LIMITS = { min: 0.001, max: 36000 };
 export const THRESHOLD_LIMITS = { min: 0, max: METERED_LIMITS.max };
@@ -27,23 +25,3 @@ export function readThreshold(text, table) {
 }
 
 export const readNote = (text) => readName(text, MAX_NOTE_LENGTH);
-
-const FILTER_RULES = {
-  factor: {
-    name: "A filter factor",
-    min: 1,
-    max: 1e6,
-    range: "1 and 1,000,000",
-    units: unitTable([1, "x"]),
-    prefix: /^x/,
-  },
-  stops: { name: "A filter", min: 0, max: 20, range: "0 and 20 stops", units: unitTable([1, "stop stops ev"]) },
-};
-
-/** A filter, as its factor. Typing ×4, +2 or 2 stops overrules `unit`, which is "factor" or "stops". */
-export function readFilter(text, unit) {
-  const plain = plainTyping(text);
-  const meant = plain.includes("x") ? "factor" : /^\+|stop|ev/.test(plain) ? "stops" : unit;
-  const reading = readQuantity(text, { ...FILTER_RULES[meant], example: "4x or 1 2/3 stops" });
-  return meant === "stops" && reading.value !== undefined ? { value: 2 ** reading.value } : reading;
-}
