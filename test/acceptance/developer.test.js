@@ -1,11 +1,18 @@
 import { screen } from "@testing-library/react-native";
 import { fullDarkroom, SAMPLE_DARKROOM } from "../../dev/darkroomData";
-import { control, field, openApp, pick, restartApp, result, tap, type } from "../support/driveApp";
+import { control, field, keyIn, openApp, pick, restartApp, result, tap, type } from "../support/driveApp";
 
 const volumes = () => ["volume-a", "volume-b", "volume-water"].map(result);
 
 async function enterMix(...texts) {
   for (const [index, label] of ["Total volume", "Part A", "Part B", "Water"].entries()) await type(label, texts[index]);
+}
+
+const texts = () => ["Part A", "Part B", "Water"].map((label) => field(label).props.value);
+
+async function leaveAndReturn() {
+  await tap("Back");
+  await tap(/^Developer/);
 }
 
 async function saveAs(name) {
@@ -97,16 +104,105 @@ test("a recipe is saved, renamed and deleted", async () => {
   expect(result("volume-a")).toBe("15.6 ml");
 });
 
-test("a recipe comes back with the volume that it was updated to", async () => {
+test("a changed mix offers to update its recipe by name, with the volume and the parts", async () => {
   const devices = await openApp("/developer", { stored: SAMPLE_DARKROOM });
   await tap("Tri-X in HC-110 B");
-  await type("Total volume", "320");
+  expect(control("Save as a recipe")).toBeEnabled();
+  expect(screen.queryByText("Update recipe")).toBeNull();
+  await keyIn("Total volume", "640");
+  await keyIn("Water", "63");
+  expect(control("Update recipe")).toHaveTextContent(/Tri-X in HC-110 B/);
   await tap("Update recipe");
+  expect(screen.getByText("Updated “Tri-X in HC-110 B”")).toBeOnTheScreen();
+  expect(screen.queryByText("Update recipe")).toBeNull();
   await tap("PMK for 8×10 trays");
   expect(field("Total volume")).toHaveDisplayValue("1500");
   await restartApp("/developer", devices);
   await tap("Tri-X in HC-110 B");
-  expect(volumes()).toEqual(["10.0 ml", undefined, "310.0 ml"]);
+  expect(volumes()).toEqual(["10.0 ml", undefined, "630.0 ml"]);
+});
+
+test("no typing, choice or address changes a recipe, and the volume comes back as it was left", async () => {
+  const devices = await openApp("/developer", { stored: SAMPLE_DARKROOM });
+  await tap("Rodinal stand");
+  for (const text of ["", "1 gal"]) {
+    await keyIn("Total volume", text);
+    await leaveAndReturn();
+    expect(field("Total volume")).toHaveDisplayValue(text);
+  }
+  await restartApp("/developer?volume=2000", devices);
+  await tap("300 ml");
+  await pick(/^Choose a developer/, "pmk", /^PMK/);
+  expect(screen.queryByText("Update recipe")).toBeNull();
+  await leaveAndReturn();
+  expect(devices.storage.read("recipes")).toEqual(SAMPLE_DARKROOM.recipes);
+});
+
+test("a recipe's name is numbered when suggested twice, and refused when typed twice", async () => {
+  const { storage } = await openApp("/developer", { stored: SAMPLE_DARKROOM });
+  await saveAs("Rodinal 1+50");
+  await tap("Save as a recipe");
+  expect(field("Name")).toHaveDisplayValue("Rodinal 1+50 2");
+  await type("Name", " rodinal  STAND");
+  await tap("Save");
+  expect(screen.getByText("Another recipe has this name.")).toBeOnTheScreen();
+  expect(storage.read("recipes")).toHaveLength(4);
+});
+
+test.each(["Part A", "Part B", "Water"])("a dilution in %s fills the parts, keyed in or pasted", async (label) => {
+  await openApp("/developer?volume=1000&a=3&b=4&water=70");
+  for (const enter of [keyIn, type]) {
+    await enter(label, "1+50");
+    expect([texts(), volumes()]).toEqual([
+      ["1", "", "50"],
+      ["19.6 ml", undefined, "980.4 ml"],
+    ]);
+    await enter(label, "1+2+100");
+    expect([texts(), volumes()]).toEqual([
+      ["1", "2", "100"],
+      ["9.7 ml", "19.4 ml", "970.9 ml"],
+    ]);
+    await enter(label, "1:50");
+    expect(texts()).toEqual(["1", "", "50"]);
+  }
+});
+
+test("a dilution that is still in its field comes back whole after Back, and half of one as it was", async () => {
+  await openApp("/developer?volume=500&a=3&b=4&water=70");
+  for (const text of ["1", "1+"]) await type("Water", text);
+  await leaveAndReturn();
+  expect([texts(), result("volume-a")]).toEqual([["3", "4", "1+"], undefined]);
+  for (const text of ["1+5", "1+50"]) await type("Water", text);
+  await leaveAndReturn();
+  expect([texts(), volumes()]).toEqual([
+    ["1", "", "50"],
+    ["9.8 ml", undefined, "490.2 ml"],
+  ]);
+});
+
+test("water of 1/50 gives no volumes, and offers 1+50", async () => {
+  await openApp("/developer?volume=500&a=1&water=25");
+  await keyIn("Water", "1/50");
+  expect(volumes().filter(Boolean)).toEqual([]);
+  await tap("Use 1+50");
+  expect([texts(), volumes()]).toEqual([
+    ["1", "", "50"],
+    ["9.8 ml", undefined, "490.2 ml"],
+  ]);
+});
+
+test("fractions of parts and metric volumes can be keyed in, and 3.785 is a question", async () => {
+  await openApp("/developer?a=1&water=98");
+  await keyIn("Part A", "1,5");
+  await keyIn("Part B", "1/2");
+  for (const text of ["5 dl", "0,5 l", "50 cl", "500 cc"]) {
+    await keyIn("Total volume", text);
+    expect(volumes()).toEqual(["7.5 ml", "2.5 ml", "490.0 ml"]);
+  }
+  await keyIn("Total volume", "3.785");
+  expect(result("volume-a")).toBeUndefined();
+  await tap("Use 3785");
+  expect(result("volume-water")).toBe("3709.3 ml");
 });
 
 test("working out another mix, or saving a copy, leaves a recipe as it was", async () => {

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { SAMPLE_DARKROOM } from "../../dev/darkroomData";
+import { SAMPLE_DARKROOM, stepsOf } from "../../dev/darkroomData";
 import { keyNames } from "../../dev/keyNames";
-import { control, field, openApp, pick, restartApp, result, results, tap, type } from "../support/driveApp";
+import { control, field, keyIn, openApp, pick, restartApp, result, results, tap, type } from "../support/driveApp";
 
 const stored = { ...SAMPLE_DARKROOM, settings: { lastDevProfileName: "HP5 in Pyrocat" } };
 
@@ -9,7 +9,33 @@ async function press(keys) {
   for (const name of keyNames(keys)) await tap(name);
 }
 
+async function leaveAndReturn() {
+  await tap("Back");
+  await tap(/^Time Calculator/);
+}
+
 describe("the calculator", () => {
+  test.each(["6:00 =", "6 × 2", "5:00 +", "1 − 2 ="])(
+    "%s is kept on Back, and does not get in the way of 7:30 + 1:45",
+    async (keys) => {
+      await openApp("/time");
+      await press(keys);
+      const left = result("time-expression");
+      await leaveAndReturn();
+      expect(result("time-expression")).toBe(left);
+      await press("7:30 + 1:45");
+      expect(["time-expression", "time-result"].map(result)).toEqual(["7:30 + 1:45", "9:15"]);
+    },
+  );
+
+  test("an operator carries on with a kept sum, and × 1.250 is 1.25", async () => {
+    await openApp("/time");
+    await press("8:00");
+    await leaveAndReturn();
+    await press("× 1.250 =");
+    expect(result("time-result")).toBe("10:00");
+  });
+
   test("7:30 + 1:45 is 9:15 as it is typed, with a haptic for each key", async () => {
     const { haptics } = await openApp();
     await tap(/^Time Calculator/);
@@ -76,6 +102,45 @@ describe("N adjust", () => {
     expect(result("adjusted-time")).toBe("3:00");
   });
 
+  test("a new answer replaces an earlier visit's base, but an old answer does not", async () => {
+    await openApp("/time?base=10:00", { stored });
+    await leaveAndReturn();
+    await press("2:00");
+    await leaveAndReturn();
+    await tap("N adjust");
+    expect(result("adjusted-time")).toBe("14:00");
+    expect(screen.queryByText(/^Use the result/)).toBeNull();
+    await tap("Calculator");
+    await press("5:00");
+    await tap("N adjust");
+    expect(result("adjusted-time")).toBe("7:00");
+  });
+
+  test("a base time is keyed in as people write it, and comes back as it was left", async () => {
+    await openApp("/time?mode=adjust", { stored });
+    for (const text of ["7:30", "7,5 min", "450"]) {
+      await keyIn("Base time", text);
+      expect(result("adjusted-time")).toBe("10:30");
+    }
+    for (const [text, adjusted] of [["7'30", "10:30"], [""], ["7:5"]]) {
+      await keyIn("Base time", text);
+      await leaveAndReturn();
+      await tap("N adjust");
+      expect([field("Base time").props.value, result("adjusted-time")]).toEqual([text, adjusted]);
+    }
+    expect(screen.getByText(/seconds with two digits/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Use 7:30", "10:30"],
+    ["Use 7.3 min", "10:13"],
+  ])("a base of 7.30 has the offer “%s”", async (offer, adjusted) => {
+    await openApp("/time?mode=adjust", { stored });
+    await keyIn("Base time", "7.30");
+    await tap(offer);
+    expect(result("adjusted-time")).toBe(adjusted);
+  });
+
   test("a bare 10 is plainly seconds, and one tap makes it minutes", async () => {
     await openApp("/time?base=10", { stored });
     expect(screen.getByText("That is 10 seconds, not minutes.")).toBeOnTheScreen();
@@ -116,10 +181,68 @@ describe("N adjust", () => {
     await type("N+2 factor", "1,75");
     await tap("Save");
     expect(results("step-time")).toEqual(["8:00", "10:00", "13:00", "17:30"]);
+    expect(result("adjusted-time")).toBe("17:30");
+  });
+
+  test("a profile with no N−1 says so, and headlines no other step", async () => {
+    const devProfiles = [...stored.devProfiles, ...stepsOf("Pushed", { 0: 1, 2: 2 })];
+    await openApp("/time?base=10:00", { stored: { ...stored, devProfiles } });
+    await tap(/^N−1,/);
+    await pick(/^Development profile:/, "pushed", "Pushed");
+    expect(screen.getByText("“Pushed” has no N−1.")).toBeOnTheScreen();
+    expect(["adjusted-time", "n-factor"].map(result)).toEqual([undefined, undefined]);
+    await pick(/^Development profile:/, "fp4", "FP4 in Rodinal");
+    expect(result("adjusted-time")).toBe("8:00");
+  });
+
+  test("a new profile N+1 is applied at once, whatever step an earlier visit left", async () => {
+    await openApp("/time?base=10:00", { stored });
+    await tap(/^N−1,/);
+    await leaveAndReturn();
+    await tap("N adjust");
+    await tap(/^Development profile:/);
+    await tap("New profile");
+    await type("N+1 factor", "1.4");
+    await tap("Save");
+    expect(control("Development profile: My profile")).toBeOnTheScreen();
+    expect(result("adjusted-time")).toBe("14:00");
   });
 });
 
 describe("Development Profiles", () => {
+  test("a profile made here leaves the profile and step in use", async () => {
+    await openApp("/time?base=10:00", { stored });
+    await tap(/^N−1,/);
+    await tap("Development Profiles");
+    await tap("Add Conventional film");
+    await tap("New profile");
+    await type("N+2 factor", "2");
+    await tap("Save");
+    await tap("Back");
+    expect(control("Development profile: HP5 in Pyrocat")).toBeOnTheScreen();
+    expect(result("adjusted-time")).toBe("7:30");
+  });
+
+  test.each([
+    ["N+1", "140%", [], 1.4],
+    ["N+1", "+40%", [], 1.4],
+    ["N−1", "-30%", [], 0.7],
+    ["N+1", "+0.4", ["Use ×1.4", "Save"], 1.4],
+    ["N+1", "0.4", ["Use ×1.4"], 1.4],
+    ["N−1", "1.25", ["Use ×0.8"], 0.8],
+    ["N−1", "1.25", ["Save as typed"], 1.25],
+  ])("%s of %s, after %j, is stored as %d", async (step, text, answers, factor) => {
+    const { storage } = await openApp("/development-profiles", { stored: { devProfiles: [] } });
+    await tap("New profile");
+    await keyIn(`${step} factor`, text);
+    await tap("Save");
+    for (const answer of answers) {
+      expect(storage.read("devProfiles")).toEqual([]);
+      await tap(answer);
+    }
+    expect(storage.read("devProfiles").find(({ n }) => n).factor).toBe(factor);
+  });
+
   test("renaming the profile in use keeps it chosen, and deleting it empties the picker", async () => {
     const { storage } = await openApp("/time?base=10:00", { stored });
     await tap("Development Profiles");

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { BLANK_CALCULATOR, pressKey, readoutOf } from "#photography/darkroom/timeKeys";
+import { answerOf, BLANK_CALCULATOR, pressFirstKey, pressKey, readoutOf } from "#photography/darkroom/timeKeys";
 import { timerText } from "#photography/darkroom/words";
 
 const after = (keys) => [...keys.replaceAll(" ", "")].reduce(pressKey, BLANK_CALCULATOR);
@@ -14,6 +14,7 @@ test.each([
   ["7:30 + 1:45 × 1.4 =", "7:30 + (1:45 × 1.4) =", "9:57"],
   ["7:30 + 1:45 = × 1.4", "9:15 × 1.4", "12:57"],
   ["6:00 × 1.4", "6:00 × 1.4", "8:24"],
+  ["8:00 × 1.250", "8:00 × 1.250", "10:00"],
   ["1.4 × 6:00", "1.4 × 6:00", "8:24"],
   ["10:00 − 6:00 ÷ 4 × 2", "10:00 − (6:00 ÷ 4 × 2)", "7:00"],
   ["119.6", "119.6 s", "2:00"],
@@ -47,6 +48,7 @@ test.each([
   ["60:00:00 × 2", /99:59:59/, "60:00:00"],
   ["9:15 = 100:00:00", /99:59:59/, "9:15"],
   ["1:75", /Seconds must be under 60/, undefined],
+  ["7:5 =", /seconds with two digits/, undefined],
   ["1:75:00", /Minutes must be under 60/, undefined],
   ["1:00:00:00", /m:ss or h:mm:ss/, undefined],
   ["5:00 × 1.2.3", /not a number/, "5:00"],
@@ -87,5 +89,24 @@ test("the tape keeps finished sums, and no failed one", () => {
   expect(after("6:00 × 1.4 = − 9:00 = 24 = 5").tape.map(({ text }) => text)).toEqual([
     "6:00 × 1.4 = 8:24",
     "8:24 − 24 s = 8:00",
+  ]);
+});
+
+test("7:30 + 1:45 is 9:15 whatever an earlier visit left", () => {
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom(..."0179:.+−×÷=⌫"), { maxLength: 12 }), (keys) => {
+      const calculator = [...":30+1:45"].reduce(pressKey, pressFirstKey(after(keys.join("")), "7"));
+      expect(readoutOf(calculator)).toEqual({ expression: "7:30 + 1:45", seconds: 555 });
+    }),
+  );
+});
+
+test("half a number, or a sum at fault, is no answer to take elsewhere", () => {
+  expect(["7:3", "5:00 ÷ 0", "1:00 − 2:00", "", "7:30 +"].map(after).map(answerOf)).toEqual([
+    null,
+    null,
+    null,
+    null,
+    450,
   ]);
 });

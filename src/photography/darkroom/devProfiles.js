@@ -21,19 +21,24 @@ const replaceRecords =
 
 const recordsOf = ({ name, steps }) => steps.map((step) => ({ ...step, id: step.id ?? newId(), name }));
 
-export const chooseDevProfile = (profileId) => leave("adjust", { profileId });
-
-/** A new profile is the one that the user is about to apply, so it is chosen too. */
-export function addDevProfile(profile) {
-  const records = recordsOf(profile);
-  return together(replaceRecords(profile.name, records), leave("adjust", { profileId: records[0].id, step: null }));
-}
-
 // The choice goes by one of the profile's records, which an edit may drop.
+const recordInUse = (state) => state.devProfiles.find(({ id }) => id === leftIn(state, "adjust").profileId);
+
+export const chooseDevProfile = (name) => (state) =>
+  leave("adjust", { profileId: state.devProfiles.find((record) => record.name === name).id })(state);
+
+/** A new profile comes into use only if none is. */
+export const addDevProfile = (profile) =>
+  together(replaceRecords(profile.name, recordsOf(profile)), (state) =>
+    recordInUse(state) ? {} : chooseDevProfile(profile.name)(state),
+  );
+
 const replaceProfile = (name, records) => (state) => {
-  const chosen = state.devProfiles.find(({ id }) => id === leftIn(state, "adjust").profileId);
-  const choice = chosen?.name === name ? { profileId: records[0]?.id ?? null } : {};
-  return together(replaceRecords(name, records), leave("adjust", choice))(state);
+  const choice = records.length ? { profileId: records[0].id } : { profileId: null, step: null };
+  return together(
+    replaceRecords(name, records),
+    leave("adjust", recordInUse(state)?.name === name ? choice : {}),
+  )(state);
 };
 
 export const editDevProfile = (name, profile) => replaceProfile(name, recordsOf(profile));

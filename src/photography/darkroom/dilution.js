@@ -19,9 +19,8 @@ export const hasConcentrate = ({ partA, partB }) => partA > 0 || partB > 0;
 export const sameDilution = (one, other) =>
   one.partA === other.partA && (one.partB ?? 0) === (other.partB ?? 0) && one.water === other.water;
 
-/** What the Developer's fields hold for a dilution, and for its `totalMl` if it has one. */
-export const mixTexts = ({ totalMl, partA, partB, water }) => ({
-  ...(totalMl && { totalMl: plainNumberText(totalMl) }),
+/** What the Developer's fields hold for a dilution. */
+export const partTexts = ({ partA, partB, water }) => ({
   partA: plainNumberText(partA),
   partB: partB == null ? "" : plainNumberText(partB),
   water: plainNumberText(water),

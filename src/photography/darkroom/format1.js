@@ -1,12 +1,10 @@
 import * as v from "valibot";
 import { leave, together } from "#utils/changes";
-import { plainNumberText } from "#utils/numbers";
 import { rangeField } from "#utils/storedFields";
-import { clockText } from "#utils/timeText";
-import { mixTexts } from "./dilution";
-import { BASE_TIME_LIMITS } from "./inputs";
+import { partTexts } from "./dilution";
 import { DILUTIONS } from "./readyDilutions";
-import { DILUTION_FIELDS, STEP_FIELDS, volumeField } from "./records";
+import { BASE_TIME_LIMITS, DILUTION_FIELDS, STEP_FIELDS, volumeField } from "./records";
+import { timeFieldText } from "./words";
 
 export const MOVED = {
   lastMix: v.looseObject({ ...DILUTION_FIELDS, totalMl: volumeField, sourceId: v.nullish(v.string()) }),
@@ -17,10 +15,8 @@ export const MOVED = {
 
 function mixLeft({ sourceId = null, ...mix }) {
   const ready = DILUTIONS.find(({ developer, partA, water }) => `${developer} ${partA}+${water}` === sourceId);
-  return { ...mixTexts(mix), sourceId: ready?.id ?? sourceId };
+  return { ...partTexts(mix), total: { ml: mix.totalMl }, sourceId: ready?.id ?? sourceId };
 }
-
-const baseText = (seconds) => (Number.isInteger(seconds) ? clockText(seconds) : `${plainNumberText(seconds)} s`);
 
 export const migration =
   ({ lastMix, lastDevProfileName, lastDevStep, lastBaseTimeS }) =>
@@ -30,6 +26,6 @@ export const migration =
       leave("adjust", {
         profileId: state.devProfiles.find(({ name }) => name === lastDevProfileName)?.id,
         step: lastDevStep,
-        base: lastBaseTimeS ? baseText(lastBaseTimeS) : null,
+        base: lastBaseTimeS ? { text: timeFieldText(lastBaseTimeS) } : null,
       }),
     )(state);

@@ -1,55 +1,53 @@
+import { plainNumberText, roundTo } from "#utils/numbers";
+import { plainTyping } from "#utils/numerals";
 import { readDuration, readQuantity } from "#utils/readQuantity";
-import { LONGEST_TIME_S } from "#utils/timeText";
 import { unitTable } from "#utils/units";
+import { BASE_TIME_LIMITS, N_FACTOR_LIMITS } from "./records";
+import { multiplierText } from "./words";
 
-export const VOLUME_LIMITS = { min: 1, max: 10000 };
-export const N_FACTOR_LIMITS = { min: 0.3, max: 3 };
-export const BASE_TIME_LIMITS = { min: 0.001, max: LONGEST_TIME_S };
-
-const VOLUME = {
-  ...VOLUME_LIMITS,
-  name: "Total volume",
-  unit: "ml",
-  units: unitTable(
-    [1, "ml mls cc ccm millilitre millilitres milliliter milliliters"],
-    [10, "cl centilitre centilitres centiliter centiliters"],
-    [1000, "l ltr litre litres liter liters"],
-  ),
-  range: "1 and 10,000 ml",
-  example: "500, 50 cl or 1.5 l",
+const FACTOR = {
+  ...N_FACTOR_LIMITS,
+  name: "The factor",
+  prefix: /^x ?/,
+  units: unitTable([1, "x"], [0.01, "% percent"]),
+  range: "0.3 and 3",
+  example: "1.4 or +40%",
 };
 
-/** A volume in ml. */
-export function readVolume(text) {
-  const reading = readQuantity(text, VOLUME);
-  return reading.error && /(?:\b|\d|fl)(?:ozs?|ounces?)\b/i.test(text)
-    ? { error: "A US ounce is 29.6 ml and an imperial one 28.4 ml. Give the volume in ml." }
-    : reading;
+const isFactor = (value) => value >= FACTOR.min && value <= FACTOR.max;
+
+/** 1.4, ×1.4, 140% and +40% are all one factor. +0.4 may be too, so it is asked about. */
+export function readNFactor(text) {
+  const reading = readQuantity(text, FACTOR);
+  const plain = plainTyping(text);
+  const { value: change } = readQuantity(text, { ...FACTOR, min: -1, max: FACTOR.max });
+  if (change === undefined || !/^[+-]/.test(plain)) return reading;
+  const changed = roundTo(1 + change, 6);
+  if (/%|percent/.test(plain)) return readQuantity(String(changed), FACTOR);
+  const factors = [changed, change].filter(isFactor);
+  if (!factors.length) return reading;
+  return {
+    error: `Does “${plain}” mean ${factors.map(multiplierText).join(" or ")}?`,
+    offers: factors.map((factor) => ({ title: multiplierText(factor), text: plainNumberText(factor) })),
+  };
 }
 
-const PART = { min: 0, max: 10000, range: "0 and 10,000 parts", example: "1, 2.5 or 100" };
+const BASE_TIME = { ...BASE_TIME_LIMITS, range: "0.001 s and 99:59:59", example: "7:30, 10 min or 90" };
+// A bare number is seconds, but film develops for minutes: up to a long stand, such a number is likely a slip.
+const LIKELY_MINUTES = { min: 1, max: 120 };
+// 7.30 is how many write 7:30.
+const POINTED_CLOCK = /^(\d\d?)[., ](?!00)([0-5]\d)(?: ?(?:m|mins?|minutes))?$/;
 
-export const readPart = (text, name) => readQuantity(text, { ...PART, name });
+const offerOf = (text) => ({ title: text, text });
 
-export function readWater(text) {
-  const reading = readPart(text, "Water");
-  return reading.value === 0 ? { error: "Water must be more than 0." } : reading;
+/** A time in seconds, with `offers` of what else it may mean. It is `bare` if it was probably meant as minutes. */
+export function readBaseTime(text, name = "Base time") {
+  const reading = readDuration(text, { ...BASE_TIME, name });
+  const { value } = reading;
+  const likely = value >= LIKELY_MINUTES.min && value <= LIKELY_MINUTES.max;
+  // Only a number with no unit or colon reads as more with "min" after it.
+  const bare = likely && readDuration(`${text} min`, BASE_TIME).value > value;
+  const clock = POINTED_CLOCK.exec(plainTyping(text));
+  const meanings = [clock && `${clock[1]}:${clock[2]}`, bare && `${plainNumberText(value)} min`].filter(Boolean);
+  return { offers: meanings.map(offerOf), ...reading, bare };
 }
-
-export const readNFactor = (text) =>
-  readQuantity(text, {
-    ...N_FACTOR_LIMITS,
-    name: "The factor",
-    prefix: /^x ?/,
-    units: unitTable([1, "x"]),
-    range: "0.3 and 3",
-    example: "0.7 or 1.4",
-  });
-
-export const readBaseTime = (text) =>
-  readDuration(text, {
-    ...BASE_TIME_LIMITS,
-    name: "Base time",
-    range: "0.001 s and 99:59:59",
-    example: "7:30, 10 min or 90",
-  });

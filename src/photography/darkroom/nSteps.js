@@ -1,3 +1,4 @@
+import { roundTo } from "#utils/numbers";
 import { multiplierText, stepText } from "./words";
 
 export const N_STEPS = [-2, -1, 0, 1, 2];
@@ -23,17 +24,21 @@ export function everyStep(steps) {
 /** Stored steps go by id, because nothing keeps two of them from sharing an n. */
 export const stepKey = ({ id, n }) => id ?? stepText(n);
 
-/** The step to apply: the last one chosen, or its like in this profile; at first, one that changes the time. */
-export function stepInUse(steps, last) {
-  const wantedN = last?.n ?? 1;
+/** What is remembered of a chosen step. */
+export const stepChoice = (step) => ({ id: stepKey(step), n: step.n });
+
+/** The chosen step among `steps`, with no factor if they lack it. Until one is chosen: one that changes the time. */
+export function stepInUse(steps, choice) {
+  if (choice)
+    return steps.find(({ id }) => id === choice.id) ?? steps.find(({ n }) => n === choice.n) ?? { n: choice.n };
   const usable = steps.filter(({ factor }) => factor);
-  return (
-    usable.find((step) => stepKey(step) === last?.id) ??
-    usable.find(({ n }) => n === wantedN) ??
-    usable.find(({ n }) => n * wantedN > 0) ??
-    usable.find(({ factor }) => factor !== 1) ??
-    usable[0]
-  );
+  return usable.find(({ n }) => n >= 1) ?? usable.findLast(({ factor }) => factor !== 1) ?? usable[0];
+}
+
+/** For an N+ that shortens the time, or an N− that lengthens it, the factor that was more likely meant. */
+export function likelierFactor({ n, factor }) {
+  if (n > 0 && factor < 1) return roundTo(1 + factor, 6);
+  return n < 0 && factor > 1 ? roundTo(1 / factor, 2) : null;
 }
 
 /** N−1 ×0.7 · N+1 ×1.4. A plain N goes without saying, unless it is all there is. */

@@ -1,6 +1,10 @@
 import * as v from "valibot";
 import { COPY_FIELDS, finiteField, idField, rangeField, typedField } from "#utils/storedFields";
-import { N_FACTOR_LIMITS, VOLUME_LIMITS } from "./inputs";
+import { LONGEST_TIME_S } from "#utils/timeText";
+
+export const VOLUME_LIMITS = { min: 1, max: 10000 };
+export const N_FACTOR_LIMITS = { min: 0.3, max: 3 };
+export const BASE_TIME_LIMITS = { min: 0.001, max: LONGEST_TIME_S };
 
 const partField = v.pipe(finiteField, v.minValue(0));
 export const DILUTION_FIELDS = {
@@ -13,6 +17,7 @@ export const STEP_FIELDS = { id: idField, n: rangeField({ min: -2, max: 2 }) };
 
 export const partsOf = ({ partA, partB, water }) => ({ partA, partB, water });
 
+const typedEntry = v.object({ text: v.string() });
 const sumLine = { text: v.string(), seconds: v.optional(finiteField) };
 
 export const DARKROOM_DATA = {
@@ -44,7 +49,8 @@ export const DARKROOM_DATA = {
   tools: {
     // The first mix has no part B, which a newcomer typing 1+31 over it would leave in by mistake.
     mix: {
-      totalMl: typedField("500"),
+      // What was typed, or the exact volume that the app filled in.
+      total: v.optional(v.union([typedEntry, v.object({ ml: volumeField })]), { ml: 500 }),
       partA: typedField("1"),
       partB: typedField(),
       water: typedField("50"),
@@ -54,8 +60,8 @@ export const DARKROOM_DATA = {
       // Any one of the profile's records.
       profileId: v.nullish(v.string(), null),
       step: v.nullish(v.looseObject(STEP_FIELDS), null),
-      // Null while the field follows the calculator.
-      base: v.nullish(v.string(), null),
+      // What was typed, or the calculator's exact answer.
+      base: v.nullish(v.union([typedEntry, v.object({ seconds: rangeField(BASE_TIME_LIMITS) })]), null),
     },
     calculator: {
       terms: v.optional(

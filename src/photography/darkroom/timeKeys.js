@@ -1,3 +1,4 @@
+import { BASE_TIME_LIMITS } from "./records";
 import { evaluateSum, MAX_TERM_LENGTH, MAX_TERMS, sumText } from "./timeSum";
 import { timerText } from "./words";
 
@@ -54,6 +55,13 @@ export function pressKey(calculator, key) {
   return { tape, terms: continuing ? withOperator(terms, key) : withCharacter(terms, key), closed: false };
 }
 
+/** The first key of a visit. A number starts a new sum, however the last was left; any other key carries on with it. */
+export function pressFirstKey(calculator, key) {
+  if (!/[\d:.]/.test(key)) return pressKey(calculator, key);
+  const terms = evaluateSum(calculator.terms).error ? [] : calculator.terms;
+  return pressKey(pressKey({ ...calculator, terms }, "="), key);
+}
+
 // "÷ 0" is on its way to ÷ 0.5, and "7:3" to 7:30, until another key says otherwise.
 function finishedPart(terms) {
   const last = terms.at(-1);
@@ -70,4 +78,10 @@ export function readoutOf({ terms, closed, tape }) {
     seconds: seconds ?? (error ? tape.at(-1)?.seconds : 0),
     error,
   };
+}
+
+/** The time to take elsewhere: none while the sum is at fault, or ends half way through a number as in 7:3. */
+export function answerOf({ terms }) {
+  const { seconds, error } = evaluateSum(terms);
+  return !error && seconds >= BASE_TIME_LIMITS.min ? seconds : null;
 }

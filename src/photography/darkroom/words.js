@@ -19,3 +19,7 @@ export const multiplierText = (factor) => `×${plainNumberText(factor)}`;
 
 /** A clock, but for a fraction of a second, which a clock would round away. */
 export const timerText = (seconds) => (seconds > 0 && seconds < 1 ? exposureText(seconds) : clockText(seconds));
+
+/** A stored time for a field, with no fraction of a second lost. */
+export const timeFieldText = (seconds) =>
+  Number.isInteger(seconds) ? clockText(seconds) : `${plainNumberText(seconds)} s`;

@@ -3,8 +3,8 @@ import PinnedAnswer from "#components/PinnedAnswer";
 import ScreenFrame from "#components/ScreenFrame";
 import MeasuresCard from "./MeasuresCard";
 import MixCard from "./MixCard";
+import RecipeActions from "./RecipeActions";
 import RecipeList from "./RecipeList";
-import SaveRecipeButton from "./SaveRecipeButton";
 import { useMix } from "./useMix";
 import VolumesResult from "./VolumesResult";
 
@@ -16,12 +16,12 @@ export default function DeveloperScreen({ route: { params } }) {
   return (
     <ScreenFrame title="Developer">
       <PinnedAnswer>{answer}</PinnedAnswer>
-      <RecipeList chosenId={mixer.recipe?.id} onRecall={mixer.fill}>
+      <RecipeList chosenId={mixer.recipe?.id}>
         <PinnedAnswer inline>{answer}</PinnedAnswer>
         <MixCard mixer={mixer} />
         <MeasuresCard mix={drawnMix} />
-        <SaveRecipeButton mixer={mixer} />
       </RecipeList>
+      <RecipeActions mixer={mixer} />
     </ScreenFrame>
   );
 }

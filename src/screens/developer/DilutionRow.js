@@ -3,6 +3,7 @@ import ListRow from "#components/ListRow";
 import PickerModal from "#components/PickerModal";
 import { DILUTIONS } from "#photography/darkroom/readyDilutions";
 import { dilutionText } from "#photography/darkroom/words";
+import { useMixEdits } from "./useMix";
 
 const OPTIONS = DILUTIONS.map((dilution) => {
   const { id, developer, label } = dilution;
@@ -18,7 +19,8 @@ const OPTIONS = DILUTIONS.map((dilution) => {
 });
 
 /** Names the mix, and opens the ready dilutions. */
-export default function DilutionRow({ dilution, recipeName, onPick }) {
+export default function DilutionRow({ dilution, recipeName }) {
+  const { fillFrom } = useMixEdits();
   const [picking, setPicking] = useState(false);
   const name = recipeName ?? (dilution && [dilution.developer, dilution.label].filter(Boolean).join(" · "));
   return (
@@ -35,7 +37,7 @@ export default function DilutionRow({ dilution, recipeName, onPick }) {
           placeholder="Pyrocat, Rodinal, 1+31…"
           options={OPTIONS}
           chosenId={dilution?.id}
-          onPick={(option) => onPick(option.dilution)}
+          onPick={(option) => fillFrom(option.dilution)}
           onClose={() => setPicking(false)}
         />
       )}

@@ -1,77 +1,65 @@
 import { useWindowDimensions, View } from "react-native";
 import Card from "#components/Card";
-import Chip from "#components/Chip";
-import ChipRow from "#components/ChipRow";
 import Field from "#components/Field";
 import Notice from "#components/Notice";
+import Offers from "#components/Offers";
 import { useAnnouncement } from "#hooks/useAnnouncement";
 import { useCardWidth } from "#hooks/useCardWidth";
-import { plainNumberText } from "#utils/numbers";
 import DilutionRow from "./DilutionRow";
 import { PARTS } from "./parts";
+import TotalField from "./TotalField";
+import { useMixEdits } from "./useMix";
 
-const USUAL_VOLUMES = [250, 300, 500, 600, 1000];
 // With less room than this for the text size, the three parts no longer fit side by side.
 const PARTS_WIDTH = 216;
 
-function VolumeChip({ ml, chosen, onEnter }) {
-  return <Chip title={String(ml)} label={`${ml} ml`} chosen={chosen} onPress={() => onEnter("totalMl", ml)} />;
-}
+// A whole dilution needs more room than one part.
+const shareOf = (part, text) => (/[+:]/.test(text) ? "flex-[2.4]" : part === "water" ? "flex-[1.2]" : "flex-1");
 
-function PartField({ part, text, invalid, abreast, onEnter }) {
+function PartField({ part, text, invalid, abreast }) {
+  const { typePart, leavePart } = useMixEdits();
   return (
     <Field
       label={PARTS[part].label}
       placeholder={part === "partB" ? "–" : undefined}
       aria-invalid={invalid}
-      className={abreast && (part === "water" ? "flex-[1.2]" : "flex-1")}
+      className={abreast && `min-w-[68px] ${shareOf(part, text)}`}
       value={text}
-      onChangeText={(typed) => onEnter(part, typed)}
+      onChangeText={(typed) => typePart(part, typed)}
+      onBlur={leavePart}
     />
   );
 }
 
 /** A part's field is too narrow for a sentence, so its error goes under all three, and names it. */
-function PartError({ label, error }) {
-  const message = error.startsWith(label) ? error : `${label}: ${error}`;
+function PartError({ part, error, offers }) {
+  const { typePart } = useMixEdits();
+  const named = Object.values(PARTS).some(({ label }) => error.startsWith(label));
+  const message = named ? error : `${PARTS[part].label}: ${error}`;
   useAnnouncement(message);
-  return <Notice tone="error">{message}</Notice>;
+  return (
+    <>
+      <Notice tone="error">{message}</Notice>
+      {offers && <Offers offers={offers} onTake={({ text }) => typePart(part, text)} />}
+    </>
+  );
 }
 
-export default function MixCard({ mixer }) {
-  const { fields, recipe, dilution, enter, fill } = mixer;
+export default function MixCard({ mixer: { parts, total, recipe, dilution } }) {
   const abreast = useCardWidth() / useWindowDimensions().fontScale >= PARTS_WIDTH;
-  const { text, value, error } = fields.totalMl;
-  const parts = Object.entries(PARTS).map(([part, { label }]) => ({ part, label, field: fields[part] }));
+  const fields = Object.entries(parts);
   return (
     <Card className="pt-3">
-      <DilutionRow dilution={dilution} recipeName={recipe?.name} onPick={fill} />
+      <DilutionRow dilution={dilution} recipeName={recipe?.name} />
       <View className={abreast ? "flex-row gap-2" : "gap-2"}>
-        {parts.map(({ part, field }) => (
-          <PartField
-            key={part}
-            part={part}
-            text={field.text}
-            invalid={Boolean(field.error)}
-            abreast={abreast}
-            onEnter={enter}
-          />
+        {fields.map(([part, { text, error }]) => (
+          <PartField key={part} part={part} text={text} invalid={Boolean(error)} abreast={abreast} />
         ))}
       </View>
-      {parts.map(({ part, label, field }) => field.error && <PartError key={part} label={label} error={field.error} />)}
-      <Field
-        label="Total volume"
-        unit="ml"
-        value={text}
-        error={error}
-        hint={value && text.trim() !== plainNumberText(value) ? `That is ${plainNumberText(value)} ml.` : undefined}
-        onChangeText={(typed) => enter("totalMl", typed)}
-      />
-      <ChipRow label="Usual volumes">
-        {USUAL_VOLUMES.map((ml) => (
-          <VolumeChip key={ml} ml={ml} chosen={ml === value} onEnter={enter} />
-        ))}
-      </ChipRow>
+      {fields.map(
+        ([part, { error, offers }]) => error && <PartError key={part} part={part} error={error} offers={offers} />,
+      )}
+      <TotalField {...total} />
     </Card>
   );
 }

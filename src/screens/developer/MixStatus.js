@@ -12,9 +12,9 @@ const MOST_DOSES = 2;
 const doseText = ({ part, ml }) => `${PARTS[part].shortLabel} ${syringeText(ml)}`;
 
 /** What to say under the volumes: a `detail`, led by a `warning` if the mix needs one. */
-export function statusOf({ fields, mix, recipe, dilution }, volumes) {
+export function statusOf({ parts, total, mix, recipe, dilution }, volumes) {
   if (!mix) {
-    const [name, { error }] = Object.entries(fields).find(([, { valid }]) => !valid);
+    const [name, { error }] = Object.entries(parts).find(([, { valid }]) => !valid) ?? [null, total];
     return { detail: `${error ? "Check" : "Fill in"} ${PARTS[name]?.label ?? "Total volume"} below.` };
   }
   if (!hasConcentrate(mix)) return { warning: "No concentrate", detail: "This is only water" };

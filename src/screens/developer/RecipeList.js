@@ -10,6 +10,7 @@ import { mixText } from "#photography/darkroom/words";
 import RecipeModal from "./RecipeModal";
 import RecipePickerModal from "./RecipePickerModal";
 import RecipesHeading from "./RecipesHeading";
+import { useMixEdits } from "./useMix";
 
 function RecipeRow({ recipe, chosen, onRecall, onEdit }) {
   return (
@@ -32,7 +33,8 @@ function RecipeRow({ recipe, chosen, onRecall, onEdit }) {
 }
 
 /** The page: its `children`, then the recipes, newest first. */
-export default function RecipeList({ chosenId, onRecall, children }) {
+export default function RecipeList({ chosenId, children }) {
+  const { fillFrom } = useMixEdits();
   const recipes = useSaved((state) => state.recipes);
   const [editing, setEditing] = useState(null);
   const [searching, setSearching] = useState(false);
@@ -47,11 +49,11 @@ export default function RecipeList({ chosenId, onRecall, children }) {
         }
         items={[...recipes].reverse()}
         renderRow={(recipe) => (
-          <RecipeRow recipe={recipe} chosen={recipe.id === chosenId} onRecall={onRecall} onEdit={setEditing} />
+          <RecipeRow recipe={recipe} chosen={recipe.id === chosenId} onRecall={fillFrom} onEdit={setEditing} />
         )}
       />
       {editing && <RecipeModal recipe={editing} onClose={() => setEditing(null)} />}
-      {searching && <RecipePickerModal chosenId={chosenId} onRecall={onRecall} onClose={() => setSearching(false)} />}
+      {searching && <RecipePickerModal chosenId={chosenId} onRecall={fillFrom} onClose={() => setSearching(false)} />}
     </>
   );
 }

@@ -1,5 +1,7 @@
+import { PART_NAMES } from "#photography/darkroom/typedParts";
+
 export const PARTS = {
-  partA: { label: "Part A", shortLabel: "A", tone: "green", testID: "volume-a" },
-  partB: { label: "Part B", shortLabel: "B", tone: "amber", testID: "volume-b" },
-  water: { label: "Water", shortLabel: "Water", tone: "teal", testID: "volume-water" },
+  partA: { label: PART_NAMES.partA, shortLabel: "A", tone: "green", testID: "volume-a" },
+  partB: { label: PART_NAMES.partB, shortLabel: "B", tone: "amber", testID: "volume-b" },
+  water: { label: PART_NAMES.water, shortLabel: "Water", tone: "teal", testID: "volume-water" },
 };

@@ -1,64 +1,61 @@
 import { useResumed } from "#hooks/useResumed";
 import { useApply, useSaved } from "#hooks/useSaved";
-import { mixTexts, sameDilution } from "#photography/darkroom/dilution";
-import { readPart, readVolume, readWater } from "#photography/darkroom/inputs";
+import { partTexts, sameDilution } from "#photography/darkroom/dilution";
 import { DILUTIONS } from "#photography/darkroom/readyDilutions";
-import { partsOf } from "#photography/darkroom/records";
+import { readParts, spreadParts, withTypedPart } from "#photography/darkroom/typedParts";
+import { readTotal } from "#photography/darkroom/volumes";
 import { paramText } from "#utils/addressParams";
-import { addRecords, editRecord, leave, newId, together } from "#utils/changes";
+import { leave } from "#utils/changes";
 
-const READERS = {
-  totalMl: readVolume,
-  partA: (text) => readPart(text, "Part A"),
-  partB: (text) => readPart(text, "Part B"),
-  water: readWater,
-};
-
-function inAddress({ volume, a, b, water } = {}) {
+function onOpening(left, { volume, a, b, water } = {}) {
   const parts = { partA: paramText(a ?? ""), partB: paramText(b ?? ""), water: paramText(water ?? "") };
   return {
-    ...(volume != null && { totalMl: paramText(volume) }),
-    ...((a ?? b ?? water) != null && { ...parts, sourceId: null }),
+    ...((a ?? b ?? water) == null ? spreadParts(left) : { ...spreadParts(parts), sourceId: null }),
+    ...(volume != null && { total: { text: paramText(volume) } }),
   };
 }
 
-function readMix(left) {
-  const fields = {};
-  const mix = {};
-  for (const [name, read] of Object.entries(READERS)) {
-    const field = { text: left[name], ...read(left[name]) };
-    fields[name] = { ...field, valid: field.value !== undefined || (name === "partB" && !field.error) };
-    mix[name] = field.value ?? null;
-  }
-  return { fields, mix: Object.values(fields).every(({ valid }) => valid) ? mix : null };
+function mixerOf(left, recalled) {
+  const parts = readParts(left);
+  const total = readTotal(left);
+  const typed = Object.values(parts).every(({ valid }) => valid) && {
+    partA: parts.partA.value,
+    partB: parts.partB.value ?? null,
+    water: parts.water.value,
+  };
+  const ifUnchanged = (source) => (source && typed && sameDilution(source, typed) ? source : null);
+  const mix = typed && total.value ? { ...typed, totalMl: total.value } : null;
+  const recipe = ifUnchanged(recalled);
+  return {
+    parts,
+    total,
+    mix,
+    recipe,
+    dilution: ifUnchanged(DILUTIONS.find(({ id }) => id === (recalled?.catalogueId ?? left.sourceId))),
+    outdated: mix && recalled && (!recipe || mix.totalMl !== recalled.lastVolumeMl) ? recalled : null,
+  };
 }
 
-/** The mix being made: from the address, else the last visit. `mix` is null until all its `fields` are valid. */
+/**
+ * The mix being made: from the address, else the last visit. `mix` is null until its `parts` and `total` are valid.
+ * `recipe` and `dilution` name it while it has their parts, and `outdated` is the recalled recipe once it differs.
+ */
 export function useMix(params) {
-  const apply = useApply();
-  const [left, edit] = useResumed("mix", () => inAddress(params));
-  const { sourceId } = left;
-  const recalled = useSaved((state) => state.recipes.find(({ id }) => id === sourceId));
-  const { fields, mix } = readMix(left);
-  const { partA, partB, water } = fields;
-  const source = recalled ?? DILUTIONS.find(({ id }) => id === sourceId);
-  const unchanged =
-    source && partB.valid && sameDilution(source, { partA: partA.value, partB: partB.value, water: water.value });
-  const dilution = unchanged && !recalled ? source : null;
-  const figures = mix && { ...partsOf(mix), lastVolumeMl: mix.totalMl };
+  const [left] = useResumed("mix", (before) => onOpening(before, params));
+  const recalled = useSaved((state) => state.recipes.find(({ id }) => id === left.sourceId));
+  return mixerOf(left, recalled);
+}
 
+/** What the controls do to the mix. None of it changes a recipe. */
+export function useMixEdits() {
+  const apply = useApply();
+  const edit = (fields) => apply(leave("mix", fields));
   return {
-    fields,
-    mix,
-    dilution,
-    recipe: unchanged ? recalled : null,
-    outdated: mix && recalled && (!unchanged || mix.totalMl !== recalled.lastVolumeMl) ? recalled : null,
-    fill: (chosen) => edit({ ...mixTexts({ ...chosen, totalMl: chosen.lastVolumeMl }), sourceId: chosen.id }),
-    enter: (name, text) => edit({ [name]: String(text) }),
-    update: () => apply(editRecord("recipes", sourceId, figures), "Recipe updated"),
-    saveAs(name) {
-      const recipe = { id: newId(), name, ...figures, catalogueId: dilution?.id };
-      apply(together(addRecords("recipes", recipe), leave("mix", { sourceId: recipe.id })), "Recipe saved");
-    },
+    fillFrom: ({ id, lastVolumeMl: ml, ...parts }) =>
+      edit({ ...partTexts(parts), ...(ml && { total: { ml } }), sourceId: id }),
+    fillTotal: (ml) => edit({ total: { ml } }),
+    typeTotal: (text) => edit({ total: { text } }),
+    typePart: (part, text) => edit((left) => withTypedPart(left, part, text)),
+    leavePart: () => edit(spreadParts),
   };
 }

@@ -3,9 +3,9 @@ import PageColumn from "#components/PageColumn";
 import ScreenFrame from "#components/ScreenFrame";
 import Segments from "#components/Segments";
 import { useResumed } from "#hooks/useResumed";
-import { pressKey, readoutOf } from "#photography/darkroom/timeKeys";
-import { paramText } from "#utils/addressParams";
+import { answerOf, pressFirstKey, pressKey } from "#photography/darkroom/timeKeys";
 import AdjustView from "./adjust/AdjustView";
+import { hasAdjustment, useAdjustment } from "./adjust/useAdjustment";
 import CalculatorView from "./calculator/CalculatorView";
 
 const MODES = [
@@ -14,21 +14,32 @@ const MODES = [
 ];
 
 export default function TimeScreen({ route: { params } }) {
+  const [mode, setMode] = useState(params?.mode === "adjust" || hasAdjustment(params) ? "adjust" : "calculator");
   const [calculator, edit] = useResumed("calculator");
-  const press = (key) => edit((current) => pressKey(current, key));
-  const typedBase = paramText(params?.base);
-  useResumed("adjust", () => typedBase !== undefined && { base: typedBase });
-  const [mode, setMode] = useState(params?.mode === "adjust" || typedBase !== undefined ? "adjust" : "calculator");
-  const readout = readoutOf(calculator);
+  // Until a key is pressed, the sum on show is an earlier visit's.
+  const [keyed, setKeyed] = useState(false);
+  const adjustment = useAdjustment(params);
+  const answerS = answerOf(calculator);
+
+  function press(key) {
+    edit((current) => (keyed ? pressKey : pressFirstKey)(current, key));
+    setKeyed(true);
+  }
+
+  function show(next) {
+    if (next === "adjust" && mode !== next) adjustment.receiveAnswer(keyed);
+    setMode(next);
+  }
+
   return (
     <ScreenFrame title="Time Calculator">
       <PageColumn className="pb-2">
-        <Segments tabs label="View" options={MODES} value={mode} onChange={setMode} />
+        <Segments tabs label="View" options={MODES} value={mode} onChange={show} />
       </PageColumn>
       {mode === "adjust" ? (
-        <AdjustView calculatedS={readout.error ? undefined : readout.seconds} />
+        <AdjustView adjustment={adjustment} answerS={keyed ? answerS : null} />
       ) : (
-        <CalculatorView readout={readout} tape={calculator.tape} onKey={press} />
+        <CalculatorView calculator={calculator} earlier={!keyed} onKey={press} />
       )}
     </ScreenFrame>
   );

@@ -5,9 +5,7 @@ import Card from "#components/Card";
 import Notice from "#components/Notice";
 import ScrollPage from "#components/ScrollPage";
 import ThemedText from "#components/ThemedText";
-import { useResumedField } from "#hooks/useResumed";
-import { everyStep, stepInUse } from "#photography/darkroom/nSteps";
-import { boundedTime } from "#photography/darkroom/timeSum";
+import { adjustmentOf } from "#photography/darkroom/adjustment";
 import ProfileModal from "#screens/time/profiles/ProfileModal";
 import StartingPoints from "#screens/time/profiles/StartingPoints";
 import { useDevProfiles } from "#screens/time/profiles/useDevProfiles";
@@ -15,36 +13,31 @@ import AdjustedResult from "./AdjustedResult";
 import BaseTimeField from "./BaseTimeField";
 import ProfilePickerRow from "./ProfilePickerRow";
 import StepRows from "./StepRows";
-import { useBaseTime } from "./useBaseTime";
 
-const timedSteps = ({ steps }, baseS) =>
-  everyStep(steps).map((step) => (step.factor && baseS ? { ...step, ...boundedTime(baseS * step.factor) } : step));
-
-export default function AdjustView({ calculatedS }) {
+export default function AdjustView({ adjustment, answerS }) {
   const navigation = useNavigation();
-  const base = useBaseTime(calculatedS);
+  const { left, chooseStep, chooseProfile, startProfile } = adjustment;
   const { profiles, chosen: profile } = useDevProfiles();
-  const [lastStep, chooseStep] = useResumedField("adjust", "step");
   const [form, setForm] = useState(null);
-  const steps = profile ? timedSteps(profile, base.value) : [];
-  const step = stepInUse(steps, lastStep);
+  const { base, steps, step } = adjustmentOf(left, profile);
+
+  const addProfile = () => setForm({ onSaved: startProfile });
+  const addFactor = (n) =>
+    setForm({
+      profile,
+      focusN: n,
+      onSaved: (saved) => saved.steps.some((added) => added.n === n) && chooseStep({ n }),
+    });
 
   return (
-    <ScrollPage answer={<AdjustedResult baseS={base.value} step={step} />}>
+    <ScrollPage answer={<AdjustedResult baseS={base.value} step={step} profileName={profile?.name} />}>
       <Card>
-        <BaseTimeField base={base} onType={base.type} />
+        <BaseTimeField base={base} answerS={answerS} adjustment={adjustment} />
       </Card>
       {profiles.length ? (
         <Card className="gap-2 py-3">
-          <ProfilePickerRow profiles={profiles} chosen={profile} onForm={setForm} />
-          {profile && (
-            <StepRows
-              steps={steps}
-              chosen={step}
-              onChoose={chooseStep}
-              onAdd={(focusN) => setForm({ profile, focusN })}
-            />
-          )}
+          <ProfilePickerRow profiles={profiles} chosen={profile} onPick={chooseProfile} onNew={addProfile} />
+          {profile && <StepRows steps={steps} chosen={step} onChoose={chooseStep} onAdd={addFactor} />}
           {step?.startingPoint && (
             <Notice>This factor is a starting point. Test it with your film and developer.</Notice>
           )}
@@ -54,10 +47,10 @@ export default function AdjustView({ calculatedS }) {
           <ThemedText variant="caption" className="pb-1">
             It holds your time factors for contraction (N−) and expansion (N+).
           </ThemedText>
-          <Button icon="add" title="New profile" onPress={() => setForm({})} />
+          <Button icon="add" title="New profile" onPress={addProfile} />
         </Card>
       )}
-      {!profile && <StartingPoints profiles={profiles} />}
+      {!profile && <StartingPoints profiles={profiles} onAdded={startProfile} />}
       <Button
         variant="tinted"
         icon="list"

@@ -14,8 +14,9 @@ function changeText(baseS, seconds) {
   return `${change < 0 ? "−" : "+"}${clockText(Math.abs(change))}`;
 }
 
-export default function AdjustedResult({ baseS, step }) {
-  const { n, factor, seconds, error } = step ?? {};
+export default function AdjustedResult({ baseS, step, profileName }) {
+  const { n, factor, seconds } = step ?? {};
+  const error = step && !factor ? `“${profileName}” has no ${stepText(n)}.` : step?.error;
   const dense = Math.max(baseS, seconds ?? 0) >= HOUR_S;
   return (
     <ResultCard tone="teal" spoken={error ?? (seconds && `${stepText(n)}: ${spelledTime(seconds)}`)}>

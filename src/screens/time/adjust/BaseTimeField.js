@@ -1,62 +1,46 @@
 import Button from "#components/Button";
 import Field from "#components/Field";
-import { readBaseTime } from "#photography/darkroom/inputs";
 import { timerText } from "#photography/darkroom/words";
-import { countText, plainNumberText, roundTo } from "#utils/numbers";
+import { countText, roundTo } from "#utils/numbers";
 import { spelledTime } from "#utils/timeText";
 
-// A bare number is seconds, but film develops for minutes: up to a long stand, such a number is likely a slip.
-const LIKELY_MINUTES = { min: 1, max: 120 };
+const SOURCES = { calculator: "From the calculator" };
 
-/** A bare number as minutes, "10 min", if that is what it was probably meant as. */
-function likelyMeant({ text, value }) {
-  const likely = value >= LIKELY_MINUTES.min && value <= LIKELY_MINUTES.max;
-  // Only a number with no unit or colon reads as more with "min" after it.
-  return likely && readBaseTime(`${text} min`).value > value ? `${plainNumberText(value)} min` : null;
-}
-
-function echoOf({ value, fromCalculator }, doubtful) {
+function echoOf({ value, source, bare }) {
   if (!value) return "Your normal time, such as 7:30 or 10 min.";
-  if (fromCalculator) return `From the calculator: ${spelledTime(value)}.`;
-  return doubtful
-    ? `That is ${countText(roundTo(value, 3), "second")}, not minutes.`
-    : `That is ${spelledTime(value)}.`;
+  if (source) return `${SOURCES[source]}: ${spelledTime(value)}.`;
+  return bare ? `That is ${countText(roundTo(value, 3), "second")}, not minutes.` : `That is ${spelledTime(value)}.`;
 }
 
-/** `onType(null)` hands the field back to the calculator. */
-export default function BaseTimeField({ base, onType }) {
-  const { text, value, error, answerS } = base;
-  const inMinutes = likelyMeant(base);
+const OtherTime = (props) => <Button variant="tinted" haptic="light" {...props} />;
+
+export default function BaseTimeField({ base, answerS, adjustment: { typeBase, takeAnswer } }) {
+  const { text, value, error, bare, offers } = base;
+  // Nearly every time starts as a bare number, so its one offer goes where it moves nothing.
+  const inMinutes = bare && offers.length === 1 && offers[0];
   return (
     <>
       <Field
         label="Base time"
-        unit={inMinutes ? "s" : "m:ss"}
+        unit={bare ? "s" : "m:ss"}
         keypad="symbols"
         value={text}
         error={error}
-        hint={echoOf(base, inMinutes)}
-        onChangeText={onType}
+        hint={echoOf(base)}
+        offers={inMinutes ? null : offers}
+        onChangeText={typeBase}
         beside={
           inMinutes && (
-            <Button
-              variant="tinted"
-              title={`Use ${inMinutes}`}
+            <OtherTime
+              title={`Use ${inMinutes.title}`}
               className="max-w-[45%] self-stretch px-3"
-              haptic="light"
-              onPress={() => onType(inMinutes)}
+              onPress={() => typeBase(inMinutes.text)}
             />
           )
         }
       />
       {answerS && answerS !== value && (
-        <Button
-          variant="tinted"
-          icon="calculator-outline"
-          title={`Use the result, ${timerText(answerS)}`}
-          haptic="light"
-          onPress={() => onType(null)}
-        />
+        <OtherTime icon="calculator-outline" title={`Use the result, ${timerText(answerS)}`} onPress={takeAnswer} />
       )}
     </>
   );

@@ -2,11 +2,9 @@ import { useState } from "react";
 import Button from "#components/Button";
 import ListRow from "#components/ListRow";
 import PickerModal from "#components/PickerModal";
-import { useResumedField } from "#hooks/useResumed";
 import { stepsText } from "#photography/darkroom/nSteps";
 
-function ProfilePickerModal({ profiles, chosen, onForm, onClose }) {
-  const [, chooseId] = useResumedField("adjust", "profileId");
+function ProfilePickerModal({ profiles, chosen, onPick, onNew, onClose }) {
   const options = profiles.map(({ id, name, steps }) => ({
     id,
     title: name,
@@ -16,7 +14,7 @@ function ProfilePickerModal({ profiles, chosen, onForm, onClose }) {
 
   function startProfile() {
     onClose();
-    onForm({});
+    onNew();
   }
 
   return (
@@ -25,13 +23,13 @@ function ProfilePickerModal({ profiles, chosen, onForm, onClose }) {
       options={options}
       chosenId={chosen?.id}
       footer={<Button variant="tinted" icon="add" title="New profile" onPress={startProfile} />}
-      onPick={({ id }) => chooseId(id)}
+      onPick={(option) => onPick(profiles.find(({ id }) => id === option.id))}
       onClose={onClose}
     />
   );
 }
 
-/** Shows the chosen profile, and opens the picker. `onForm({})` asks for a new profile. */
+/** Shows the chosen profile, and opens the picker. */
 export default function ProfilePickerRow(props) {
   const [picking, setPicking] = useState(false);
   const name = props.chosen?.name;

@@ -21,7 +21,7 @@ function StepRow({ step, longestFactor, chosen, onChoose }) {
       label={[stepText(n), multiplierText(factor), outcome].filter(Boolean).join(", ")}
       haptic="light"
       className={joinClasses(ROW, chosen ? "border-accent bg-accent-tint" : "bg-card")}
-      onPress={() => onChoose({ id: stepKey(step), n })}
+      onPress={() => onChoose(step)}
     >
       <View className="min-w-12">
         <ThemedText variant="heading">{stepText(n)}</ThemedText>
@@ -42,9 +42,13 @@ function StepRow({ step, longestFactor, chosen, onChoose }) {
   );
 }
 
-function BlankRow({ n, onAdd }) {
+function BlankRow({ n, chosen, onAdd }) {
   return (
-    <Touchable label={`Add a factor for ${stepText(n)}`} className={ROW} onPress={() => onAdd(n)}>
+    <Touchable
+      label={`Add a factor for ${stepText(n)}`}
+      className={joinClasses(ROW, chosen && "border-accent")}
+      onPress={() => onAdd(n)}
+    >
       <ThemedText variant="heading" className="min-w-12 text-muted">
         {stepText(n)}
       </ThemedText>
@@ -71,7 +75,7 @@ export default function StepRows({ steps, chosen, onChoose, onAdd }) {
             onChoose={onChoose}
           />
         ) : (
-          <BlankRow key={stepKey(step)} n={step.n} onAdd={onAdd} />
+          <BlankRow key={stepKey(step)} n={step.n} chosen={step === chosen} onAdd={onAdd} />
         ),
       )}
     </View>

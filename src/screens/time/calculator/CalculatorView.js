@@ -7,7 +7,7 @@ import Keypad from "./Keypad";
 // The smallest phone has this much. Only a split or sideways screen has less, and scrolls.
 const LEAST_HEIGHT = 428;
 
-export default function CalculatorView({ readout, tape, onKey }) {
+export default function CalculatorView({ calculator, earlier, onKey }) {
   const { bottom } = useSafeAreaInsets();
   const page = usePageScrolling({
     height: "100%",
@@ -17,7 +17,7 @@ export default function CalculatorView({ readout, tape, onKey }) {
   });
   return (
     <ScrollView {...page} alwaysBounceVertical={false}>
-      <Display {...readout} tape={tape} />
+      <Display calculator={calculator} earlier={earlier} />
       <Keypad onKey={onKey} />
     </ScrollView>
   );

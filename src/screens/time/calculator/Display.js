@@ -2,6 +2,7 @@ import { useRef } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import ResultCard from "#components/ResultCard";
 import ThemedText from "#components/ThemedText";
+import { readoutOf } from "#photography/darkroom/timeKeys";
 import { timerText } from "#photography/darkroom/words";
 import { joinClasses } from "#utils/joinClasses";
 import { spelledTime } from "#utils/timeText";
@@ -25,13 +26,23 @@ function Tape({ lines }) {
   return <DisplayText className="pb-1 text-base text-muted">{lines.map(({ text }) => text).join("\n")}</DisplayText>;
 }
 
-export default function Display({ expression, seconds, error, tape }) {
+function captionOf({ expression, seconds }, earlier) {
+  if (!expression) return "Type 7:30, 1:05:00 or plain seconds";
+  if (earlier) return "Your last sum. A digit starts a new one";
+  return /:\d\)?$/.test(expression) ? "Seconds take two digits" : spelledTime(seconds);
+}
+
+/** `earlier` holds while the sum is one that an earlier visit left. */
+export default function Display({ calculator, earlier }) {
+  const { tape } = calculator;
+  const readout = readoutOf(calculator);
+  const { expression, seconds, error } = readout;
   const { height, fontScale } = useWindowDimensions();
   const roll = useRef(null);
   const tall = height >= TALL_WINDOW;
   const showLatest = () => roll.current?.scrollToEnd({ animated: false });
   const answered = seconds !== undefined;
-  const caption = error ?? (expression ? spelledTime(seconds) : "Type 7:30, 1:05:00 or plain seconds");
+  const caption = error ?? captionOf(readout, earlier);
   return (
     <View className="flex-[3]" style={{ minHeight: LEAST_HEIGHT * Math.min(fontScale, MOST_ENLARGEMENT) }}>
       <ResultCard

@@ -4,14 +4,28 @@ import ThemedText from "#components/ThemedText";
 import { useApply } from "#hooks/useSaved";
 import { addDevProfile, editDevProfile, removeDevProfile } from "#photography/darkroom/devProfiles";
 import { readNFactor } from "#photography/darkroom/inputs";
-import { everyStep } from "#photography/darkroom/nSteps";
-import { stepText } from "#photography/darkroom/words";
+import { everyStep, likelierFactor } from "#photography/darkroom/nSteps";
+import { multiplierText, stepText } from "#photography/darkroom/words";
 import { nameField } from "#utils/names";
 import { plainNumberText } from "#utils/numbers";
 import { useDevProfiles } from "./useDevProfiles";
 
-/** Edits all the steps of `profile`, starting at step `focusN` if given, or adds a profile. */
-export default function ProfileModal({ profile, focusN, onClose }) {
+/** Asks about `doubtful` steps, whose factors go the wrong way. */
+function questionOf(values, doubtful) {
+  const listed = (textOf) => doubtful.map(textOf).join(" and ");
+  const corrected = Object.fromEntries(doubtful.map((step) => [step.index, likelierFactor(step)]));
+  return {
+    title: doubtful.length > 1 ? "Are these factors right?" : "Is this factor right?",
+    message: `N+ takes more time than normal, and N− less. You have ${listed(({ n, factor }) => `${stepText(n)} at ${multiplierText(factor)}`)}.`,
+    answers: [
+      { title: `Use ${listed((step) => multiplierText(likelierFactor(step)))}`, values: { ...values, ...corrected } },
+      { title: "Save as typed", values },
+    ],
+  };
+}
+
+/** Edits all the steps of `profile`, starting at step `focusN` if given, or adds a profile. It then tells `onSaved`. */
+export default function ProfileModal({ profile, focusN, onSaved, onClose }) {
   const apply = useApply();
   const { profiles } = useDevProfiles();
   const steps = everyStep(profile?.steps ?? []);
@@ -27,15 +41,24 @@ export default function ProfileModal({ profile, focusN, onClose }) {
     autoFocus: n === focusN,
   }));
 
+  const isNew = (factor, index) => plainNumberText(factor) !== factorFields[index].initial;
+
+  function query(values) {
+    const doubtful = steps
+      .map(({ n }, index) => ({ n, index, factor: values[index] }))
+      .filter((step) => likelierFactor(step) && isNew(step.factor, step.index));
+    return doubtful.length ? questionOf(values, doubtful) : null;
+  }
+
   function store({ name, ...factors }) {
-    const edited = steps.flatMap((step, index) => {
+    const filled = steps.flatMap((step, index) => {
       const factor = factors[index];
       if (!factor) return [];
-      return plainNumberText(factor) === factorFields[index].initial
-        ? step
-        : { ...step, factor, startingPoint: undefined };
+      return isNew(factor, index) ? { ...step, factor, startingPoint: undefined } : step;
     });
-    apply(profile ? editDevProfile(profile.name, { name, steps: edited }) : addDevProfile({ name, steps: edited }));
+    const edited = { name, steps: filled };
+    apply(profile ? editDevProfile(profile.name, edited) : addDevProfile(edited));
+    onSaved?.(edited);
   }
 
   function remove() {
@@ -48,6 +71,7 @@ export default function ProfileModal({ profile, focusN, onClose }) {
       title={profile ? "Edit profile" : "New profile"}
       fields={[nameField("profile", profiles, { record: profile, suggested: "My profile" }), ...factorFields]}
       footer={profile && <DeleteRecordButton kind="profile" name={profile.name} onDelete={remove} />}
+      query={query}
       onSubmit={store}
       onClose={onClose}
     >

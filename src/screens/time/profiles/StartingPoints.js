@@ -5,10 +5,16 @@ import { useApply } from "#hooks/useSaved";
 import { addDevProfile } from "#photography/darkroom/devProfiles";
 import { STARTING_PROFILES, stepsText } from "#photography/darkroom/nSteps";
 
-/** The ready sets of factors that are not yet among `profiles`. One tap adds a set and chooses it. */
-export default function StartingPoints({ profiles }) {
+/** The ready sets of factors that are not yet among `profiles`. One tap adds a set, and tells `onAdded`. */
+export default function StartingPoints({ profiles, onAdded }) {
   const apply = useApply();
   const offered = STARTING_PROFILES.filter(({ name }) => !profiles.some((profile) => profile.name === name));
+
+  function addSet(profile) {
+    apply(addDevProfile(profile));
+    onAdded?.(profile);
+  }
+
   if (!offered.length) return null;
   return (
     <Card title="Starting points" className="gap-2">
@@ -23,7 +29,7 @@ export default function StartingPoints({ profiles }) {
           icon="add-circle"
           haptic="light"
           className="py-2"
-          onPress={() => apply(addDevProfile(profile))}
+          onPress={() => addSet(profile)}
         />
       ))}
     </Card>
