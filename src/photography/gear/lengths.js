@@ -40,6 +40,29 @@ export function readFocal(text, unit = "mm") {
   });
 }
 
+const APERTURE_SPAN = new RegExp(`((?:f|/|1:) ?${NUMBER}) ?- ?${NUMBER}(?![\\d/])`);
+const ZOOM = /^(.*?\d ?[a-z"]*?) ?(?:-|to) ?(\d.*)$/;
+
+/**
+ * A lens's own length, as { focalMm, zoomMaxMm, unit }: 150, 7 1/4 in, or 18-55 for a zoom. Its `unit` is "in" or "mm",
+ * whichever it was given in.
+ */
+export function readFocalSpan(text, fieldUnit = "mm") {
+  const plain = plainTyping(text);
+  const given = plain.match(/[a-z]+|"/g)?.find((word) => LENGTH_UNITS.has(word)) ?? fieldUnit;
+  const unit = LENGTH_UNITS.get(given) === LENGTH_UNITS.get("in") ? "in" : "mm";
+  // Tried first, because 8-1/4 is one length.
+  const prime = readFocal(text, fieldUnit);
+  if (prime.value) return { value: { focalMm: prime.value, zoomMaxMm: undefined, unit } };
+
+  const ends = ZOOM.exec(plain.replace(APERTURE_SPAN, "$1"))?.slice(1);
+  if (!ends) return prime;
+  const [from, to] = ends.map((end) => readFocal(end, given));
+  if (from.error || to.error) return { error: from.error ?? to.error };
+  if (from.value >= to.value) return { error: "Put a zoom’s shorter length first, as in 18-55." };
+  return { value: { focalMm: from.value, zoomMaxMm: to.value, unit } };
+}
+
 export const readExtension = (text, unit) => readLength(text, "Bellows extension", unit);
 
 /** A distance or a size in the scene, in mm. */

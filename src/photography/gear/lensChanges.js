@@ -1,4 +1,4 @@
-import { addRecords, editSettings, leave, newId, removeRecord, together } from "#utils/changes";
+import { addRecords, editRecord, editSettings, leave, newId, removeRecord, sameData, together } from "#utils/changes";
 import { fittedName, freeName } from "#utils/names";
 import { choiceOf } from "./gates";
 import { lensFigures } from "./records";
@@ -9,6 +9,15 @@ const nextOrder = (records) => records.reduce((next, { order }) => Math.max(next
 
 const lensesOfSet = (state, setId) => state.lenses.filter((lens) => lens.setId === setId);
 
+/** A lens that is in several sets has a record in each. This is the same for all of them. */
+export const identityOf = ({ id, sameAs }) => sameAs ?? id;
+
+function sharedIdentity(lens, saved) {
+  const original = lens.setId && saved.find(({ id }) => id === lens.id);
+  return original && sameData(lensFigures(original), lensFigures(lens)) ? identityOf(original) : undefined;
+}
+
+/** `lenses` may be typed, from the catalogue, or from another set. */
 export const addLenses = (setId, lenses) => (state) => {
   const first = nextOrder(lensesOfSet(state, setId));
   const records = lenses.map(({ label, unit, pupilRatio, catalogueId, edited, ...lens }, index) => ({
@@ -17,8 +26,15 @@ export const addLenses = (setId, lenses) => (state) => {
     order: first + index,
     ...lensFigures(lens),
     ...{ label, unit, pupilRatio, catalogueId, edited },
+    sameAs: sharedIdentity(lens, state.lenses),
   }));
   return addRecords("lenses", ...records)(state);
+};
+
+/** Changes a lens in every set that it is in. */
+export const editLens = (lens, fields) => (state) => {
+  const records = state.lenses.filter((record) => identityOf(record) === identityOf(lens));
+  return together(...records.map(({ id }) => editRecord("lenses", id, fields)))(state);
 };
 
 /** "Pentax 67 kit", or "Pentax 67 kit 2" when that is taken. */

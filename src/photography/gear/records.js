@@ -64,6 +64,8 @@ export const GEAR_DATA = {
         aperture: v.nullish(positive),
         pupilRatio: v.nullish(positive),
         unit: v.nullish(v.picklist(["mm", "in"])),
+        // The id of the first record of a lens that is in several sets.
+        sameAs: v.nullish(idField),
         ...COPY_FIELDS,
       }),
     },

@@ -33,6 +33,16 @@ export function inchesText(mm) {
   return `${Math.floor(eighths / 8) || ""}${EIGHTHS[eighths % 8]}`;
 }
 
+// Makers rounded freely: a 300 mm lens was sold as 12 in, and a 210 as 8¼ or 8½.
+const NOMINAL_SLACK = 0.03;
+
+/** The lengths in inches that a lens may go by, for search. */
+export function inchNames({ focalMm }) {
+  const inches = focalMm / LENGTH_UNITS.get("in");
+  const rounded = new Set([1, 2, 4, 8].map((parts) => Math.round(inches * parts) / parts));
+  return [...rounded].flatMap((name) => (Math.abs(name / inches - 1) <= NOMINAL_SLACK ? `${name} inches` : []));
+}
+
 /** A lens's length in its own unit: "150 mm", "18–55 mm" or "7¼ in". */
 export const focalText = (lens) => (lens.unit === "in" ? `${spanText(lens, inchesText)} in` : `${spanText(lens)} mm`);
 
@@ -44,3 +54,12 @@ export function circleSourceOf({ catalogueId, edited, sourced }) {
 
 /** "105 mm SMC Pentax 67 f/2.4", or just "105 mm". */
 export const lensNameText = (lens) => [focalText(lens), lens.label].filter(Boolean).join(" ");
+
+const MOST_NAMES = 3;
+
+/** Records in a sentence: “Hills”, “Studio” and 2 more. */
+export function quotedNames(records) {
+  const names = records.map(({ name }) => `“${name}”`);
+  if (names.length > MOST_NAMES) names.splice(MOST_NAMES - 1, Infinity, `${names.length - MOST_NAMES + 1} more`);
+  return [names.slice(0, -1).join(", "), names.at(-1)].filter(Boolean).join(" and ");
+}
