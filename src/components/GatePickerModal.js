@@ -1,9 +1,10 @@
 import { useState } from "react";
+import { useGateOptions } from "#hooks/useGateOptions";
 import { useResumedField } from "#hooks/useResumed";
-import { useApply, useSaved } from "#hooks/useSaved";
+import { useApply } from "#hooks/useSaved";
 import { useServices } from "#hooks/useServices";
 import { noteRecentGate } from "#photography/gear/formatChanges";
-import { gateOptionId, gateOptions } from "#photography/gear/gateOptions";
+import { gateOptionId } from "#photography/gear/gateOptions";
 import { gateOf } from "#photography/gear/gates";
 import Button from "./Button";
 import CustomFormatModal from "./CustomFormatModal";
@@ -21,10 +22,10 @@ export default function GatePickerModal({
 }) {
   const { saved } = useServices();
   const apply = useApply();
-  const customFormats = useSaved((state) => state.customFormats);
+  const allOptions = useGateOptions(!formatsOnly);
   const [recentGates] = useResumedField("gear", "recentGates");
   const [adding, setAdding] = useState(false);
-  const options = gateOptions(customFormats, !formatsOnly).filter(({ gate }) => gate.formatId !== exceptFormatId);
+  const options = allOptions.filter(({ gate }) => gate.formatId !== exceptFormatId);
   const chosenSet =
     chosen?.setId && firstOptions?.find(({ gate }) => gate.setId === chosen.setId && gate.formatId === chosen.formatId);
 
@@ -42,7 +43,7 @@ export default function GatePickerModal({
     <>
       <PickerModal
         title={title}
-        placeholder={formatsOnly ? "4×5, 645, XPan…" : "4×5, 645, Pentax 67…"}
+        placeholder={formatsOnly ? "4×5, 645, XPan, APS-C…" : "4×5, Pentax 67, GFX…"}
         options={options}
         recent={recentGates.flatMap((choice) => options.filter(({ id }) => id === gateOptionId(choice)))}
         first={firstOptions}

@@ -1,5 +1,5 @@
 import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
-import { lensNameText } from "#photography/gear/words";
+import { inchNames, lensNameText } from "#photography/gear/words";
 import { equivalentText } from "#photography/optics/conversion";
 import { fitOf, FITS, fitText } from "#photography/optics/coverage";
 import PickerModal from "./PickerModal";
@@ -20,7 +20,7 @@ function lensOptions(lenses, gate) {
           id: lens.id,
           title,
           subtitle: fitText(lens, gate),
-          keywords: [title, lens.system, lens.kind].join(" "),
+          keywords: [title, lens.kind, lens.system ?? inchNames(lens)].flat().join(" | "),
           value: `${equivalentText(lens, gate)} mm`,
           detail: "on 35 mm",
           section: sections[fit],

@@ -30,7 +30,10 @@ function PickerRow({ option, heading, chosen, onPick }) {
   );
 }
 
-const searchedText = ({ title, subtitle = "", keywords }) => keywords ?? `${title} ${subtitle}`;
+const searchedText = ({ title, subtitle = "", keywords, aliases = [] }) => [
+  keywords ?? `${title} ${subtitle}`,
+  ...aliases,
+];
 
 // Rows are reused by position, so that a key press changes their text and mounts nothing.
 const positionOf = (_, index) => String(index);

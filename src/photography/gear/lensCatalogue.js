@@ -2,6 +2,8 @@ import { CAMERAS } from "./cameras";
 import { ROLL_LENSES } from "./rollLenses";
 import { VIEW_LENSES } from "./viewLenses";
 
+const apertureIn = (label) => Number(/f\/([\d.]+)/.exec(label)[1]);
+
 /** Shortest first. A saved copy gets an `id` of its own, and keeps the `catalogueId`. */
 export const ALL_LENSES = [
   ...CAMERAS.flatMap(({ id, name }) =>
@@ -9,7 +11,7 @@ export const ALL_LENSES = [
   ),
   ...VIEW_LENSES,
 ]
-  .map((lens) => ({ ...lens, catalogueId: lens.id }))
+  .map((lens) => ({ ...lens, aperture: apertureIn(lens.label), catalogueId: lens.id }))
   .sort((a, b) => a.focalMm - b.focalMm);
 
 /** The lenses made for a camera, or for any camera of a bare format. */
