@@ -1,6 +1,8 @@
 import piexif from "piexifjs";
+import { movementText } from "#photography/framing/movement";
 import { mmText } from "#photography/gear/words";
 import { equivalentFocal } from "#photography/optics/conversion";
+import { roundTo } from "#utils/numbers";
 
 const { ExifIFD, GPSIFD, ImageIFD } = piexif;
 const APP0 = 0xe0;
@@ -38,15 +40,36 @@ const placeTags = ({ latitude, longitude }) => ({
   [GPSIFD.GPSLongitude]: degreesMinutesSeconds(longitude),
 });
 
-const lensTags = ({ gate, focalMm, label }) => ({
-  [ExifIFD.FocalLength]: [Math.round(focalMm * 100), 100],
-  [ExifIFD.FocalLengthIn35mmFilm]: Math.round(equivalentFocal(focalMm, gate)),
-  [ExifIFD.UserComment]: `ASCII\0\0\0${asciiJson({ formatId: gate.formatId, cameraId: gate.cameraId, focalMm })}`,
-  ...(label && { [ExifIFD.LensModel]: utf8(label) }),
-});
+// A photo that shows less than its lens has the equivalent of what it does show, and no focal length.
+function lensTags({ gate, focalMm, label, riseMm, shiftMm, filter, seen }) {
+  const { formatId, cameraId } = gate;
+  const extras = Object.entries({ riseMm, shiftMm, filter, showsLess: Boolean(seen) }).filter(([, value]) => value);
+  return {
+    ...(!seen && { [ExifIFD.FocalLength]: [Math.round(focalMm * 100), 100] }),
+    [ExifIFD.FocalLengthIn35mmFilm]: Math.min(Math.round(seen?.equivalentMm ?? equivalentFocal(focalMm, gate)), 0xffff),
+    [ExifIFD.UserComment]: `ASCII\0\0\0${asciiJson({ formatId, cameraId, focalMm, ...Object.fromEntries(extras) })}`,
+    ...(label && { [ExifIFD.LensModel]: utf8(label) }),
+  };
+}
 
-const captionOf = ({ gate, focalMm }) =>
-  [gate.camera?.name, gate.formatName, mmText(focalMm)].filter(Boolean).join(", ");
+function shortfallText(seen) {
+  const sides = ["width", "height"]
+    .filter((side) => roundTo(seen[side], 6) < 1)
+    .map((side) => `${Math.min(99, Math.round(100 * seen[side]))}% of its ${side}`);
+  return `Shows less than this lens${sides.length ? `: ${sides.join(" and ")}` : ""}.`;
+}
+
+function captionOf(lens) {
+  const { gate, focalMm, filter, seen } = lens;
+  const setUp = [
+    gate.camera?.name,
+    gate.formatName,
+    mmText(focalMm),
+    movementText(lens),
+    filter && `${filter} filter preview`,
+  ];
+  return setUp.filter(Boolean).join(", ") + (seen ? `. ${shortfallText(seen)}` : "");
+}
 
 function exifSegment({ takenAt, lens, place }) {
   const body = piexif.dump({
@@ -69,8 +92,9 @@ function exifSegment({ takenAt, lens, place }) {
 }
 
 /**
- * A JPEG with these tags in place of any that it had: `takenAt`, and optionally `lens` ({ gate, focalMm, label }) and
- * `place`. The segment is spliced in, because piexif.insert would turn the whole photo into a string.
+ * A JPEG with these tags in place of any that it had: `takenAt`, and optionally `lens` and `place`. A lens is
+ * { gate, focalMm }, with any of label, riseMm, shiftMm, filter and, if the photo shows less than it would, `seen`
+ * (see partSeen). The segment is spliced in, because piexif.insert would turn the whole photo into a string.
  */
 export function withExif(jpeg, tags) {
   if (jpeg[0] !== 0xff || jpeg[1] !== 0xd8) throw new Error("Not a JPEG");

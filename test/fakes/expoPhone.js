@@ -38,6 +38,12 @@ export const resetPhone = () =>
     unreleased: new Set(),
     textures: new Set(),
     leaving: [],
+    tiltListeners: new Set(),
+    sensorSeconds: 0,
+    tilt(reading, afterSeconds = 1) {
+      const timestamp = (phone.sensorSeconds += afterSeconds);
+      phone.tiltListeners.forEach((listener) => listener({ ...reading, timestamp }));
+    },
     gl: recordingGl(),
     permissions: { camera: permission(), gallery: permission(), location: permission() },
     shoot: jest.fn(async () => ({ uri: newFile(), width: 3000, height: 4000 })),
@@ -141,8 +147,8 @@ export const PACKAGES = {
     Accelerometer: {
       setUpdateInterval() {},
       addListener(listener) {
-        phone.tilt = listener;
-        return { remove: () => (phone.tilt = null) };
+        phone.tiltListeners.add(listener);
+        return { remove: () => phone.tiltListeners.delete(listener) };
       },
     },
   },

@@ -43,6 +43,11 @@ export function fakeCameraKit(cameras = PHONES.single) {
       });
       return null;
     },
+    /** While anything watches, kit.tilt({ x, y, z }) says which way is up. */
+    watchTilt(onTilt) {
+      kit.tilt = onTilt;
+      return () => (kit.tilt = null);
+    },
     cameraPermission: { ask: allow(), check: allow() },
     photos: {
       print: jest.fn(async (picture, plan) => {

@@ -48,3 +48,27 @@ test("tags that a photo already had are replaced, and the rest of it is kept", (
   expect([...plain.slice(0, 8), ...plain.slice(-2)]).toEqual([...EMPTY_JPEG]);
   expect(() => withExif(Uint8Array.of(0x89, 0x50), { takenAt })).toThrow("Not a JPEG");
 });
+
+test("a photo records its movements and its filter", async () => {
+  expect(await roundTrip({ lens: { gate, focalMm: 150, riseMm: -12, shiftMm: -5, filter: "red" } })).toMatchObject({
+    ImageDescription: "4×5 in, 150 mm, fall 12 mm, shift 5 mm left, red filter preview",
+    FocalLength: 150,
+    meta: { riseMm: -12, shiftMm: -5, filter: "red" },
+  });
+  const { meta } = await roundTrip({ lens: { gate, focalMm: 150, riseMm: 0, shiftMm: 0, filter: null } });
+  expect(meta).toEqual({ formatId: "4x5", focalMm: 150 });
+});
+
+test.each([
+  [{ width: 0.749, height: 1 - 1e-16 }, ": 75% of its width."],
+  [{ width: 0.5, height: 0.999 }, ": 50% of its width and 99% of its height."],
+  [{}, "."],
+])("a photo that shows %j of its frame says so, and claims no focal length", async (shares, ending) => {
+  const tags = await roundTrip({ lens: { gate, focalMm: 90, seen: { ...shares, equivalentMm: 29.8 } } });
+  expect(tags).toMatchObject({
+    ImageDescription: `4×5 in, 90 mm. Shows less than this lens${ending}`,
+    FocalLengthIn35mmFormat: 30,
+    meta: { focalMm: 90, showsLess: true },
+  });
+  expect(tags).not.toHaveProperty("FocalLength");
+});

@@ -6,7 +6,7 @@ import { joinClasses } from "#utils/joinClasses";
 import { uprightStyle } from "./UprightLayer";
 
 /** With `on` it is a switch. Held sideways there is no room for its title, so it shows its `icon` and a `brief` one. */
-export default function DockButton({ title, brief = title, icon, on, lit = on, turns = 0, ...button }) {
+export default function DockButton({ title, brief = title, icon, on, lit = on, turns = 0, className, ...button }) {
   const sideways = turns % 2 === 1;
   return (
     <Touchable
@@ -16,6 +16,7 @@ export default function DockButton({ title, brief = title, icon, on, lit = on, t
       className={joinClasses(
         "min-h-12 flex-1 items-center justify-center rounded-field px-1",
         lit ? "bg-night-accent" : "bg-night-card",
+        className,
       )}
       {...button}
     >
