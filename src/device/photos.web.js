@@ -1,18 +1,24 @@
-import { bent } from "#utils/colourMatrix";
+import { bent, rowsOf, UNBENT } from "#utils/colourMatrix";
 import { drawnImage } from "./drawnImage";
 
-function recolour(context, { matrix: m, bend }) {
-  const curve = Float32Array.from({ length: 256 }, (_, value) => 255 * bent(value / 255, bend));
+// Fine enough that the steepest bend skips none of a photo's 255 steps.
+const STEPS = 4096;
+
+function recolour(context, { matrix, bends = UNBENT }) {
+  const m = Float32Array.from(rowsOf(matrix).flat(), (weight, at) => (weight * STEPS) / (at % 4 === 3 ? 1 : 255));
+  const [reds, greens, blues] = bends.map((bend) =>
+    Uint8ClampedArray.from({ length: STEPS + 1 }, (_, step) => 255 * bent(step / STEPS, bend)),
+  );
+  const stepOf = (value) => Math.min(STEPS, Math.max(0, value | 0));
   const image = context.getImageData(0, 0, context.canvas.width, context.canvas.height);
   const { data } = image;
-  const [redLift, greenLift, blueLift] = [0, 5, 10].map((row) => (m[row + 3] + m[row + 4]) * 255);
   for (let at = 0; at < data.length; at += 4) {
-    const red = curve[data[at]];
-    const green = curve[data[at + 1]];
-    const blue = curve[data[at + 2]];
-    data[at] = m[0] * red + m[1] * green + m[2] * blue + redLift;
-    data[at + 1] = m[5] * red + m[6] * green + m[7] * blue + greenLift;
-    data[at + 2] = m[10] * red + m[11] * green + m[12] * blue + blueLift;
+    const red = data[at];
+    const green = data[at + 1];
+    const blue = data[at + 2];
+    data[at] = reds[stepOf(m[0] * red + m[1] * green + m[2] * blue + m[3])];
+    data[at + 1] = greens[stepOf(m[4] * red + m[5] * green + m[6] * blue + m[7])];
+    data[at + 2] = blues[stepOf(m[8] * red + m[9] * green + m[10] * blue + m[11])];
   }
   context.putImageData(image, 0, 0);
 }

@@ -1,8 +1,14 @@
-// A colour is { matrix, bend }, and is all that the live view and the saved photo do to a pixel. The matrix is Skia's:
-// four rows (red, green, blue, alpha) of four weights and an offset, on a scale of 0 to 1. A bend comes before it.
+// A colour is { matrix, bends }, and is all that the live view and the saved photo do to a pixel. The matrix comes first:
+// four rows (red, green, blue, alpha) of four weights and an offset, on a scale of 0 to 1. Red, green and blue are then
+// held to that scale and, if there are bends, each is bent by its own.
 
-/** Spreads the dark end of a value from 0 to 1: not at all with a bend of 0, and ever more towards 1. */
+/** Leaves 0 and 1 alone. What lies between is darkened by a bend under 0, and lightened by one from 0 to 1. */
 export const bent = (value, bend) => value / (1 - bend + bend * value);
+export const UNBENT = [0, 0, 0];
+
+/** For each of red, green and blue: its three weights and its offset, for an opaque pixel. */
+export const rowsOf = (matrix) =>
+  [0, 5, 10].map((row) => [matrix[row], matrix[row + 1], matrix[row + 2], matrix[row + 3] + matrix[row + 4]]);
 
 const ALPHA_ROW = [0, 0, 0, 1, 0];
 // Rec. 709's weights.
@@ -20,5 +26,5 @@ export function channelMatrix({ gains = [1, 1, 1], offsets = [0, 0, 0], mono }) 
   ];
 }
 
-export const UNCHANGED = { matrix: channelMatrix({}), bend: 0 };
-export const MONO = { matrix: channelMatrix({ mono: true }), bend: 0 };
+export const UNCHANGED = { matrix: channelMatrix({}) };
+export const MONO = { matrix: channelMatrix({ mono: true }) };

@@ -1,9 +1,9 @@
 /** A pixel through a colour, worked out apart from the shaders. */
-export function applyColour({ matrix, bend }, pixel) {
-  const inputs = [...pixel.map((value) => 1 / (bend + ((1 - bend) * 255) / value)), 1, 1];
-  return [0, 5, 10].map((row) => {
-    const sum = inputs.reduce((total, input, column) => total + input * matrix[row + column], 0);
-    return 255 * Math.min(1, Math.max(0, sum));
+export function applyColour({ matrix, bends = [0, 0, 0] }, pixel) {
+  const inputs = [...pixel.map((value) => value / 255), 1, 1];
+  return bends.map((bend, channel) => {
+    const sum = inputs.reduce((total, input, column) => total + input * matrix[5 * channel + column], 0);
+    return 255 / (bend + (1 - bend) / Math.min(1, Math.max(0, sum)));
   });
 }
 

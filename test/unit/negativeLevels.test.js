@@ -97,8 +97,8 @@ test("whatever the camera sees, the colour is finite and denser film prints ligh
       fc.option(colour),
       (colours, run, base) => {
         const levels = measureLevels(sampleOf((cell) => colours[Math.floor(cell / run) % colours.length]));
-        const { matrix, bend } = printColour(levels ?? PLAIN_INVERSION, { base, stops: 0 });
-        expect([...matrix, bend].every(Number.isFinite)).toBe(true);
+        const { matrix, bends } = printColour(levels ?? PLAIN_INVERSION, { base, stops: 0 });
+        expect([...matrix, ...bends].every(Number.isFinite)).toBe(true);
         expect(Math.max(matrix[0], matrix[6], matrix[12])).toBeLessThan(0);
       },
     ),

@@ -1,4 +1,4 @@
-import { MONO } from "#utils/colourMatrix";
+import { channelMatrix, MONO } from "#utils/colourMatrix";
 
 // The same Skia calls, on its WebAssembly build, which draws real pixels here.
 jest.mock("@shopify/react-native-skia", () => ({
@@ -19,9 +19,11 @@ const INVERSION = [-1, 0, 0, 0, 1, 0, -1, 0, 0, 1, 0, 0, -1, 0, 1, 0, 0, 0, 1, 0
 
 test.each([
   ["mono", MONO, [117, 117, 117]],
-  ["an inversion", { matrix: INVERSION, bend: 0 }, [55, 155, 215]],
-  // With a bend of a half, 1 − 2v ÷ (1 + v).
-  ["a bent inversion", { matrix: INVERSION, bend: 0.5 }, [31, 111, 186]],
+  ["an inversion", { matrix: INVERSION }, [55, 155, 215]],
+  // A bend of −1 is v ÷ (2 − v), and one of a half is 2v ÷ (1 + v).
+  ["an inversion bent by channel", { matrix: INVERSION, bends: [0.5, -1, 0] }, [90, 111, 215]],
+  // Tripled, red would pass the pole of its bend at 2.
+  ["a bend of more than white", { matrix: channelMatrix({ gains: [3, 1, 1] }), bends: [-1, 0, 0] }, [255, 100, 40]],
 ])("Skia passes a JPEG through %s, away from the app's runtime", async (_, colour, expected) => {
   const { AlphaType, ColorType, ImageFormat, Skia } = require("@shopify/react-native-skia");
   const { recolour } = require("../../src/device/recolour");

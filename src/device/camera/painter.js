@@ -1,6 +1,6 @@
 import { mirrored } from "#photography/framing/fields";
 import { CELLS, GRID_SIDE } from "#photography/negative/sampleGrid";
-import { UNCHANGED } from "#utils/colourMatrix";
+import { rowsOf, UNBENT, UNCHANGED } from "#utils/colourMatrix";
 
 const VERTEX_SHADER = `
 attribute vec2 corner;
@@ -15,13 +15,13 @@ const FRAGMENT_SHADER = `
 precision highp float;
 uniform highp sampler2D picture;
 uniform vec4 red, green, blue;
-uniform float bend;
+uniform vec3 bends;
 varying vec2 spot;
 void main() {
-  vec3 value = texture2D(picture, spot).rgb;
-  vec4 seen = vec4(value / (1.0 - bend + bend * value), 1.0);
+  vec4 seen = vec4(texture2D(picture, spot).rgb, 1.0);
+  vec3 value = clamp(vec3(dot(red, seen), dot(green, seen), dot(blue, seen)), 0.0, 1.0);
   vec2 inside = step(abs(spot - 0.5), vec2(0.5));
-  gl_FragColor = vec4(vec3(dot(red, seen), dot(green, seen), dot(blue, seen)) * inside.x * inside.y, 1.0);
+  gl_FragColor = vec4(value / (1.0 - bends + bends * value) * inside.x * inside.y, 1.0);
 }`;
 
 const GRID = { width: GRID_SIDE, height: GRID_SIDE };
@@ -66,7 +66,7 @@ export function createPainter(gl, { arrivesMirrored }) {
   const corner = gl.getAttribLocation(program, "corner");
   gl.enableVertexAttribArray(corner);
   gl.vertexAttribPointer(corner, 2, gl.FLOAT, false, 0, 0);
-  const [centre, reach, bend, ...channels] = ["centre", "reach", "bend", "red", "green", "blue"].map((name) =>
+  const [centre, reach, bends, ...channels] = ["centre", "reach", "bends", "red", "green", "blue"].map((name) =>
     gl.getUniformLocation(program, name),
   );
   let grid;
@@ -82,11 +82,8 @@ export function createPainter(gl, { arrivesMirrored }) {
     gl.viewport(0, 0, pixels.width, pixels.height);
     gl.uniform2f(centre, arrivesMirrored ? 1 - region.x : region.x, region.y);
     gl.uniform2f(reach, arrivesMirrored ? -region.width : region.width, region.height);
-    gl.uniform1f(bend, colour.bend);
-    channels.forEach((channel, row) => {
-      const [red, green, blue, alpha, lift] = colour.matrix.slice(row * 5);
-      gl.uniform4f(channel, red, green, blue, alpha + lift);
-    });
+    gl.uniform3f(bends, ...(colour.bends ?? UNBENT));
+    rowsOf(colour.matrix).forEach((row, channel) => gl.uniform4f(channels[channel], ...row));
     gl.drawArrays(gl.TRIANGLES, 0, 3);
   }
 

@@ -78,10 +78,14 @@ export function readBase(sample, { clear, dense }) {
 
 /** The colour (see colourMatrix.js) that prints a negative. A `base` replaces the clear end; `stops` brighten it. */
 export function printColour({ clear, dense, bend }, { base, mono, stops }) {
-  const ends = (base ?? clear).map((value, channel) => {
-    const black = Math.max(value, FEWEST_STEPS);
-    return [black, Math.min(dense[channel], black - FEWEST_STEPS)].map((end) => bent(end / 255, bend));
+  const gain = 2 ** (stops / DISPLAY_GAMMA);
+  const curves = (base ?? clear).map((value, channel) => {
+    const black = Math.max(value, FEWEST_STEPS) / 255;
+    const white = Math.min(dense[channel] / 255, black - FEWEST_STEPS / 255);
+    const after = (bend * (white - black)) / (1 - bend + bend * white);
+    const slope = (gain - after) / (1 - after) / (white - black);
+    return { slope, offset: -slope * black, after: after / gain };
   });
-  const gains = ends.map(([black, white]) => 2 ** (stops / DISPLAY_GAMMA) / (white - black));
-  return { matrix: channelMatrix({ gains, offsets: ends.map(([black], at) => -gains[at] * black), mono }), bend };
+  const [gains, offsets, bends] = ["slope", "offset", "after"].map((part) => curves.map((curve) => curve[part]));
+  return { matrix: channelMatrix({ gains, offsets, mono }), bends: mono ? bends.map(() => bends[1]) : bends };
 }
