@@ -2,17 +2,21 @@ const { control } = require("./drive");
 
 const cameraReady = (page) => control(page, "Shutter").click({ trial: true });
 
+async function pressShutter(page, count) {
+  await cameraReady(page);
+  await control(page, "Shutter").evaluate((shutter, presses) => {
+    for (let press = 0; press < presses; press++) shutter.click();
+  }, count);
+}
+
 /** Presses the shutter in one quick burst, does `meanwhile`, and returns the downloads once all have begun. */
 async function takePhotos(page, count = 1, meanwhile) {
   const downloads = [];
-  await cameraReady(page);
   const all = page.waitForEvent("download", {
     predicate: (download) => downloads.push(download) === count,
     timeout: 100000,
   });
-  await control(page, "Shutter").evaluate((shutter, presses) => {
-    for (let press = 0; press < presses; press++) shutter.click();
-  }, count);
+  await pressShutter(page, count);
   await meanwhile?.();
   await all;
   return downloads;
@@ -48,4 +52,4 @@ async function loseCamera(page) {
   await control(page, "Try again").waitFor();
 }
 
-module.exports = { cameraReady, loseCamera, loseGraphics, takePhotos, twoFingers };
+module.exports = { cameraReady, loseCamera, loseGraphics, pressShutter, takePhotos, twoFingers };

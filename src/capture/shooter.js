@@ -2,12 +2,15 @@ import { withinTime } from "#utils/withinTime";
 
 const CAMERA_LIMIT_MS = 8000;
 const PICTURE_LIMIT_MS = 10000;
+// After this long with no picture, as when the app was put away, the phone no longer points at what was framed.
+const STALL_LIMIT_MS = 15000;
 
 /** Takes pictures strictly one at a time, each through the optic that it was framed with. */
-export function createShooter(discard) {
+export function createShooter(discard, clock) {
   let camera, onAttach;
   let line = Promise.resolve();
   let absences = 0;
+  let lastTakenAt = -Infinity;
 
   async function cameraWith(opticId, absencesAtPress) {
     if (camera?.opticId === opticId) return camera;
@@ -20,13 +23,18 @@ export function createShooter(discard) {
     });
   }
 
-  async function expose(view, absencesAtPress) {
-    const picture = (await cameraWith(view.optic.id, absencesAtPress)).shoot(view);
-    return withinTime(PICTURE_LIMIT_MS, picture).catch((error) => {
+  async function expose(view, pressedAt, absencesAtPress) {
+    const { shoot } = await cameraWith(view.optic.id, absencesAtPress);
+    const startedAt = clock.now();
+    if (startedAt - Math.max(pressedAt, lastTakenAt) > STALL_LIMIT_MS) throw new Error("Too late");
+    const taking = shoot(view);
+    const picture = await withinTime(PICTURE_LIMIT_MS, taking).catch((error) => {
       // One that turns up too late must not leave its file behind.
-      picture.then(discard).catch(() => {});
+      taking.then(discard).catch(() => {});
       throw error;
     });
+    lastTakenAt = startedAt;
+    return picture;
   }
 
   return {
@@ -40,8 +48,8 @@ export function createShooter(discard) {
     },
 
     shoot(view) {
-      const absencesAtPress = absences;
-      const picture = line.then(() => expose(view, absencesAtPress));
+      const [pressedAt, absencesAtPress] = [clock.now(), absences];
+      const picture = line.then(() => expose(view, pressedAt, absencesAtPress));
       line = picture.catch(() => {});
       return picture;
     },

@@ -5,3 +5,4 @@ export { watchTilt } from "./camera/tilt";
 export { gallery } from "./gallery";
 export { location } from "./location";
 export { photos } from "./photos";
+export { shelf } from "./shelf";

@@ -1,8 +1,9 @@
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { Asset, getPermissionsAsync, requestPermissionsAsync } from "expo-media-library";
 import { Platform } from "react-native";
 import { askOnlyIfNeeded } from "./askOnlyIfNeeded";
 import { removeFile } from "./removeFile";
+import { shelfFolder } from "./shelfFolder";
 
 const ADD_ONLY = [true, []];
 // From here on adding a photo needs no permission, though expo-media-library asks for one until Android 13.
@@ -18,7 +19,8 @@ export const gallery = {
   },
 
   async add(jpeg, name) {
-    const file = new File(Paths.cache, name);
+    // It may hold a place, so it goes where the next launch will clear it away if this one is stopped.
+    const file = new File(shelfFolder(), name);
     try {
       file.write(jpeg);
       await Asset.create(file.uri);

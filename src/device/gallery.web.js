@@ -10,12 +10,25 @@ async function waitForTurn() {
   recentTimes.push(performance.now());
 }
 
-/** A browser's gallery is its downloads folder. */
+const fileOf = ({ blob, name }) => new File([blob], name, { type: "image/jpeg" });
+
+/** On a computer the gallery is the downloads folder. A phone's is reached only through its share sheet. */
 export const gallery = {
+  needsSharing: Boolean(
+    matchMedia("(pointer: coarse)").matches && navigator.canShare?.({ files: [fileOf({ blob: "", name: "a.jpg" })] }),
+  ),
+
   ask: async () => ({ granted: true }),
 
   async add(jpeg, name) {
     await waitForTurn();
     download(jpeg, "image/jpeg", name);
   },
+
+  /** Whether the user handed the photos on, and did not cancel. */
+  share: (photos) =>
+    navigator.share({ files: photos.map(fileOf) }).then(
+      () => true,
+      (error) => (error.name === "AbortError" ? false : Promise.reject(error)),
+    ),
 };

@@ -7,8 +7,11 @@ import {
 } from "expo-location";
 import { askOnlyIfNeeded } from "./askOnlyIfNeeded";
 
+/** `check` and `ask` give { status, canAskAgain }, where the status is "granted", "denied" or "undetermined". */
 export const location = {
+  check: getForegroundPermissionsAsync,
   ask: () => askOnlyIfNeeded(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
+  isSwitchedOn: hasServicesEnabledAsync,
 
   async find() {
     if (!(await hasServicesEnabledAsync())) return null;

@@ -22,6 +22,13 @@ async function startServices(devices) {
   return { devices, saved, toasts, overlays: createOverlayStore(), taps: createTapGuard() };
 }
 
+/** Loads the camera's code only if the last launch left photos. Should that fail, they wait for the next. */
+function finishLeftPhotos(services) {
+  const { pendingPhotos, unsharedPhotos } = services.saved.getState().phone;
+  if (!pendingPhotos.length && !unsharedPhotos.length) return;
+  import("./cameraScreens").then((camera) => camera.finishLeftPhotos(services)).catch(() => {});
+}
+
 /** Follows other tabs, and makes sure of any unsaved change before the system can stop the app. */
 function keepInStep({ saved, devices }) {
   const unwatch = devices.storage.watch(() => saved.sync({ reread: true }));
@@ -42,6 +49,9 @@ export default function AppShell({ devices }) {
     startServices(devices).then(setServices);
   }, [devices]);
   useEffect(() => (services ? keepInStep(services) : undefined), [services]);
+  useEffect(() => {
+    if (services) finishLeftPhotos(services);
+  }, [services]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: palette.page, ...LEFT_TO_RIGHT }}>

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { PixelRatio, Platform } from "react-native";
 import * as kit from "#device/cameraKit";
 import { phone, resetPhone } from "../fakes/expoPhone";
+import { memoryStorage } from "../fakes/memoryStorage";
 import { control, tap } from "../support/driveApp";
 import { openCamera, pressShutter, setAppState, storedSets, styleOf, turnOf } from "../support/driveCamera";
 import { readTags } from "../support/readTags";
@@ -73,6 +74,33 @@ test("a burst is cropped, tagged and added with add-only access, and leaves noth
   await pressShutter();
   expect(phone.permissions.gallery.request.mock.calls).toEqual([[true, []]]);
   expect([phone.files.size, phone.unreleased.size]).toEqual([0, 0]);
+});
+
+test("ten presses a second before a kill are saved at the next launch, though the cache was emptied", async () => {
+  phone.locate.mockImplementation(() => new Promise(() => {}));
+  const { storage } = await openCamera("/viewfinder", { kit, stored: { ...stored, settings: { geotag: true } } });
+  await warmUp();
+  await pressShutter(10);
+  await wait(1000);
+  screen.unmount();
+  jest.clearAllTimers();
+  expect(phone.assets).toEqual([]);
+
+  const kept = [...phone.files].filter(([uri]) => !uri.startsWith("file:///cache"));
+  const halfMade = ["cache/Camera/a.jpg", "cache/ImageManipulator/b.jpg", "documents/pendingPhotos/Swingback-1.jpg"];
+  resetPhone().files = new Map([...kept, ...halfMade.map((path) => [`file:///${path}`, "bytes"])]);
+  const next = await openCamera("/", { kit, storage: memoryStorage(Object.fromEntries(storage.texts)) });
+  expect(screen.getByText("Saved 10 photos from last time.")).toBeOnTheScreen();
+  expect(await readTags(phone.assets[9])).toMatchObject({ FocalLength: 150, meta: { formatId: "4x5" } });
+  expect([phone.assets.length, phone.files.size, next.storage.read("phone").pendingPhotos]).toEqual([10, 0, []]);
+  expect(phone.locate).not.toHaveBeenCalled();
+});
+
+test("the shelf tells a saved picture from a waiting one and a missing one", async () => {
+  await kit.shelf.put("a", await phone.shoot());
+  expect(await kit.shelf.get("a")).toMatchObject({ done: false });
+  kit.shelf.markDone("a");
+  expect([await kit.shelf.get("a"), await kit.shelf.get("b")]).toMatchObject([{ done: true }, null]);
 });
 
 test("with location services off, no fix is tried", async () => {

@@ -7,10 +7,10 @@ import { EMPTY_JPEG } from "./fakeCameraKit";
 export const phone = {};
 
 const permission = () => {
-  const answer = { granted: false, canAskAgain: true };
+  const answer = { granted: false, status: "undetermined", canAskAgain: true };
   return {
     get: jest.fn(async () => ({ ...answer })),
-    request: jest.fn(async () => Object.assign(answer, { granted: true })),
+    request: jest.fn(async () => Object.assign(answer, { granted: true, status: "granted" })),
   };
 };
 
@@ -46,13 +46,13 @@ export const resetPhone = () =>
     },
     gl: recordingGl(),
     permissions: { camera: permission(), gallery: permission(), location: permission() },
-    shoot: jest.fn(async () => ({ uri: newFile(), width: 3000, height: 4000 })),
+    shoot: jest.fn(async () => ({ uri: newFile("Camera"), width: 3000, height: 4000 })),
     locationOn: true,
     locate: jest.fn(async () => ({ coords: { latitude: 57.1, longitude: -3.7 } })),
   });
 
-function newFile() {
-  const uri = `file:///cache/${++phone.fileCount}.jpg`;
+function newFile(folder) {
+  const uri = `file:///cache/${folder}/${++phone.fileCount}.jpg`;
   phone.files.set(uri, EMPTY_JPEG);
   return uri;
 }
@@ -90,9 +90,30 @@ class GLView extends Component {
   }
 }
 
-class File {
+class Path {
   constructor(...parts) {
-    this.uri = parts.join("/");
+    this.uri = parts.map((part) => part.uri ?? part).join("/");
+    this.name = this.uri.split("/").at(-1);
+  }
+}
+
+class Directory extends Path {
+  create() {}
+  list = () => [...phone.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+  delete = () => this.list().forEach((file) => file.delete());
+}
+
+class File extends Path {
+  get exists() {
+    return phone.files.has(this.uri);
+  }
+  get size() {
+    return phone.files.get(this.uri).length;
+  }
+  moveSync({ uri }) {
+    const bytes = phone.files.get(this.uri);
+    this.delete();
+    phone.files.set(uri, bytes);
   }
   bytes = async () => phone.files.get(this.uri);
   write = (bytes) => phone.files.set(this.uri, bytes);
@@ -110,7 +131,7 @@ export const PACKAGES = {
     },
   },
   gl: { GLView },
-  fileSystem: { File, Paths: { cache: "file:///cache" } },
+  fileSystem: { Directory, File, Paths: { cache: "file:///cache", document: "file:///documents" } },
   imageManipulator: {
     FlipType: { Horizontal: "horizontal", Vertical: "vertical" },
     SaveFormat: { JPEG: "jpeg" },
@@ -119,7 +140,7 @@ export const PACKAGES = {
         shared({
           crop: (rectangle) => phone.edits.push(rectangle),
           flip: (way) => phone.edits.push(way),
-          renderAsync: async () => shared({ saveAsync: async () => ({ uri: newFile() }) }),
+          renderAsync: async () => shared({ saveAsync: async () => ({ uri: newFile("ImageManipulator") }) }),
         }),
     },
   },

@@ -16,7 +16,9 @@ const feeds = [];
 /** What the running CameraFeed was last given, or undefined while the camera is off. */
 export const feed = () => feeds.at(-1);
 
-const allow = () => jest.fn(async () => ({ granted: true }));
+const allow = () => jest.fn(async () => ({ granted: true, status: "granted" }));
+
+const shelved = (id) => `file:///documents/${id}`;
 
 /** src/device/cameraKit for a 12 MP phone held upright. `saved` is its gallery and `files` its temporary files. */
 export function fakeCameraKit(cameras = PHONES.single) {
@@ -24,15 +26,15 @@ export function fakeCameraKit(cameras = PHONES.single) {
   let pictures = 0;
   const kit = {
     saved: [],
-    files: new Set(),
+    files: new Map(),
     pictureSize: { width: 3000, height: 4000 },
     /** Every exposure waits for this, so a test can hold the camera up or make it fail. */
     expose: jest.fn(async () => {}),
     async shoot(opticId) {
       await kit.expose();
       const uri = `file:///cache/${++pictures}.jpg`;
-      kit.files.add(uri);
-      return { ...kit.pictureSize, uri, opticId };
+      kit.files.set(uri, {});
+      return { ...kit.pictureSize, uri, opticId, serial: pictures };
     },
     CameraFeed({ optic: { id }, look, onReport, onSteady }) {
       useEffect(() => onReport({ cameras, aspect: 3 / 4 }), [onReport]);
@@ -56,8 +58,29 @@ export function fakeCameraKit(cameras = PHONES.single) {
       }),
       discard: (picture) => kit.files.delete(picture.uri),
     },
-    gallery: { ask: allow(), add: jest.fn(async (jpeg, name) => kit.saved.push({ ...printed, jpeg, name })) },
-    location: { ask: allow(), find: jest.fn(async () => ({ latitude: -1.4558, longitude: -48.5039 })) },
+    shelf: {
+      own: async () => {},
+      async put(id, { uri, blob }) {
+        kit.files.delete(uri);
+        kit.files.set(shelved(id), { uri: shelved(id), blob });
+        return kit.shelf.get(id);
+      },
+      get: async (id) => kit.files.get(shelved(id)),
+      markDone: (id) => kit.files.set(shelved(id), { done: true }),
+      remove: (id) => kit.files.delete(shelved(id)),
+      keepOnly: (ids) => kit.files.forEach((_, uri) => ids.map(shelved).includes(uri) || kit.files.delete(uri)),
+    },
+    gallery: {
+      ask: allow(),
+      share: jest.fn(async () => true),
+      add: jest.fn(async (jpeg, name) => kit.saved.push({ ...printed, jpeg, name })),
+    },
+    location: {
+      check: allow(),
+      ask: allow(),
+      isSwitchedOn: jest.fn(async () => true),
+      find: jest.fn(async () => ({ latitude: -1.4558, longitude: -48.5039 })),
+    },
   };
   return kit;
 }

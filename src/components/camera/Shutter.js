@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 import GlyphIcon from "#components/GlyphIcon";
@@ -5,6 +6,7 @@ import ThemedText from "#components/ThemedText";
 import Touchable from "#components/Touchable";
 import { useAnnouncement } from "#hooks/useAnnouncement";
 import { useCaptureQueue, useCaptureStatus } from "#hooks/useCaptureQueue";
+import { useInForeground } from "#hooks/useInForeground";
 import { useSetting } from "#hooks/useSaved";
 import { countText } from "#utils/numbers";
 import { uprightStyle } from "./UprightLayer";
@@ -22,12 +24,25 @@ function useJustSaved({ status }) {
   return count;
 }
 
+/** Has a place ready before the first press. */
+function useEarlyFix({ locator }, wanted) {
+  const open = useIsFocused() && wanted;
+  const inForeground = useInForeground();
+  // Apart, because Android counts the question as the background, and coming back must not ask it again.
+  useEffect(() => {
+    if (open) locator.ask();
+  }, [locator, open]);
+  useEffect(() => (open && inForeground ? locator.follow() : undefined), [locator, open, inForeground]);
+}
+
 /** Queues a photo of what `viewNow()` describes (see captureQueue.js), and counts those still pending. */
 export default function Shutter({ camera, viewNow }) {
   const queue = useCaptureQueue();
   const pending = useCaptureStatus((status) => status.pending);
   const justSaved = useJustSaved(queue);
   const [geotag] = useSetting("geotag");
+  // Any sooner, and an iPhone's question would hold up the first frame until the camera gave up on it.
+  useEarlyFix(queue, geotag && camera.ready);
   useAnnouncement(justSaved ? `${countText(justSaved, "photo")} saved` : null);
 
   return (

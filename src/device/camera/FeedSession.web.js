@@ -48,6 +48,9 @@ function drawVideo(video, canvas, latest, onDrawn, onLost) {
 }
 
 async function shoot(video, { fine }) {
+  const [track] = video.srcObject.getVideoTracks();
+  // The video would give its last frame again, or a black one.
+  if (track.readyState !== "live" || track.muted) throw new Error("The camera has stopped");
   const { videoWidth: width, videoHeight: height } = video;
   const bytes = await drawnImage(fine ? "png" : "jpeg", { width, height }, (context) => context.drawImage(video, 0, 0));
   return { width, height, blob: new Blob([bytes]) };
