@@ -15,6 +15,7 @@ const DEVICES = {
   haptics,
   installation,
   cameraKit: onDemand(() => import("./src/device/cameraKit")),
+  timerKit: onDemand(() => import("./src/device/timerKit")),
 };
 
 export default function App() {

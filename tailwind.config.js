@@ -1,9 +1,7 @@
 const plugin = require("tailwindcss/plugin");
-const { PALETTES, RADII, TYPE_SCALE } = require("./src/theme/tokens");
+const { colourVariables, PALETTES, RADII, TYPE_SCALE } = require("./src/theme/tokens");
 
 const mapEntries = (object, change) => Object.fromEntries(Object.entries(object).map(change));
-const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(" ");
-const variables = (palette) => mapEntries(palette, ([name, hex]) => [`--${name}`, channels(hex)]);
 
 module.exports = {
   content: ["./src/**/*.js"],
@@ -23,8 +21,8 @@ module.exports = {
   plugins: [
     plugin(({ addBase, addUtilities }) => {
       addBase({
-        ":root": variables(PALETTES.light),
-        "@media (prefers-color-scheme: dark)": { ":root": variables(PALETTES.dark) },
+        ":root": colourVariables(PALETTES.light),
+        "@media (prefers-color-scheme: dark)": { ":root": colourVariables(PALETTES.dark) },
       });
       addUtilities({ ".pressed": { opacity: "0.75", transform: "scale(0.98)" } });
     }),

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { View } from "react-native";
 import Button from "./Button";
 import ConfirmModal from "./ConfirmModal";
@@ -13,12 +13,14 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
   const [typed, setTyped] = useState({});
   const [attempted, setAttempted] = useState(false);
 
-  const entries = fields.map(({ name, read, initial, optional, half, ...props }) => {
+  const readings = fields.map(({ name, read, initial, optional, half, below, conflict, ...props }) => {
     const text = typed[name] ?? initial ?? "";
     const { value, error, offers } = read(text);
     const missing = value === undefined && !optional ? `${props.label} is needed.` : undefined;
-    return { name, text, value, half, props: { offers, ...props }, fault: error ?? missing, error };
+    return { name, text, value, half, below, conflict, props: { offers, ...props }, fault: error ?? missing, error };
   });
+  const values = Object.fromEntries(readings.map(({ name, value }) => [name, value]));
+  const entries = readings.map((entry) => ({ ...entry, fault: entry.fault ?? entry.conflict?.(values) }));
 
   function type(name, text) {
     const next = { ...typed, [name]: text };
@@ -28,22 +30,23 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
 
   function submit() {
     setAttempted(true);
-    if (!entries.some(({ fault }) => fault))
-      onSubmit(Object.fromEntries(entries.map(({ name, value }) => [name, value])));
+    if (!entries.some(({ fault }) => fault)) onSubmit(values);
   }
 
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
-        {entries.map(({ name, text, half, props, fault, error }) => (
-          <Field
-            key={name}
-            {...props}
-            className={half ? "grow basis-2/5" : "w-full"}
-            value={text}
-            error={attempted ? fault : !UNFINISHED.test(text) && error}
-            onChangeText={(next) => type(name, next)}
-          />
+        {entries.map(({ name, text, half, below, props, fault, error }) => (
+          <Fragment key={name}>
+            <Field
+              {...props}
+              className={half ? "grow basis-2/5" : "w-full"}
+              value={text}
+              error={attempted ? fault : !UNFINISHED.test(text) && error}
+              onChangeText={(next) => type(name, next)}
+            />
+            {below && <View className="w-full">{below}</View>}
+          </Fragment>
         ))}
       </View>
       {children}
@@ -57,10 +60,13 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
  * read(text) gives { value } or { error }. `onSubmit` gets the values by name once all are valid, and the sheet then
  * closes. `children` go above the button (`submitTitle`) and `footer` below it.
  *
+ * A field may have a control `below` it, and a `conflict(values)` that says how it disagrees with the others. `changed`
+ * says that something other than a field has been edited, so that closing asks first.
+ *
  * `query(values)` may first ask about values that are valid but unlikely: it gives { title, message, answers }, where
  * each answer is a { title, values } to submit.
  */
-export default function FormModal({ title, onSubmit, onClose, query, footer, ...form }) {
+export default function FormModal({ title, onSubmit, onClose, query, changed, footer, ...form }) {
   const [edited, setEdited] = useState(false);
   const [leaving, setLeaving] = useState(false);
   const [question, setQuestion] = useState(null);
@@ -78,7 +84,7 @@ export default function FormModal({ title, onSubmit, onClose, query, footer, ...
 
   return (
     <>
-      <SheetModal title={title} onClose={edited ? () => setLeaving(true) : onClose}>
+      <SheetModal title={title} onClose={edited || changed ? () => setLeaving(true) : onClose}>
         <Form {...form} onEdit={setEdited} onSubmit={review} />
         {footer}
       </SheetModal>

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-
 import { useReducedMotion } from "#hooks/useReducedMotion";
 import { useServices, useSlice } from "#hooks/useServices";
 import FaultBoundary from "./FaultBoundary";
+import PaletteScope from "./PaletteScope";
 import TapShield from "./TapShield";
 import ToastStack from "./ToastStack";
 
@@ -12,6 +13,7 @@ import ToastStack from "./ToastStack";
 export default function OverlayHost() {
   const { overlays, taps } = useServices();
   const layers = useSlice(overlays, (state) => state.layers);
+  const palette = useSlice(overlays, (state) => state.palette);
   const reducedMotion = useReducedMotion();
   const top = layers.at(-1);
   if (!top) return <TapShield />;
@@ -25,19 +27,21 @@ export default function OverlayHost() {
       animationType={reducedMotion ? "none" : "fade"}
       onRequestClose={top.onClose}
     >
-      {layers.map((layer) => (
-        <View key={layer.id} aria-hidden={layer !== top} inert={layer !== top} style={StyleSheet.absoluteFill}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            className="absolute inset-0 bg-black/50"
-            onPress={(event) => taps.getState().admits(event) && layer.onClose()}
-          />
-          <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-            <FaultBoundary onFault={layer.onFault}>{layer.children}</FaultBoundary>
-          </KeyboardAvoidingView>
-        </View>
-      ))}
+      <PaletteScope palette={palette}>
+        {layers.map((layer) => (
+          <View key={layer.id} aria-hidden={layer !== top} inert={layer !== top} style={StyleSheet.absoluteFill}>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              className="absolute inset-0 bg-black/50"
+              onPress={(event) => taps.getState().admits(event) && layer.onClose()}
+            />
+            <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
+              <FaultBoundary onFault={layer.onFault}>{layer.children}</FaultBoundary>
+            </KeyboardAvoidingView>
+          </View>
+        ))}
+      </PaletteScope>
       <ToastStack overLayers />
       <TapShield />
     </Modal>

@@ -7,10 +7,18 @@ import IconButton from "./IconButton";
 import Overlay from "./Overlay";
 import ThemedText from "./ThemedText";
 
+// Drawn in the host, which reaches the home bar even when a timer's bar keeps the screen above it.
+function SheetBody({ children }) {
+  return (
+    <ScrollView {...usePageScrolling({ gap: 12 })} tabIndex={0} automaticallyAdjustKeyboardInsets={false}>
+      {children}
+    </ScrollView>
+  );
+}
+
 /** A bottom sheet, open while mounted. It fits and scrolls its content; a `tall` one leaves scrolling to a list inside. */
 export default function SheetModal({ title, tall, onClose, children }) {
   const { top } = useSafeAreaInsets();
-  const scrolling = usePageScrolling({ gap: 12 });
   return (
     <Overlay label={title} onClose={onClose}>
       <View className={joinClasses(!tall && "grow")} style={{ height: top + 24, pointerEvents: "none" }} />
@@ -24,13 +32,7 @@ export default function SheetModal({ title, tall, onClose, children }) {
           </ThemedText>
           <IconButton icon="close" label="Close" className="bg-well" onPress={onClose} />
         </View>
-        {tall ? (
-          children
-        ) : (
-          <ScrollView {...scrolling} tabIndex={0} automaticallyAdjustKeyboardInsets={false}>
-            {children}
-          </ScrollView>
-        )}
+        {tall ? children : <SheetBody>{children}</SheetBody>}
       </View>
     </Overlay>
   );

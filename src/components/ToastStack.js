@@ -8,14 +8,18 @@ import ThemedText from "./ThemedText";
 const TOAST_MS = 3000;
 
 function Toast({ message, onExpire }) {
+  const palette = useSlice(useServices().overlays, (state) => state.palette);
   useAnnouncement(message);
   useEffect(() => {
     const timer = setTimeout(() => onExpire(message), TOAST_MS);
     return () => clearTimeout(timer);
   }, [message, onExpire]);
   return (
-    <View className="max-w-full rounded-sheet border border-white/20 bg-night-card px-5 py-3">
-      <ThemedText variant="label" className="text-center text-white">
+    <View
+      className="max-w-full rounded-sheet border border-white/20 bg-night-card px-5 py-3"
+      style={palette && { backgroundColor: palette.card, borderColor: palette.thumb }}
+    >
+      <ThemedText variant="label" className="text-center text-white" style={palette && { color: palette.ink }}>
         {message}
       </ThemedText>
     </View>

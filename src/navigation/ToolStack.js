@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { View } from "react-native";
 import FaultBoundary from "#components/FaultBoundary";
 import ToastStack from "#components/ToastStack";
 import { usePalette } from "#hooks/usePalette";
 import { useReducedMotion } from "#hooks/useReducedMotion";
 import { PALETTES } from "#theme/tokens";
+import AboveTimerBar from "./AboveTimerBar";
 import DrawnLater from "./DrawnLater";
 import FaultPage from "./FaultPage";
 import { LINKING, ROUTES } from "./routes";
@@ -19,6 +19,20 @@ const guardedScreen = ({ route, navigation, children }) => (
   </FaultBoundary>
 );
 
+function stackWithFoot({ state, descriptors, navigation, children }) {
+  const { key, name } = state.routes[state.index];
+  return (
+    <AboveTimerBar
+      onTimerScreen={name === "Timer"}
+      ground={descriptors[key].options.contentStyle}
+      onOpen={() => navigation.navigate("Timer")}
+    >
+      {children}
+      <ToastStack />
+    </AboveTimerBar>
+  );
+}
+
 export default function ToolStack() {
   const palette = usePalette();
   const reducedMotion = useReducedMotion();
@@ -29,17 +43,15 @@ export default function ToolStack() {
       linking={LINKING}
       theme={{ ...base, colors: { ...base.colors, background: palette.page } }}
     >
-      <View className="flex-1">
-        <Stack.Navigator
-          screenLayout={guardedScreen}
-          screenOptions={{ headerShown: false, animation: reducedMotion ? "none" : "default" }}
-        >
-          {ROUTES.map(({ name, title, component, options }) => (
-            <Stack.Screen key={name} name={name} component={component} options={{ title, ...options }} />
-          ))}
-        </Stack.Navigator>
-        <ToastStack />
-      </View>
+      <Stack.Navigator
+        layout={stackWithFoot}
+        screenLayout={guardedScreen}
+        screenOptions={{ headerShown: false, animation: reducedMotion ? "none" : "default" }}
+      >
+        {ROUTES.map(({ name, title, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title, ...options }} />
+        ))}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

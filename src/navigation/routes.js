@@ -6,11 +6,13 @@ import PATHS from "./paths.json";
 
 const lazyRoute = (name, title, importScreen) => ({ name, title, component: deferred(importScreen) });
 
+// From iOS 26 a swipe anywhere goes back, which would take a drag, or a wet finger's tap, away from a control.
+const DARK_SCREEN = { contentStyle: { backgroundColor: "black" }, fullScreenGestureEnabled: false };
+
 /** The route to the screen that cameraScreens.js exports under this name. */
 const cameraRoute = (name, title) => ({
   ...lazyRoute(name, title, async () => ({ default: (await import("./cameraScreens"))[name] })),
-  // From iOS 26 a swipe anywhere goes back, which would take a drag away from a control.
-  options: { contentStyle: { backgroundColor: "black" }, fullScreenGestureEnabled: false },
+  options: DARK_SCREEN,
 });
 
 export const ROUTES = [
@@ -22,7 +24,10 @@ export const ROUTES = [
   lazyRoute("Developer", "Developer", () => import("#screens/developer/DeveloperScreen")),
   lazyRoute("Time", "Time Calculator", () => import("#screens/time/TimeScreen")),
   lazyRoute("DevProfiles", "Development Profiles", () => import("#screens/time/DevProfilesScreen")),
-  lazyRoute("Timer", "Timer", () => import("#screens/timer/TimerScreen")),
+  {
+    ...lazyRoute("Timer", "Timer", async () => ({ default: (await import("./timerScreens")).TimerScreen })),
+    options: DARK_SCREEN,
+  },
   lazyRoute("LensSets", "Lens Sets", () => import("#screens/lensSets/LensSetsScreen")),
   lazyRoute("LensSet", "Lens Set", () => import("#screens/lensSets/LensSetScreen")),
   lazyRoute("Settings", "Settings", () => import("#screens/settings/SettingsScreen")),

@@ -4,6 +4,8 @@ import { createStore } from "zustand";
 export const createOverlayStore = () =>
   createStore((set) => ({
     layers: [],
+    // Set by a screen that has a look of its own, for its sheets and toasts to share.
+    palette: null,
     present: (layer) =>
       set(({ layers }) => ({
         layers: layers.some(({ id }) => id === layer.id)

@@ -35,7 +35,25 @@ const COLOURS = {
 
 const palette = (column) => Object.fromEntries(Object.entries(COLOURS).map(([name, pair]) => [name, pair[column]]));
 
-export const PALETTES = { light: palette(0), dark: palette(1) };
+// For eyes used to the dark: no green or blue at all, and about the least red that gives text a contrast of 4.5.
+const DIM_RED = {
+  ...Object.fromEntries(Object.keys(COLOURS).map((name) => [name, name.endsWith("-tint") ? "#160000" : "#F20000"])),
+  page: "#000000",
+  card: "#100000",
+  well: "#1A0000",
+  track: "#000000",
+  thumb: "#1E0000",
+  rim: "#700000",
+  "on-accent": "#000000",
+};
+
+export const PALETTES = { light: palette(0), dark: palette(1), dimRed: DIM_RED };
+
+const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(" ");
+
+/** A palette as the CSS variables that Tailwind's colours read. */
+export const colourVariables = (colours) =>
+  Object.fromEntries(Object.entries(colours).map(([name, hex]) => [`--${name}`, channels(hex)]));
 
 // Size and line height.
 export const TYPE_SCALE = {

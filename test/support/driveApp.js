@@ -2,8 +2,10 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { installation } from "#device/installation";
 import AppShell from "#navigation/AppShell";
+import { onDemand } from "#utils/onDemand";
 import { fakeClock } from "../fakes/fakeClock";
 import { fakeFiles } from "../fakes/fakeFiles";
+import { fakeTimerKit } from "../fakes/fakeTimerKit";
 import { memoryStorage } from "../fakes/memoryStorage";
 
 const CONTROL_ROLES = /^(button|radio|tab|checkbox|switch)$/;
@@ -20,6 +22,7 @@ export async function openApp(address = "/", { stored, ...extraDevices } = {}) {
     phoneKind: "test phone",
     haptics: { light: jest.fn(), medium: jest.fn() },
     installation,
+    timerKit: onDemand(async () => fakeTimerKit()),
     ...extraDevices,
   };
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`swingback:/${address}`);

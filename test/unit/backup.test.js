@@ -38,6 +38,14 @@ const ANY_DATA = fc.record({
     water: between(1, 999),
     lastVolumeMl: between(1, 10000),
   }),
+  processes: listOf({
+    name,
+    steps: fc.tuple(
+      fc.record({ name, agitation: fc.constantFrom(null, "continuous", { firstS: 30, forS: 5, everyS: 60 }) }),
+      fc.record({ name, seconds: fc.integer({ min: 1, max: 3600 }) }),
+    ),
+    pauseS: fc.option(fc.integer({ min: 5, max: 600 })),
+  }),
   settings: fc.record({
     geotag: fc.boolean(),
     defaultFormatId: fc.constantFrom("4x5", "8x10"),

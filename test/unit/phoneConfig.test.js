@@ -48,7 +48,7 @@ test("Android has room for several times the largest backup", () => {
   });
 });
 
-test("Android asks for the camera, adding photos and location, and drops what the libraries would add", () => {
+test("Android asks for the camera, adding photos, location and exact alarms, and drops what the libraries would add", () => {
   const named = (removed) =>
     native.android.manifest.manifest["uses-permission"]
       .filter(({ $ }) => ($["tools:node"] === "remove") === removed)
@@ -61,11 +61,17 @@ test("Android asks for the camera, adding photos and location, and drops what th
     "CAMERA",
     "INTERNET",
     "MODIFY_AUDIO_SETTINGS",
+    "SCHEDULE_EXACT_ALARM",
     "VIBRATE",
     "WRITE_EXTERNAL_STORAGE",
   ]);
   expect(named(true)).toEqual(
-    expect.arrayContaining(["ACTIVITY_RECOGNITION", "READ_EXTERNAL_STORAGE", "READ_MEDIA_VISUAL_USER_SELECTED"]),
+    expect.arrayContaining([
+      "ACTIVITY_RECOGNITION",
+      "READ_EXTERNAL_STORAGE",
+      "READ_MEDIA_VISUAL_USER_SELECTED",
+      "com.google.android.c2dm.permission.RECEIVE",
+    ]),
   );
 });
 
@@ -74,4 +80,10 @@ test.each(["android", "apple"])("the patched libraries are built from source for
     "expo-camera",
     "expo-gl",
   ]);
+});
+
+test("Android has no audio service, and links the module that tells whether alarms are exact", () => {
+  expect(native.android.manifest.manifest.application[0].service ?? []).toEqual([]);
+  const { modules } = run("expo/bin/autolinking", "resolve", "--platform", "android");
+  expect(JSON.stringify(modules)).toContain("app.swingback.exactalarms.ExactAlarmsModule");
 });

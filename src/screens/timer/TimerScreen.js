@@ -1,30 +1,45 @@
 import { useState } from "react";
-import Card from "#components/Card";
-import Field from "#components/Field";
-import Figure from "#components/Figure";
-import ResultCard from "#components/ResultCard";
-import ScreenFrame from "#components/ScreenFrame";
-import ScrollPage from "#components/ScrollPage";
-import { readTimerTime } from "#photography/timer/inputs";
+import { useApply, useSaved } from "#hooks/useSaved";
+import { useDevices } from "#hooks/useServices";
+import { hasEnded } from "#photography/timer/countdown";
+import { setTimer, storedTimer } from "#photography/timer/records";
 import { paramText } from "#utils/addressParams";
-import { exposureText } from "#utils/timeText";
+import { sameData } from "#utils/changes";
+import ReadyView from "./ReadyView";
+import RunningView from "./RunningView";
+import TimerLook from "./TimerLook";
 
-export default function TimerScreen({ route: { params = {} } }) {
-  const [text, type] = useState(paramText(params.seconds) ?? "");
-  const { value, error, offers } = readTimerTime(text);
+/** Every parameter that has any text, in one order, so that an address is known again after a reload. */
+const textsOf = (params = {}) =>
+  Object.fromEntries(
+    Object.keys(params)
+      .sort()
+      .map((name) => [name, paramText(params[name])])
+      .filter(([, text]) => text?.trim()),
+  );
+
+/** With no parameters, or with those that started it, this shows the stored timer. Any others load a new one. */
+export default function TimerScreen({ route, navigation }) {
+  const { clock } = useDevices();
+  const apply = useApply();
+  const params = textsOf(route.params);
+  // What was put away stays in view while the screen slides off.
+  const [putAway, setPutAway] = useState(null);
+  const timer = useSaved(storedTimer) ?? putAway;
+  const [openedAt] = useState(clock.now);
+  const current = timer && !hasEnded(timer, openedAt) ? timer : null;
+  // A tool that sends the same time after it has ended wants another go. A reload, which has a path, does not.
+  const asked = sameData(params, {}) || sameData(params, (route.path ? timer : current)?.params);
+
+  function finish() {
+    setPutAway(timer);
+    apply(setTimer(null));
+    navigation.goBack();
+  }
+
   return (
-    <ScreenFrame title={paramText(params.title) ?? "Timer"}>
-      <ScrollPage
-        answer={
-          <ResultCard tone="teal">
-            <Figure tone="teal" testID="time-left" caption="Time left" value={value && exposureText(value)} />
-          </ResultCard>
-        }
-      >
-        <Card>
-          <Field label="Time" keypad="symbols" value={text} error={error} offers={offers} onChangeText={type} />
-        </Card>
-      </ScrollPage>
-    </ScreenFrame>
+    <TimerLook>
+      {timer && asked ? <RunningView timer={timer} onDone={finish} /> : <ReadyView params={params} other={current} />}
+    </TimerLook>
   );
 }

@@ -1,0 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
+import { addressOf } from "#photography/timer/processes";
+import GloveButton from "./GloveButton";
+
+/** What can follow a timer that has ended. `timer.params` has all that it was opened with. */
+export default function FinishedActions({ timer, onDone }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <GloveButton title="Done" onPress={onDone} />
+      <GloveButton minor title="Again" onPress={() => navigation.replace("Timer", addressOf(timer))} />
+    </>
+  );
+}
