@@ -30,6 +30,12 @@
       * {
         touch-action: manipulation;
       }
+      /* Above a small phone's keyboard, the next step gives way to the field. */
+      @media (max-height: 440px) {
+        body:has(input:focus) [data-action-bar] {
+          display: none;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #000;
