@@ -28,7 +28,8 @@ export function createLocator(location, clock) {
   const check = shared(() => location.check().then(heed, ignore));
   const ask = shared(() => location.ask().then(heed, ignore));
 
-  const remember = ({ latitude, longitude }) => (latest = { place: { latitude, longitude }, at: clock.now() });
+  const remember = ({ latitude, longitude, ageMs = 0 }) =>
+    (latest = { place: { latitude, longitude }, at: clock.now() - ageMs });
   const search = shared(() =>
     withinTime(
       SEARCH_LIMIT_MS,
@@ -51,7 +52,7 @@ export function createLocator(location, clock) {
       let timer, stopped;
       async function renew() {
         await check();
-        const found = allowed && !stopped && (await search());
+        const found = allowed && !stopped && (await search()) && placeAt(clock.now() + PAUSE_MS.afterFix);
         if (!stopped) timer = setTimeout(renew, found ? PAUSE_MS.afterFix : PAUSE_MS.afterFailure);
       }
       renew();

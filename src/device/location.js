@@ -5,6 +5,7 @@ import {
   hasServicesEnabledAsync,
   requestForegroundPermissionsAsync,
 } from "expo-location";
+import { Platform } from "react-native";
 import { askOnlyIfNeeded } from "./askOnlyIfNeeded";
 
 /** `check` and `ask` give { status, canAskAgain }, where the status is "granted", "denied" or "undetermined". */
@@ -15,13 +16,14 @@ export const location = {
 
   async find() {
     if (!(await hasServicesEnabledAsync())) return null;
-    const { coords } = await getCurrentPositionAsync({
+    const { coords, timestamp } = await getCurrentPositionAsync({
       // Anything lower relies on masts and Wi-Fi, which the field lacks.
       accuracy: Accuracy.High,
       mayShowUserSettingsDialog: false,
       // In a browser, expo-location would otherwise accept a fix of any age.
       maximumAge: 0,
     });
-    return coords;
+    // Only iOS is given no limit on a fix's age. Elsewhere its time may come from another clock than the phone's.
+    return { ...coords, ageMs: Platform.OS === "ios" ? Date.now() - timestamp : 0 };
   },
 };

@@ -20,7 +20,7 @@ test("a calibration replaces the assumed camera, and can be reset", async () => 
   await dragLinesTo(40);
   // 1.76 m fills 0.8 of the short side at 2 m, so the diagonal takes in 1.1 ÷ 0.6, and 43.27 ÷ 1.833 is 23.6.
   expect(result("calibrated-equivalent")).toBe("23.6 mm");
-  expect(screen.getByText(/^It sees 10% wider than the 26\smm that the viewfinder uses now/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The camera sees 10% wider than the 26\smm in use now/)).toBeOnTheScreen();
   await tap("Save calibration");
   expect(screen.getByText(/its frames are right/)).toBeOnTheScreen();
   await tap("Back");

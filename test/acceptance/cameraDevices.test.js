@@ -103,6 +103,15 @@ test("the shelf tells a saved picture from a waiting one and a missing one", asy
   expect([await kit.shelf.get("a"), await kit.shelf.get("b")]).toMatchObject([{ done: true }, null]);
 });
 
+test("an iPhone's fix from an hour ago is not used, and the search goes on", async () => {
+  const coords = { latitude: 1, longitude: 2 };
+  phone.locate.mockResolvedValueOnce({ coords, timestamp: Date.now() - 3600000 });
+  await openViewfinder({ geotag: true });
+  await wait(3000);
+  await pressShutter();
+  expect((await readTags(phone.assets[0])).latitude).toBeCloseTo(IOS ? 57.1 : 1);
+});
+
 test("with location services off, no fix is tried", async () => {
   phone.locationOn = false;
   await openViewfinder({ geotag: true });

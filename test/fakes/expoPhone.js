@@ -48,7 +48,7 @@ export const resetPhone = () =>
     permissions: { camera: permission(), gallery: permission(), location: permission() },
     shoot: jest.fn(async () => ({ uri: newFile("Camera"), width: 3000, height: 4000 })),
     locationOn: true,
-    locate: jest.fn(async () => ({ coords: { latitude: 57.1, longitude: -3.7 } })),
+    locate: jest.fn(async () => ({ coords: { latitude: 57.1, longitude: -3.7 }, timestamp: Date.now() })),
   });
 
 function newFile(folder) {

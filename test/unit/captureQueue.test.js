@@ -224,6 +224,21 @@ describe("after the app is killed", () => {
     expect([...next.storage.texts.values()].join()).not.toContain("57.125");
   });
 
+  test("a picture keeps the time of the zone in which it was taken", async () => {
+    const first = await startQueue();
+    jest.setSystemTime(new Date(2027, 0, 31, 17));
+    holdUp(first.kit.photos.print);
+    first.press(1);
+    await wait();
+    const remains = remainsOf(first);
+    const phone = remains.storage.read("phone");
+    // Two hours east of here.
+    phone.pendingPhotos[0].taken.zone -= 120;
+    await remains.storage.setItem("phone", JSON.stringify(phone));
+    const [{ jpeg }] = (await relaunch(remains)).kit.saved;
+    expect(await readTags(jpeg)).toMatchObject({ DateTimeOriginal: new Date(2027, 0, 31, 19) });
+  });
+
   test("at any moment of a burst, each listed press is saved once or counted as lost", async () => {
     const memory = memoryStorage();
     const storage = { ...memory, setItem: (key, text) => after(7)().then(() => memory.setItem(key, text)) };

@@ -42,7 +42,7 @@ module.exports = [
       await type(page, "Width", "110");
       await type(page, "Distance", "200");
       await tap(page, "Lines closer");
-      await page.getByText(/^It sees/).scrollIntoViewIfNeeded();
+      await page.getByText(/^The camera sees/).scrollIntoViewIfNeeded();
     },
   },
   {

@@ -25,8 +25,11 @@ function useJustSaved({ status }) {
 }
 
 /** Has a place ready before the first press. */
-function useEarlyFix({ locator }, wanted) {
-  const open = useIsFocused() && wanted;
+function useEarlyFix({ locator }, geotag, ready) {
+  // Any sooner, and an iPhone's question would hold up the first frame until the camera gave up on it.
+  const [started, setStarted] = useState(false);
+  if (ready && !started) setStarted(true);
+  const open = useIsFocused() && geotag && started;
   const inForeground = useInForeground();
   // Apart, because Android counts the question as the background, and coming back must not ask it again.
   useEffect(() => {
@@ -41,8 +44,7 @@ export default function Shutter({ camera, viewNow }) {
   const pending = useCaptureStatus((status) => status.pending);
   const justSaved = useJustSaved(queue);
   const [geotag] = useSetting("geotag");
-  // Any sooner, and an iPhone's question would hold up the first frame until the camera gave up on it.
-  useEarlyFix(queue, geotag && camera.ready);
+  useEarlyFix(queue, geotag, camera.ready);
   useAnnouncement(justSaved ? `${countText(justSaved, "photo")} saved` : null);
 
   return (

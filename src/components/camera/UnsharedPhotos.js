@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { nextShare } from "#capture/shareTray";
 import ConfirmModal from "#components/ConfirmModal";
 import GlyphIcon from "#components/GlyphIcon";
 import IconButton from "#components/IconButton";
 import ThemedText from "#components/ThemedText";
 import Touchable from "#components/Touchable";
-import { nextShare } from "#capture/shareTray";
 import { useCaptureQueue } from "#hooks/useCaptureQueue";
 import { useSlice } from "#hooks/useServices";
 import { countText } from "#utils/numbers";
@@ -41,7 +41,7 @@ export default function UnsharedPhotos() {
       <IconButton
         icon="trash-outline"
         label={`Discard ${all}`}
-        className="rounded-field bg-night-card"
+        className="bg-night-card"
         onPress={() => setDiscarding(true)}
       />
       {discarding && (

@@ -20,7 +20,7 @@ export default function SightingCard({ sighting, reading }) {
   const { camera, optic, chooseCamera, stage, measureStage, source, gap, moveLines } = sighting;
   return (
     <Card title="2. Centre it" className="gap-2">
-      <ThemedText variant="caption">Put the cross on its middle, then drag the lines onto its edges.</ThemedText>
+      <ThemedText variant="caption">Aim at its middle. Drag the lines to its edges.</ThemedText>
       {camera.cameras.length > 1 && (
         <Segments
           label="Camera"
@@ -49,7 +49,7 @@ export default function SightingCard({ sighting, reading }) {
           tone="indigo"
           value={reading.value && fixedText(reading.value, 1)}
           unit="mm"
-          caption={"This camera, in 35\u00a0mm terms"}
+          caption="35 mm equivalent"
           className="flex-1"
         />
         {NUDGES.map(({ step, ...button }) => (

@@ -12,7 +12,7 @@ function verdict(measuredMm, usedMm) {
   if (!percent) return { tone: "good", message: "That is what the viewfinder uses, so its frames are right." };
   return {
     tone: "info",
-    message: `It sees ${Math.abs(percent)}% ${percent > 0 ? "wider" : "narrower"} than the ${trimmedText(usedMm, 1)}\u00a0mm that the viewfinder uses now. Save to put its frames right.`,
+    message: `The camera sees ${Math.abs(percent)}% ${percent > 0 ? "wider" : "narrower"} than the ${trimmedText(usedMm, 1)}\u00a0mm in use now. Save to correct the viewfinder.`,
   };
 }
 

@@ -13,6 +13,7 @@ const REFUSED = {
   until: Platform.OS === "web" ? "you allow it for this site, in the browser’s settings" : "you allow it",
 };
 const SWITCHED_OFF = { title: "This phone’s location is off", until: "you switch it on in the phone’s settings" };
+const NO_ANSWER = { title: "Location did not answer", until: "it does", remedy: "ask" };
 
 /** What keeps photos from having a place, or null, after the location's "check" or "ask". */
 async function obstacleAfter(step, cameraKit) {
@@ -22,7 +23,7 @@ async function obstacleAfter(step, cameraKit) {
     if (!(await location.isSwitchedOn())) return SWITCHED_OFF;
     return status === "denied" ? { ...REFUSED, remedy: canAskAgain ? "ask" : "settings" } : null;
   } catch {
-    return { ...REFUSED, remedy: "ask" };
+    return NO_ANSWER;
   }
 }
 
