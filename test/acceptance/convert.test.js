@@ -144,3 +144,29 @@ test.each([
   await restartApp("/", devices);
   expect(screen.getByText(words)).toBeOnTheScreen();
 });
+
+test("a zoom can be typed", async () => {
+  await openApp("/conversion?format=aps-c");
+  await keyIn("Focal length", "18-55");
+  expect(result("equivalent")).toBe("28–84 mm");
+});
+
+test("Printed as crops both frames, and is remembered", async () => {
+  const devices = await openApp("/conversion?format=4x5&focal=150&shape=3:2");
+  expect(["equivalent", "equivalent-print"].map(result)).toEqual(["42 mm", "45 mm"]);
+  await tap("Other shape");
+  await keyIn("Print shape", "8x10");
+  await tap("Crop to it");
+  expect(result("equivalent-print")).toBe("38 mm");
+  expect(screen.getByLabelText(/both cropped to 5:4/)).toBeOnTheScreen();
+  await restartApp("/conversion?format=6x6&focal=80", devices);
+  expect(result("equivalent-print")).toBe("43 mm");
+  await tap("Whole frame");
+  expect(["equivalent-print", "equivalent-whole"].map(result)).toEqual([undefined, "34 mm"]);
+});
+
+test("a shape that cannot be read gets a message, and no print", async () => {
+  await openApp("/conversion?format=4x5&focal=150&shape=5:0");
+  expect(screen.getByText(/print shape was not used/)).toBeOnTheScreen();
+  expect(result("equivalent-print")).toBeUndefined();
+});

@@ -124,3 +124,28 @@ describe("nothing that was chosen is dropped", () => {
     expect(screen.queryByRole("alert")).toBeNull();
   });
 });
+
+test("the whole frame is the measure for a sensor, unless the address says otherwise", async () => {
+  const preview = `${MATCH}&from=4x5&format=aps-c&like=210`;
+  const devices = await openApp(`${preview}&basis=long`);
+  expect(exact()).toBe("41 mm");
+  await restartApp(preview, devices);
+  expect(exact()).toBe("34 mm");
+  await pick(/^To/, "6x6", /^6×6$/);
+  expect(control("Diagonal")).toBeChecked();
+});
+
+test("by the print, with each frame's crop drawn", async () => {
+  await openApp(`${MATCH}&from=6x6&format=35mm&like=80`);
+  await tap("Printed as");
+  expect(exact()).toBe("43 mm");
+  expect(screen.getByLabelText("The print uses 83% of the 35 mm frame")).toBeOnTheScreen();
+});
+
+test("an unknown From in the address gives a message, and keeps its focal lengths", async () => {
+  await openApp(`${MATCH}&from=9x99&format=4x5&like=80`);
+  expect(screen.getByText(/format that is not on this device/)).toBeOnTheScreen();
+  expect(exact()).toBe("");
+  await pick(/^From/, "6x6", /^6×6$/);
+  expect(exact()).toBe("155 mm");
+});

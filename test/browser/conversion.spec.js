@@ -49,6 +49,18 @@ for (const gapMs of [120, 250]) {
   });
 }
 
+for (const [query, testIDs, answers] of [
+  ["format=4x5&focal=150&shape=5:4", "equivalent-print", ["38 mm"]],
+  ["format=4x5&focal=150&aperture=22&distance=5000", /limit$|^hyperfocal$/, ["3.37 m", "9.69 m", "10.2 m"]],
+  ["format=4x5&focal=150&spread=4", "spread-stop", ["f/39"]],
+  ["mode=match&from=4x5&format=aps-c&like=210&basis=whole", "match-exact", ["34 mm"]],
+]) {
+  test(`/conversion?${query} answers with no tap`, async ({ page }) => {
+    await openApp(page, `/conversion?${query}`);
+    await expect(page.getByTestId(testIDs)).toHaveText(answers);
+  });
+}
+
 test("typing in the middle of a sheet's field keeps the caret", async ({ page }) => {
   await openApp(page, "/lens-sets");
   await tap(page, "New lens set");

@@ -3,12 +3,14 @@ import { gateOf } from "#photography/gear/gates";
 import { equivalentAperture, imageDistance, measuringHint, sceneSize } from "#photography/optics/closeFocus";
 import { angleOfView, equivalentFocal, matchingFocal, normalFocal } from "#photography/optics/conversion";
 import { coverageOf, fitBadges, fitOf, fitText, reachOf } from "#photography/optics/coverage";
+import { dialText, hyperfocalDistance, rangeTexts, sharpRange } from "#photography/optics/depthOfField";
+import { readShape } from "#photography/optics/measures";
 import PUBLISHED from "../fixtures/publishedEquivalents.json";
 
 const format = (formatId) => gateOf({ formatId });
 const length = fc.double({ min: 1, max: 2000, noNaN: true });
 const frame = fc.record({ widthMm: length, heightMm: length });
-const basis = fc.constantFrom("diagonal", "long", "short");
+const basis = fc.constantFrom("diagonal", "long", "short", "1:1", "5:4");
 
 test.each(PUBLISHED.filter(({ degrees }) => degrees))("$lens is within 1.2° of its published angle", (row) =>
   expect(Math.abs(angleOfView(row.focalMm, row) - row.degrees)).toBeLessThanOrEqual(1.2),
@@ -128,3 +130,47 @@ test("a roll-film camera's saved lens fits, and has no mark", () => {
   expect(fitOf({ focalMm: 80 }, format("6x6"))).toBe("fits");
   expect(fitBadges({ focalMm: 80 }, format("6x6"))).toEqual([]);
 });
+
+test("by the whole frame, nothing is cut off and one side fits exactly", () =>
+  fc.assert(
+    fc.property(length, frame, frame, (focal, from, to) => {
+      const matched = matchingFocal(focal, from, to, "whole");
+      const spare = ["long", "short"].map((side) => angleOfView(matched, to, side) - angleOfView(focal, from, side));
+      expect(Math.min(...spare)).toBeCloseTo(0, 6);
+    }),
+  ));
+
+test("a point at either limit of the depth of field blurs by the diagonal ÷ 1500", () =>
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 47, max: 600 }),
+      fc.integer({ min: 4, max: 64 }),
+      fc.integer({ min: 700, max: 50000 }),
+      (focal, stop, distance) => {
+        const imageOf = (subject) => 1 / (1 / focal - 1 / subject);
+        const blurOf = (subject) =>
+          ((focal / stop) * Math.abs(imageOf(subject) - imageOf(distance))) / imageOf(subject);
+        const limits = sharpRange(focal, hyperfocalDistance(focal, stop, format("4x5")), distance);
+        limits.filter(Number.isFinite).forEach((limit) => expect(blurOf(limit)).toBeCloseTo(153.052 / 1500, 5));
+      },
+    ),
+  ));
+
+test("near and far are told apart up close", () =>
+  expect(rangeTexts([1001, 1004], "m")).toEqual(["1.001 m", "1.004 m"]));
+
+test.each([
+  [6.1, "f/5.6 + 1/3"],
+  [22.6, "f/22"],
+  [38.7, "f/32 + 2/3"],
+  [194, "f/180 + 1/3"],
+])("f/%d is set as %s", (fNumber, text) => expect(dialText(fNumber)).toBe(text));
+
+test.each([
+  [["5:4", "4:5", "8x10", " 8 × 10 in", '8"X10"', "1,25", "16 by 20"], "5:4"],
+  [["Square", "1:1", "12x12"], "1:1"],
+  [["11x14"], "14:11"],
+  [["5:", "0:4", "wide", "1:2:3", "9:1"], undefined],
+])("the shapes %j are %s", (texts, shape) =>
+  texts.forEach((text) => expect(readShape(text)).toEqual(shape ? { value: shape } : { error: expect.any(String) })),
+);

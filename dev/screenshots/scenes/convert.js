@@ -1,15 +1,16 @@
 const { control, pick, tap, type } = require("../../browser/drive");
 const { SAMPLE_KIT } = require("../../sampleData");
+const { SAMPLE_OUTFIT } = require("../../sampleOutfit");
 
 const FIELD_LENS = "/conversion?format=4x5&focal=150";
 
 const pickPentax = (page) => pick(page, /^Format or camera/, "pentax 67", /^Pentax 67/);
 const pickWista = (page) => pick(page, /^Format or camera/, "wista", /^Wista 45DX/);
 
-async function unfold(page, title) {
-  await tap(page, title);
-  await control(page, title).evaluate((row) => row.parentElement.parentElement.scrollIntoView());
-}
+const bringUp = (page, title) =>
+  control(page, title).evaluate((row) => row.parentElement.parentElement.scrollIntoView());
+
+const unfold = (page, title) => tap(page, title).then(() => bringUp(page, title));
 
 module.exports = [
   { name: "home-empty", address: "/" },
@@ -55,6 +56,22 @@ module.exports = [
       await pick(page, /^Choose a lens/, "sironar-s 150", /Sironar-S/);
       await unfold(page, "Coverage and movements");
     },
+  },
+  {
+    name: "convert-set",
+    address: "/conversion",
+    stored: SAMPLE_OUTFIT,
+    act: (page) => pick(page, /^Format or camera/, "field kit", /^Field kit/).then(() => tap(page, "6×12")),
+  },
+  {
+    name: "convert-print",
+    address: "/conversion?format=6x6&focal=80&shape=5:4",
+    act: (page) => page.getByText("How the frames compare").evaluate((title) => title.scrollIntoView()),
+  },
+  {
+    name: "convert-depth",
+    address: `${FIELD_LENS}&aperture=22&distance=5000&spread=4`,
+    act: (page) => bringUp(page, "Depth of field"),
   },
   { name: "convert-formulas", address: FIELD_LENS, act: (page) => tap(page, "How this is worked out") },
 ];

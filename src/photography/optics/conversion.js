@@ -1,15 +1,45 @@
+import { FULL_FRAME } from "#photography/gear/formats";
 import { spanText, wholeFocalText } from "#photography/gear/words";
 import { fixedText } from "#utils/numbers";
 
-// A frame is { widthMm, heightMm }, in either order. A basis is "diagonal", "long" or "short".
+// A frame is { widthMm, heightMm }, in either order. A basis says how two frames are lined up: by the "diagonal", the
+// "long" or the "short" side, so that the "whole" of the first fits in the second, or cropped to a shape such as "5:4".
 
-// The diagonal is the customary rounded figure, which published crop factors use.
-const FULL_FRAME_MM = { diagonal: 43.27, long: 36, short: 24 };
+// The customary rounded figure, which published crop factors use.
+const FULL_FRAME_DIAGONAL_MM = 43.27;
 const MEASURES = { diagonal: Math.hypot, long: Math.max, short: Math.min };
 
-export const extentOf = ({ widthMm, heightMm }, basis = "diagonal") => MEASURES[basis](widthMm, heightMm);
+export const isShape = (basis) => basis.includes(":");
 
-export const cropFactor = (frame, basis = "diagonal") => FULL_FRAME_MM[basis] / extentOf(frame, basis);
+export const ratioOf = (shape) => shape.split(":").reduce((long, short) => long / short);
+
+/** The largest part of a frame that has this shape. */
+export function printCrop(frame, shape) {
+  const widthMm = Math.min(extentOf(frame, "long"), extentOf(frame, "short") * ratioOf(shape));
+  return { widthMm, heightMm: widthMm / ratioOf(shape) };
+}
+
+/** A side or the diagonal. For a shape, it is the diagonal of the crop. */
+export function extentOf(frame, basis = "diagonal") {
+  return isShape(basis) ? extentOf(printCrop(frame, basis)) : MEASURES[basis](frame.widthMm, frame.heightMm);
+}
+
+const aspectOf = (frame) => extentOf(frame, "long") / extentOf(frame, "short");
+
+/** What is the same in both frames. For the whole frame, it is the side that runs out first. */
+export function sharedMeasure(basis, from, to = FULL_FRAME) {
+  if (basis !== "whole") return basis;
+  return aspectOf(from) > aspectOf(to) ? "long" : "short";
+}
+
+/** The focal length that frames on `to` as this one does on `from`. */
+export function matchingFocal(focalMm, from, to, basis) {
+  const measure = sharedMeasure(basis, from, to);
+  return (focalMm * extentOf(to, measure)) / extentOf(from, measure);
+}
+
+export const cropFactor = (frame, basis = "diagonal") =>
+  basis === "diagonal" ? FULL_FRAME_DIAGONAL_MM / extentOf(frame) : matchingFocal(1, frame, FULL_FRAME, basis);
 
 export const equivalentFocal = (focalMm, frame, basis) => focalMm * cropFactor(frame, basis);
 
@@ -18,10 +48,7 @@ export const equivalentRange = ({ focalMm, zoomMaxMm }, frame, basis) =>
   [focalMm, zoomMaxMm ?? focalMm].map((mm) => equivalentFocal(mm, frame, basis));
 
 export const angleOfView = (focalMm, frame, basis) =>
-  (2 * Math.atan(extentOf(frame, basis) / (2 * focalMm)) * 180) / Math.PI;
-
-/** The focal length that frames on `to` as this one does on `from`. */
-export const matchingFocal = (focalMm, from, to, basis) => (focalMm * extentOf(to, basis)) / extentOf(from, basis);
+  (2 * Math.atan(extentOf(frame, sharedMeasure(basis, frame)) / (2 * focalMm)) * 180) / Math.PI;
 
 export const normalFocal = (frame) => Math.round(extentOf(frame));
 
@@ -48,9 +75,3 @@ export function lensAngleText(lens, frame, basis) {
   if (lens.kind === "fisheye") return null;
   return `${spanText(lens, (mm) => fixedText(angleOfView(mm, frame, basis), 1))}°`;
 }
-
-export const BASES = [
-  { value: "diagonal", title: "Diagonal", advice: "The usual measure, for the whole frame." },
-  { value: "long", title: "Long side", advice: "The same width, for landscapes and panoramas." },
-  { value: "short", title: "Short side", advice: "The same height, for when you crop the ends." },
-];

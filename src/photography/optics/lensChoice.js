@@ -1,5 +1,5 @@
 import { choiceInAddress, choiceOf } from "#photography/gear/gates";
-import { entryInAddress, lengthInput, readFocal } from "#photography/gear/lengths";
+import { entryInAddress, lengthInput, readFocal, readFocalSpan } from "#photography/gear/lengths";
 import { paramText } from "#utils/addressParams";
 import { extentOf } from "./conversion";
 import { hasFixedLens, nearestFocal, standardFocalFor } from "./usualFocals";
@@ -22,12 +22,18 @@ export function entryInUnit(read, entry, unit) {
   return value ? { mm: value, unit } : { text, unit };
 }
 
+/** A focal length, or a zoom's shorter one, with the whole `span` as it was typed. */
+export function readLens(text, unit) {
+  const reading = readFocalSpan(text, unit);
+  return reading.value ? { value: reading.value.focalMm, span: reading.value } : reading;
+}
+
 export const traitsOf = ({ zoomMaxMm, kind }) => ({ zoomMaxMm, kind });
 
 /** The lens as far as it is known without the catalogue, or null with no focal length to read. */
 export function rememberedLens({ focal, lensId, lensTraits }) {
-  const focalMm = focal && lengthInput(readFocal, focal).value;
-  return focalMm ? { focalMm, ...(lensId && lensTraits) } : null;
+  const { value: focalMm, span } = focal ? lengthInput(readLens, focal) : {};
+  return focalMm ? { focalMm, ...span, ...(lensId && lensTraits) } : null;
 }
 
 export const lensInAddress = (params) => ({

@@ -1,5 +1,5 @@
 import { FULL_FRAME } from "#photography/gear/formats";
-import { choiceInAddress } from "#photography/gear/gates";
+import { choiceInAddress, gateOf } from "#photography/gear/gates";
 import { readFocal } from "#photography/gear/lengths";
 import { paramText } from "#utils/addressParams";
 import { gearChoiceOf, sameGear } from "./lensChoice";
@@ -11,6 +11,8 @@ import { standardFocalFor, usualFocalsFor } from "./usualFocals";
 const MAX_LIKED = 60;
 
 const TOO_MANY = `Match takes ${MAX_LIKED} focal lengths at a time.`;
+
+export const SMALL_FILM = gateOf({ formatId: FULL_FRAME.id });
 
 const CLASSIC = { liked: [24, 35, 50, 85], offered: [20, 24, 28, 35, 50, 85, 105, 135, 200] };
 
@@ -26,7 +28,7 @@ function ownFocals(gate, set) {
 }
 
 /** The focal lengths `liked` on a gate or a set, those `offered` as chips, and any `note` about them. */
-export function focalsAsked({ liked, added }, gate, set) {
+export function focalsAsked(liked, added, gate, set) {
   const own = ownFocals(gate, set);
   return {
     liked: ascending(liked ?? own.liked),
@@ -72,10 +74,10 @@ export function questionInAddress(params, left) {
   };
 }
 
-const gearKey = ({ formatId, cameraId, setId }) => [formatId, cameraId, setId].join(" ");
+export const gearKey = ({ formatId, cameraId, setId }) => [formatId, cameraId, setId].join(" ");
 
 /** The ticks that were made for this From and To, or none. */
 export function ticksFor(ticks, from, to) {
-  const question = to ? `${gearKey(from)} to ${gearKey(to)}` : "";
+  const question = from && to ? `${gearKey(from)} to ${gearKey(to)}` : "";
   return ticks?.question === question ? ticks : { question, lensIds: {} };
 }

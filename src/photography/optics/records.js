@@ -10,6 +10,10 @@ const panelEntry = v.optional(
   { unit: "mm", mainUnit: "mm" },
 );
 
+const basisField = (initial) => v.optional(v.picklist(["diagonal", "long", "short", "whole", "print"]), initial);
+
+export const FIRST_BASES = { basis: "diagonal", sensorBasis: "whole" };
+
 export const OPTICS_DATA = {
   tools: {
     conversion: {
@@ -24,6 +28,15 @@ export const OPTICS_DATA = {
       aperture: typedField("22"),
       distance: typedField("10"),
       extension: panelEntry,
+      spread: panelEntry,
+      // An image circle typed for a `lens` that has none: its id, or else its focal length.
+      circle: v.nullish(v.object({ lens: v.string(), text: v.string() }), null),
+    },
+    measure: {
+      basis: basisField(FIRST_BASES.basis),
+      // Matching to a sensor is previewing, so it has a basis of its own.
+      sensorBasis: basisField(FIRST_BASES.sensorBasis),
+      shape: v.optional(v.pipe(v.string(), v.regex(/^[1-9]\d*(\.\d+)?:[1-9]\d*(\.\d+)?$/)), "5:4"),
     },
     match: {
       from: gearChoice,
@@ -35,7 +48,7 @@ export const OPTICS_DATA = {
       ticks: v.nullish(
         v.object({
           question: v.string(),
-          systemId: v.nullish(v.string()),
+          cameraKey: v.nullish(v.string()),
           lensIds: v.record(v.string(), v.nullable(v.string())),
         }),
         null,

@@ -1,15 +1,15 @@
 import { useState } from "react";
-import { deferred } from "#components/deferred";
 import IconButton from "#components/IconButton";
 import PageColumn from "#components/PageColumn";
 import ScreenFrame from "#components/ScreenFrame";
 import Segments from "#components/Segments";
-import CompareView from "./compare/CompareView";
 import ConvertView from "./convert/ConvertView";
+import { laterPart } from "./laterPart";
 import { useLensChoice } from "./useLensChoice";
 
-const FormulasModal = deferred(() => import("./FormulasModal"));
-const MatchView = deferred(() => import("./match/MatchView"));
+const CompareView = laterPart("CompareView");
+const FormulasModal = laterPart("FormulasModal");
+const MatchView = laterPart("MatchView");
 
 const MODES = [
   { value: "convert", title: "Convert" },
@@ -24,10 +24,14 @@ export default function ConversionScreen({ route: { params } }) {
     mode: MODES.find(({ value }) => value === params?.mode)?.value ?? "convert",
     address: params,
   });
-  const setMode = (next) => setView({ mode: next });
-  const [basis, setBasis] = useState("diagonal");
   const [explaining, setExplaining] = useState(false);
-  const shared = { basis, onBasis: setBasis, onMode: setMode };
+  const setMode = (next) => setView((view) => (view.mode === next ? view : { mode: next }));
+
+  function convert(gate, lens) {
+    choice.chooseBoth(gate, lens);
+    setMode("convert");
+  }
+
   return (
     <ScreenFrame
       title="35 mm Conversion"
@@ -43,10 +47,12 @@ export default function ConversionScreen({ route: { params } }) {
       <PageColumn className="pb-2.5">
         <Segments tabs label="Mode" options={MODES} value={mode} onChange={setMode} />
       </PageColumn>
-      {mode === "convert" && <ConvertView {...shared} choice={choice} />}
-      {mode === "match" && <MatchView {...shared} address={address} />}
-      {mode === "compare" && <CompareView {...shared} />}
-      {explaining && <FormulasModal gate={choice.gate} onClose={() => setExplaining(false)} />}
+      {mode === "convert" && <ConvertView address={address} choice={choice} />}
+      {mode === "match" && <MatchView address={address} onMode={setMode} />}
+      {mode === "compare" && <CompareView address={address} onMode={setMode} onConvert={convert} />}
+      {explaining && (
+        <FormulasModal gate={mode === "convert" ? choice.gate : null} onClose={() => setExplaining(false)} />
+      )}
     </ScreenFrame>
   );
 }

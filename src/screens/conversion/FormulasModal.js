@@ -14,9 +14,22 @@ const FORMULAS = [
     "At infinity, for lenses that draw straight lines straight.",
   ],
   ["Match", "focal length × new side ÷ old side", "The side is the diagonal, the long side or the short side."],
-  ["Depth of field", "f-number × crop", "Exposure does not change with the format."],
+  ["Whole frame", "the shorter of the long-side and short-side matches", "Nothing in the first frame is cut off."],
+  ["Printed as", "focal length × new crop ÷ old crop", "Each frame is first cropped to the shape of the print."],
+  ["Equivalent aperture", "f-number × crop", "The same depth of field. Exposure does not change with the format."],
+  ["Hyperfocal", "focal length² ÷ (f-number × blur) + focal length", "The blur circle is the diagonal ÷ 1500."],
+  [
+    "Near and far",
+    "distance × h ÷ (h ± (distance − focal length))",
+    "Here h is the hyperfocal distance less the focal length.",
+  ],
+  ["Stop from focus spread", "√(375 × spread in mm)", "Paul Hansma’s rule, which weighs defocus against diffraction."],
   ["Scene", "side × (distance − focal length) ÷ focal length", "For a thin lens, with the distance from the lens."],
-  ["Rise", "(√(circle² − long side²) − short side) ÷ 2", "In landscape. For shift, swap the sides."],
+  [
+    "Rise",
+    "(√(circle² − long side²) − short side) ÷ 2",
+    "In landscape. Upright, or for shift, swap the sides. Up close, the circle grows by 1 + magnification.",
+  ],
 ];
 
 export default function FormulasModal({ gate, onClose }) {

@@ -3,12 +3,13 @@ import { useGearOrDefault } from "#hooks/useChosenGear";
 import { useDefaultGate } from "#hooks/useGate";
 import { useResumed } from "#hooks/useResumed";
 import { useSaved } from "#hooks/useSaved";
-import { lengthInput, readFocal } from "#photography/gear/lengths";
+import { lengthInput } from "#photography/gear/lengths";
 import {
   choosingLens,
   gearChoiceOf,
   lensAfterMove,
   lensInAddress,
+  readLens,
   rememberedLens,
 } from "#photography/optics/lensChoice";
 import { hasFixedLens, standardFocalFor } from "#photography/optics/usualFocals";
@@ -30,7 +31,7 @@ export function useLensChoice(address) {
     ? { mm: owned.focalMm, unit }
     : (left.focal ?? { mm: standardFocalFor(gate ?? defaultGate), unit });
   const onGate = gate ? { gate: gearChoiceOf(gate) } : {};
-  const focal = lengthInput(readFocal, entry, (next) =>
+  const focal = lengthInput(readLens, entry, (next) =>
     edit({ ...onGate, focal: next, lensId: next.mm ? lensId : null }),
   );
   const lens =
@@ -44,5 +45,6 @@ export function useLensChoice(address) {
     chooseGate: (next, option) =>
       edit({ gate: gearChoiceOf(next), ...lensAfterMove({ gate, lens, entry }, next, option?.set) }),
     chooseLens: (next) => edit({ ...onGate, ...choosingLens(next, unit) }),
+    chooseBoth: (nextGate, next) => edit({ gate: gearChoiceOf(nextGate), ...choosingLens(next) }),
   };
 }

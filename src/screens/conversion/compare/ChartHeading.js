@@ -1,14 +1,19 @@
 import { View } from "react-native";
 import ThemedText from "#components/ThemedText";
-import BasisChoice from "#screens/conversion/BasisChoice";
+import { SMALL_FILM } from "#photography/optics/matchQuestion";
+import MeasureChoice from "#screens/conversion/MeasureChoice";
+import PrintCrops from "#screens/conversion/PrintCrops";
 
-export default function ChartHeading(basisChoice) {
+export default function ChartHeading({ sets, measure }) {
   return (
     <View className="gap-3 pb-1 pt-0.5">
       <ThemedText variant="heading" role="heading" aria-level={2}>
         Your lenses in 35 mm terms
       </ThemedText>
-      <BasisChoice {...basisChoice} />
+      <MeasureChoice measure={measure} />
+      {measure.chosen === "print" && (
+        <PrintCrops gates={[SMALL_FILM, ...sets.map(({ gate }) => gate)]} shape={measure.shape} />
+      )}
     </View>
   );
 }

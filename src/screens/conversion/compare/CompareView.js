@@ -5,10 +5,11 @@ import ScrollPage from "#components/ScrollPage";
 import { useLensSets } from "#hooks/useLensSets";
 import CompareList from "./CompareList";
 
-export default function CompareView({ basis, onBasis, onMode }) {
+export default function CompareView({ address, onMode, onConvert }) {
   const navigation = useNavigation();
   const sets = useLensSets();
-  if (sets.some(({ lenses }) => lenses.length)) return <CompareList sets={sets} basis={basis} onBasis={onBasis} />;
+  if (sets.some(({ lenses }) => lenses.length))
+    return <CompareList sets={sets} address={address} onConvert={onConvert} />;
   return (
     <ScrollPage>
       <EmptyState

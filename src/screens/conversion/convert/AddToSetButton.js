@@ -4,29 +4,34 @@ import PickerModal from "#components/PickerModal";
 import { useLensSetOptions } from "#hooks/useLensSetOptions";
 import { useApply, useSaved } from "#hooks/useSaved";
 import { addLenses, addLensSet, freeSetName } from "#photography/gear/lensChanges";
-import { spanText } from "#photography/gear/words";
+import { focalText } from "#photography/gear/words";
 import { equivalentText } from "#photography/optics/conversion";
+import { backOf } from "#photography/optics/ownLenses";
 import { newId } from "#utils/changes";
+
+function setOptions(existing, newName, gate, lens) {
+  const sameFormatIn = ({ set }) => backOf(set, gate);
+  const others = existing.filter(({ set }) => set.id !== lens.setId);
+  return [
+    ...others.filter(sameFormatIn).map((option) => ({ ...option, gate: sameFormatIn(option) })),
+    { id: "new", title: newName, subtitle: gate.name, section: "A new set", gate },
+    ...others.filter((option) => !sameFormatIn(option)).map((option) => ({ ...option, section: "Other formats" })),
+  ].map((option) => ({ ...option, value: `${equivalentText(lens, option.gate)} mm`, detail: "on 35 mm" }));
+}
 
 function SetPickerModal({ gate, lens, onClose }) {
   const apply = useApply();
   const lensSets = useSaved((state) => state.lensSets);
-  const existing = useLensSetOptions();
-  const suits = (option) => option.gate.formatId === gate.formatId;
-  const options = [
-    ...existing.filter(suits),
-    { id: "new", title: freeSetName(lensSets, gate), subtitle: gate.name, section: "A new set", gate },
-    ...existing.filter((option) => !suits(option)).map((option) => ({ ...option, section: "Other formats" })),
-  ].map((option) => ({ ...option, value: `${equivalentText(lens, option.gate)} mm`, detail: "on 35 mm" }));
+  const options = setOptions(useLensSetOptions(), freeSetName(lensSets, gate), gate, lens);
 
   function add({ set, title }) {
     apply(
       set ? addLenses(set.id, [lens]) : addLensSet({ id: newId(), name: title, gate, lenses: [lens] }),
-      `${spanText(lens)} mm added to ${title}`,
+      `${focalText(lens)} added to ${title}`,
     );
   }
 
-  return <PickerModal title={`Add the ${spanText(lens)} mm to`} options={options} onPick={add} onClose={onClose} />;
+  return <PickerModal title={`Add the ${focalText(lens)} to`} options={options} onPick={add} onClose={onClose} />;
 }
 
 export default function AddToSetButton({ gate, lens }) {

@@ -1,21 +1,30 @@
 import { useState } from "react";
 import LensPickerModal from "#components/LensPickerModal";
 import ListRow from "#components/ListRow";
+import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
+import { useLensSets } from "#hooks/useLensSets";
+import { useResumedField } from "#hooks/useResumed";
 import { lensNameText } from "#photography/gear/words";
-import { fitOf, fitText } from "#photography/optics/coverage";
+import { fitBadges } from "#photography/optics/coverage";
+import { lensesThatMount } from "#photography/optics/ownLenses";
 
-function wordsFor(lens, gate) {
-  if (!lens?.id) return { title: "Choose a lens by name", subtitle: "Nikkor, Fujinon, Schneider, Rodenstock…" };
-  const shortfall = fitOf(lens, gate) === "uncovered" ? ` · does not cover ${gate.shortName}` : "";
-  return { title: lensNameText(lens), subtitle: fitText(lens, gate) + shortfall };
+function OwnFirstPicker({ gate, ...picker }) {
+  const sets = useLensSets();
+  const listed = useCatalogueLenses(gate);
+  return <LensPickerModal gate={gate} firstLenses={lensesThatMount(sets, gate, listed ?? [])} {...picker} />;
 }
 
-export default function CatalogueLensRow({ gate, lens, onPick }) {
+/** The lens by name, with how it fits unless that is `saidBelow`. */
+export default function CatalogueLensRow({ gate, lens, saidBelow, onPick }) {
   const [picking, setPicking] = useState(false);
+  const [distanceUnit] = useResumedField("gear", "distanceUnit");
+  const words = lens?.id
+    ? { title: lensNameText(lens), badges: saidBelow ? [] : fitBadges(lens, gate, distanceUnit) }
+    : { title: "Choose a lens by name", subtitle: "Nikkor, Fujinon, Schneider, Rodenstock…" };
   return (
     <>
-      <ListRow {...wordsFor(lens, gate)} inset onPress={() => setPicking(true)} />
-      {picking && <LensPickerModal gate={gate} chosenId={lens?.id} onPick={onPick} onClose={() => setPicking(false)} />}
+      <ListRow {...words} inset onPress={() => setPicking(true)} />
+      {picking && <OwnFirstPicker gate={gate} chosenId={lens?.id} onPick={onPick} onClose={() => setPicking(false)} />}
     </>
   );
 }

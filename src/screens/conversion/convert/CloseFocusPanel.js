@@ -1,22 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import Button from "#components/Button";
-import LengthField from "#components/LengthField";
-import { bellowsDraw } from "#photography/exposure/bellows";
-import { lengthFieldText, readExtension } from "#photography/gear/lengths";
-import { imageDistance, measuringHint, tooShortText } from "#photography/optics/closeFocus";
+import { lengthFieldText } from "#photography/gear/lengths";
 import { equivalentText } from "#photography/optics/conversion";
 import { trimmedText } from "#utils/numbers";
+import ExtensionField from "./ExtensionField";
 import PanelAnswer from "./PanelAnswer";
-import { usePanelLength } from "./usePanelLength";
+import { useExtension } from "./panelInputs";
 
 export default function CloseFocusPanel({ gate, lens, unit }) {
   const navigation = useNavigation();
-  const draw = usePanelLength("extension", readExtension, unit);
-  const measured = Boolean(lens && draw.value);
-  const imageMm = measured && imageDistance(lens, draw.value);
-  const focuses = measured && Boolean(bellowsDraw(lens, draw.value).factor);
+  const extension = useExtension(lens, unit);
+  const { magnification } = extension;
+  const focuses = magnification !== null;
+  const imageMm = focuses && lens.focalMm * (1 + magnification);
   const equivalentOf = (focalMm) => `${equivalentText({ focalMm }, gate)} mm`;
+  // Bellows is given the optical extension, so that it needs no flange.
+  const exposure = focuses && { focal: lengthFieldText(lens.focalMm, "mm"), extension: lengthFieldText(imageMm, "mm") };
   return (
     <View className="mt-1 gap-3 border-t border-track pt-4">
       <PanelAnswer
@@ -25,26 +25,16 @@ export default function CloseFocusPanel({ gate, lens, unit }) {
         value={focuses && equivalentOf(imageMm)}
         note={
           focuses
-            ? `At ${trimmedText(imageMm / lens.focalMm - 1, 2)}× life size. At infinity it is ${equivalentOf(lens.focalMm)}.`
+            ? `At ${trimmedText(magnification, 2)}× life size. At infinity it is ${equivalentOf(lens.focalMm)}.`
             : "A lens frames tighter as the bellows draw out."
         }
       />
-      <LengthField
-        label="Bellows extension"
-        input={draw}
-        error={measured && !focuses ? tooShortText(lens) : draw.error}
-        hint={measuringHint(lens)}
-      />
+      <ExtensionField extension={extension} camera={gate.camera} />
       <Button
         variant="tinted"
         title="Work out the exposure"
         disabled={!focuses}
-        onPress={() =>
-          navigation.navigate("Bellows", {
-            focal: lengthFieldText(lens.focalMm, "mm"),
-            extension: lengthFieldText(imageMm, "mm"),
-          })
-        }
+        onPress={() => navigation.navigate("Bellows", exposure)}
       />
     </View>
   );

@@ -1,16 +1,18 @@
-import { deferred } from "#components/deferred";
+import { useDeferredValue } from "react";
 import ScrollPage from "#components/ScrollPage";
+import { laterPart } from "#screens/conversion/laterPart";
 import EquivalentResult from "./EquivalentResult";
 import LensCard from "./LensCard";
 
-// The answer does not wait for the drawing and the panels.
-const LensDetails = deferred(() => import("./LensDetails"));
+const LensDetails = laterPart("LensDetails");
 
-export default function ConvertView({ choice, basis, onBasis }) {
+export default function ConvertView({ address, choice }) {
+  // The answer waits for the drawing and the panels neither on opening nor at a key press.
+  const detailed = useDeferredValue(choice, null);
   return (
     <ScrollPage answer={<EquivalentResult gate={choice.gate} lens={choice.lens} />}>
       <LensCard choice={choice} />
-      {choice.gate && <LensDetails choice={choice} basis={basis} onBasis={onBasis} />}
+      {detailed?.gate && <LensDetails address={address} choice={detailed} />}
     </ScrollPage>
   );
 }

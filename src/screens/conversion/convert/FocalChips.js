@@ -1,12 +1,38 @@
+import { View } from "react-native";
+import Chip from "#components/Chip";
 import ChipRow from "#components/ChipRow";
+import { useLensSets } from "#hooks/useLensSets";
+import { focalText, lensNameText } from "#photography/gear/words";
+import { lensesShotOn } from "#photography/optics/ownLenses";
 import { usualFocalsFor } from "#photography/optics/usualFocals";
 import FocalChip from "#screens/conversion/FocalChip";
 
-export default function FocalChips({ gate, focalMm, onPick }) {
+export const MOST_OWN_CHIPS = 12;
+
+function chipsOn(gate, sets) {
+  const own = lensesShotOn(sets, gate).slice(0, MOST_OWN_CHIPS);
+  // A camera has its catalogue, and a set its own lenses.
+  const usual = gate.camera || (gate.setId && own.length) ? [] : usualFocalsFor(gate);
+  return { own, usual: usual.filter((focalMm) => !own.some((lens) => lens.focalMm === focalMm)) };
+}
+
+function OwnChip({ lens, chosen, onPick }) {
+  const title = focalText(lens).replace(/ mm$/, "");
+  return <Chip title={title} label={lensNameText(lens)} chosen={chosen} onPress={() => onPick(lens)} />;
+}
+
+/** The user's lenses for a gate, and then its usual focal lengths. `lensId` is the chosen lens, if it is the user's. */
+export default function FocalChips({ gate, lensId, focalMm, onPick }) {
+  const { own, usual } = chipsOn(gate, useLensSets());
+  if (!own.length && !usual.length) return null;
   return (
-    <ChipRow label="Usual lenses">
-      {usualFocalsFor(gate).map((usual) => (
-        <FocalChip key={usual} focalMm={usual} chosen={usual === focalMm} onPick={onPick} />
+    <ChipRow label={own.length ? "Your lenses" : "Usual lenses"}>
+      {own.map((lens) => (
+        <OwnChip key={lens.id} lens={lens} chosen={lens.id === lensId} onPick={onPick} />
+      ))}
+      {own.length > 0 && usual.length > 0 && <View className="mx-1 my-2 w-px bg-rim" />}
+      {usual.map((each) => (
+        <FocalChip key={each} focalMm={each} chosen={!lensId && each === focalMm} onPick={onPick} />
       ))}
     </ChipRow>
   );

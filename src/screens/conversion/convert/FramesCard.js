@@ -1,9 +1,14 @@
 import Card from "#components/Card";
-import Segments from "#components/Segments";
 import ThemedText from "#components/ThemedText";
-import { BASES, equivalentText, lensAngleText } from "#photography/optics/conversion";
+import { equivalentText, lensAngleText } from "#photography/optics/conversion";
+import { adviceOn, SIDES } from "#photography/optics/measures";
+import MeasureChoice from "#screens/conversion/MeasureChoice";
+import { useMeasure } from "#screens/conversion/useMeasure";
 import { joinClasses } from "#utils/joinClasses";
 import FramesDrawing from "./FramesDrawing";
+import PanelAnswer from "./PanelAnswer";
+
+const LEADS = { whole: "On 35 mm it all fits at", print: "The print frames like" };
 
 function BasisFigures({ gate, lens, basis, chosen }) {
   const colour = chosen ? "text-ink" : "text-muted";
@@ -24,16 +29,26 @@ function BasisFigures({ gate, lens, basis, chosen }) {
   );
 }
 
-export default function FramesCard({ gate, lens, basis, onBasis }) {
-  const options = BASES.map(({ value, title }) => ({
+export default function FramesCard({ address, gate, lens }) {
+  const measure = useMeasure(address);
+  const { chosen, shape, basis } = measure;
+  const sides = SIDES.map(({ value, title }) => ({
     value,
     title,
-    content: <BasisFigures gate={gate} lens={lens} basis={value} chosen={value === basis} />,
+    content: <BasisFigures gate={gate} lens={lens} basis={value} chosen={value === chosen} />,
   }));
   return (
     <Card title="How the frames compare">
       <FramesDrawing gate={gate} lens={lens} basis={basis} />
-      <Segments label="Line the frames up by" options={options} value={basis} onChange={onBasis} />
+      <MeasureChoice measure={measure} sides={sides} />
+      {LEADS[chosen] && (
+        <PanelAnswer
+          testID={`equivalent-${chosen}`}
+          lead={LEADS[chosen]}
+          value={lens && `${equivalentText(lens, gate, basis)} mm`}
+          note={adviceOn(chosen, shape)}
+        />
+      )}
     </Card>
   );
 }

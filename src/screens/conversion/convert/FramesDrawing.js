@@ -1,11 +1,12 @@
 import { View } from "react-native";
-import { G, Line, Rect } from "react-native-svg";
+import { G, Line, Rect, Text } from "react-native-svg";
 import Drawing from "#components/Drawing";
 import ThemedText from "#components/ThemedText";
 import { usePalette } from "#hooks/usePalette";
 import { FULL_FRAME } from "#photography/gear/formats";
-import { spanText } from "#photography/gear/words";
-import { cropFactor, equivalentText } from "#photography/optics/conversion";
+import { focalText } from "#photography/gear/words";
+import { cropFactor, equivalentText, isShape, printCrop, sharedMeasure } from "#photography/optics/conversion";
+import { shapeText } from "#photography/optics/measures";
 
 const MAX_HEIGHT = 168;
 const MARGIN = 3;
@@ -15,25 +16,37 @@ const centred = (width, height) => ({ x: -width / 2, y: -height / 2, width, heig
 
 /** Both frames as they cover the scene: 35 mm is enlarged until the chosen measure is the same in both. */
 function Frames({ gate, basis }) {
-  const { accent, amber } = usePalette();
+  const { accent, amber, ink } = usePalette();
   const crop = cropFactor(gate, basis);
   const small = { widthMm: FULL_FRAME.widthMm / crop, heightMm: FULL_FRAME.heightMm / crop };
+  const measure = sharedMeasure(basis, gate);
+  const printed = isShape(basis);
+  const shown = printed ? printCrop(gate, basis) : gate;
   const widest = Math.max(gate.widthMm, small.widthMm);
   const tallest = Math.max(gate.heightMm, small.heightMm);
   return (
     <Drawing
-      label={`The ${gate.formatName} frame over the 35 mm frame, drawn with the same ${SHARED_MEASURES[basis]}`}
+      label={`The ${gate.formatName} frame over the 35 mm frame, ${printed ? `both cropped to ${basis}` : `drawn with the same ${SHARED_MEASURES[measure]}`}`}
       height={MAX_HEIGHT}
     >
       {(room) => {
         const scale = Math.min((room - 2 * MARGIN) / widest, (MAX_HEIGHT - 2 * MARGIN) / tallest);
         const film = centred(gate.widthMm * scale, gate.heightMm * scale);
-        const x = basis === "short" ? 0 : film.x;
-        const y = basis === "long" ? 0 : film.y;
+        const x = measure === "short" ? 0 : film.x;
+        const y = measure === "long" ? 0 : film.y;
         return (
           <G transform={`translate(${room / 2} ${MAX_HEIGHT / 2})`}>
-            <Rect {...film} fill={accent} fillOpacity={0.12} stroke={accent} />
-            <Line x1={x} y1={-y} x2={-x} y2={y} stroke={accent} strokeOpacity={0.45} />
+            <Rect
+              {...centred(shown.widthMm * scale, shown.heightMm * scale)}
+              fill={accent}
+              fillOpacity={printed ? 0.2 : 0.12}
+            />
+            <Rect {...film} fill="none" stroke={accent} />
+            {printed ? (
+              <Text y={4} textAnchor="middle" fill={ink}>{`${shapeText(basis)} print`}</Text>
+            ) : (
+              <Line x1={x} y1={-y} x2={-x} y2={y} stroke={accent} strokeOpacity={0.45} />
+            )}
             <Rect
               {...centred(small.widthMm * scale, small.heightMm * scale)}
               fill="none"
@@ -56,7 +69,7 @@ export default function FramesDrawing({ gate, lens, basis }) {
           <View className="h-3 w-4 rounded-sm border-2 border-accent" />
           <ThemedText className="shrink text-xs font-bold text-accent">
             {gate.shortName}
-            {lens && ` · ${spanText(lens)} mm`}
+            {lens && ` · ${focalText(lens)}`}
           </ThemedText>
         </View>
         <View className="max-w-full flex-row items-center gap-1.5">

@@ -1,17 +1,12 @@
 import Field from "#components/Field";
-import UnitSegments from "#components/UnitSegments";
-import { useResumedField } from "#hooks/useResumed";
-import { readDistance } from "#photography/gear/lengths";
 import { mmText, sceneText } from "#photography/gear/words";
 import { sceneSize } from "#photography/optics/closeFocus";
 import PanelAnswer from "./PanelAnswer";
+import { useDistance } from "./panelInputs";
 
 export default function ScenePanel({ gate, lens }) {
-  const [unit, setUnit] = useResumedField("gear", "distanceUnit");
-  const [text, setText] = useResumedField("conversionPanels", "distance");
-  const distance = readDistance(text, "Distance", unit);
-  const scene = lens && distance.value && sceneSize(lens.focalMm, gate, distance.value);
-  const tooClose = lens && distance.value && !scene;
+  const { distanceMm, unit, field } = useDistance(lens);
+  const scene = lens && distanceMm && sceneSize(lens.focalMm, gate, distanceMm);
   return (
     <>
       <PanelAnswer
@@ -20,15 +15,7 @@ export default function ScenePanel({ gate, lens }) {
         value={scene && sceneText([scene.widthMm, scene.heightMm], unit)}
         note={`Width and height in landscape${lens?.zoomMaxMm ? `, at ${mmText(lens.focalMm)}` : ""}.`}
       />
-      <Field
-        label="Distance"
-        hint="From the lens to the subject."
-        value={text}
-        error={tooClose ? "A lens cannot focus at or inside its own focal length." : distance.error}
-        offers={distance.offers}
-        onChangeText={setText}
-        beside={<UnitSegments label="Distance unit" units={["m", "ft"]} value={unit} onChange={setUnit} />}
-      />
+      <Field {...field} />
     </>
   );
 }

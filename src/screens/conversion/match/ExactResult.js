@@ -17,13 +17,13 @@ function ExactFigure({ likedMm, exactMm }) {
   );
 }
 
-export default function ExactResult({ from, liked, gate, basis }) {
-  const matches = liked.map((likedMm) => ({ likedMm, exactMm: matchingFocal(likedMm, from, gate, basis) }));
+export default function ExactResult({ from, liked, to, basis }) {
+  const matches = liked.map((likedMm) => ({ likedMm, exactMm: matchingFocal(likedMm, from, to, basis) }));
   if (!matches.length) {
     return (
       <ResultCard className="min-h-[74px] content-center">
         <ThemedText variant="label" className="text-muted">
-          {gate ? "Tap the focal lengths that you like." : "Choose the format to match them on."}
+          {to ? "Tap the focal lengths that you like." : "Choose the format to match them on."}
         </ThemedText>
       </ResultCard>
     );
@@ -31,7 +31,7 @@ export default function ExactResult({ from, liked, gate, basis }) {
   return (
     <ResultCard
       className="p-0"
-      spoken={`${matches.map(({ exactMm }) => wholeFocalText(exactMm)).join(", ")} mm on ${gate.name}`}
+      spoken={`${matches.map(({ exactMm }) => wholeFocalText(exactMm)).join(", ")} mm on ${to.name}`}
     >
       <ScrollView
         horizontal

@@ -6,47 +6,66 @@ import Notice from "#components/Notice";
 import PickerModal from "#components/PickerModal";
 import ThemedText from "#components/ThemedText";
 import Touchable from "#components/Touchable";
+import { useResumedField } from "#hooks/useResumed";
 import { lensNameText, mmText, wholeFocalText } from "#photography/gear/words";
 import { fitText } from "#photography/optics/coverage";
 import { CLOSE_PERCENT, shortlistOf } from "#photography/optics/nearLenses";
 
 const SHORTLIST = 3;
+const OWNED = [{ tone: "accent", text: "You own it" }];
 
 function differenceText({ lens, percent }) {
   if (percent === 0) return lens.zoomMaxMm ? "In its range" : "The same view";
   return `${Math.abs(percent)}% ${percent > 0 ? "longer" : "wider"}`;
 }
 
-const wordsFor = (candidate, gate) => ({
+const wordsFor = (candidate, gate, distanceUnit) => ({
   title: lensNameText(candidate.lens),
-  subtitle: candidate.lens.label
-    ? [differenceText(candidate), fitText(candidate.lens, gate)].filter(Boolean).join(" · ")
-    : `No lenses are listed for ${gate.name}`,
+  subtitle: candidate.bare
+    ? `No lenses are listed for ${gate.setId ? "this camera" : gate.name}`
+    : [differenceText(candidate), fitText(candidate.lens, gate, distanceUnit)].filter(Boolean).join(" · "),
 });
 
-export default function NearLensesCard({ match, gate, chosenId, onChoose }) {
+function rowsOf({ near, nearest }, ticked) {
+  const rows = nearest ? [nearest] : shortlistOf(near, SHORTLIST);
+  return !ticked || rows.some(({ lens }) => lens === ticked.lens) ? rows : [...rows, ticked];
+}
+
+function optionsOf(near, gate, distanceUnit) {
+  const ownsSome = near.some(({ owned }) => owned);
+  return [...near]
+    .sort((a, b) => Boolean(b.owned) - Boolean(a.owned))
+    .map((candidate) => ({
+      ...wordsFor(candidate, gate, distanceUnit),
+      id: candidate.lens.id,
+      section: ownsSome && (candidate.owned ? "Your lenses" : "Others"),
+    }));
+}
+
+export default function NearLensesCard({ match, gate, ticked, onTick }) {
   const [browsing, setBrowsing] = useState(false);
-  const title = `Near ${wholeFocalText(match.exactMm)} mm`;
-  const near = match.ranked.filter(({ close }) => close);
-  const shortlist = near.length ? shortlistOf(near, SHORTLIST) : match.ranked.slice(0, 1);
-  const shown = match.ranked.filter((candidate) => shortlist.includes(candidate) || candidate.lens.id === chosenId);
+  const [distanceUnit] = useResumedField("gear", "distanceUnit");
+  const { likedMm, exactMm, near } = match;
+  const title = `Near ${wholeFocalText(exactMm)} mm`;
+  const shown = rowsOf(match, ticked);
   return (
     <Card
       title={title}
-      aside={<ThemedText variant="caption">for your {mmText(match.likedMm)}</ThemedText>}
+      aside={<ThemedText variant="caption">for your {mmText(likedMm)}</ThemedText>}
       className="mt-3 gap-2 pb-3"
     >
       {!near.length && (
         <Notice tone="warning" title="Nothing is close">
-          No listed lens for {gate.name} is within {CLOSE_PERCENT}%.{shown.length > 0 && " This is the nearest."}
+          No listed lens for {gate.name} is within {CLOSE_PERCENT}%.{match.nearest && " This is the nearest."}
         </Notice>
       )}
       {shown.map((candidate, place) => {
-        const chosen = candidate.lens.id === chosenId;
+        const chosen = candidate.lens === ticked?.lens;
         return (
           <ListRow
             key={place}
-            {...wordsFor(candidate, gate)}
+            {...wordsFor(candidate, gate, distanceUnit)}
+            badges={candidate.owned ? OWNED : undefined}
             role="checkbox"
             aria-checked={chosen}
             haptic="light"
@@ -58,7 +77,7 @@ export default function NearLensesCard({ match, gate, chosenId, onChoose }) {
                 size={26}
               />
             }
-            onPress={() => onChoose(match, chosen ? undefined : candidate.lens)}
+            onPress={() => onTick(likedMm, chosen ? null : candidate.lens.id)}
           />
         );
       })}
@@ -72,9 +91,9 @@ export default function NearLensesCard({ match, gate, chosenId, onChoose }) {
       {browsing && (
         <PickerModal
           title={title}
-          options={near.map((candidate) => ({ ...candidate, ...wordsFor(candidate, gate), id: candidate.lens.id }))}
-          chosenId={chosenId}
-          onPick={({ lens }) => onChoose(match, lens)}
+          options={optionsOf(near, gate, distanceUnit)}
+          chosenId={ticked?.lens.id}
+          onPick={({ id }) => onTick(likedMm, id)}
           onClose={() => setBrowsing(false)}
         />
       )}

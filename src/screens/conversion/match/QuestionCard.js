@@ -5,18 +5,30 @@ import Chip from "#components/Chip";
 import FormModal from "#components/FormModal";
 import GlyphIcon from "#components/GlyphIcon";
 import Notice from "#components/Notice";
+import ThemedText from "#components/ThemedText";
 import TileGrid from "#components/TileGrid";
 import { useLensSetOptions } from "#hooks/useLensSetOptions";
-import { UNKNOWN_FORMAT } from "#photography/gear/gates";
 import { focalField } from "#photography/gear/lengths";
-import BasisChoice from "#screens/conversion/BasisChoice";
+import BackChoice from "#screens/conversion/BackChoice";
 import FocalChip from "#screens/conversion/FocalChip";
+import MeasureChoice from "#screens/conversion/MeasureChoice";
+import PrintCrops from "#screens/conversion/PrintCrops";
 import GateButton from "./GateButton";
 
-export default function QuestionCard({ question, basis, onBasis }) {
+function EndBacks({ label, set, ...choice }) {
+  if (!(set?.gates.length > 1)) return null;
+  return (
+    <View className="gap-1">
+      <ThemedText variant="caption">{label}</ThemedText>
+      <BackChoice label={label} set={set} {...choice} />
+    </View>
+  );
+}
+
+export default function QuestionCard({ question, measure }) {
   const setOptions = useLensSetOptions();
   const [typing, setTyping] = useState(false);
-  const { from, fromSet, to: gate, liked, offered, error, toggle } = question;
+  const { from, fromSet, to, toSet, liked, offered, note, error, toggle } = question;
   return (
     <Card>
       <View className="flex-row items-center gap-1.5">
@@ -28,24 +40,29 @@ export default function QuestionCard({ question, basis, onBasis }) {
           onPick={question.chooseFrom}
         />
         <GlyphIcon name="arrow-forward" tone="muted" size={18} />
-        <GateButton purpose="To" gate={gate} onPick={question.chooseTo} />
+        <GateButton purpose="To" gate={to} setName={toSet?.name} firstOptions={setOptions} onPick={question.chooseTo} />
       </View>
-      {!gate && <Notice tone="error">{UNKNOWN_FORMAT}</Notice>}
+      <EndBacks label="Back to match from" set={fromSet} formatId={from?.formatId} onChange={question.chooseFromBack} />
+      <EndBacks label="Back to match to" set={toSet} />
       {error && <Notice tone="error">{error}</Notice>}
-      <TileGrid role="group" label="Focal lengths that you like" tileWidth={50}>
-        {offered.map((focal) => (
-          <FocalChip
-            key={focal}
-            role="checkbox"
-            focalMm={focal}
-            chosen={liked.includes(focal)}
-            className="px-0"
-            onPick={toggle}
-          />
-        ))}
-        <Chip role="button" title="Other" className="px-0" onPress={() => setTyping(true)} />
-      </TileGrid>
-      <BasisChoice basis={basis} onBasis={onBasis} />
+      {note && <Notice>{note}</Notice>}
+      {from && (
+        <TileGrid role="group" label="Focal lengths that you like" tileWidth={50}>
+          {offered.map((focal) => (
+            <FocalChip
+              key={focal}
+              role="checkbox"
+              focalMm={focal}
+              chosen={liked.includes(focal)}
+              className="px-0"
+              onPick={toggle}
+            />
+          ))}
+          <Chip role="button" title="Other" className="px-0" onPress={() => setTyping(true)} />
+        </TileGrid>
+      )}
+      <MeasureChoice measure={measure} />
+      {measure.chosen === "print" && from && to && <PrintCrops gates={[from, to]} shape={measure.shape} />}
       {typing && (
         <FormModal
           title="Another lens"
