@@ -7,8 +7,8 @@ import { ratioGap } from "./usualFocals";
 export const CLOSE_PERCENT = 20;
 
 // How much nearer a lens must be to beat a plain one, if it is a zoom, is for a special purpose or barely covers; if
-// few were made in its focal length; and if the bellows may not suit it.
-const HANDICAPS = { specialist: 0.08, scarce: 0.04, bellows: 0.04 };
+// few were made in its focal length; if the bellows may not reach it; and if they cramp it.
+const HANDICAPS = { specialist: 0.08, scarce: 0.04, reachUnknown: 0.04, cramped: 0.16 };
 const SCARCE_BELOW = 4;
 // A lens that cannot focus within this many focal lengths is cramped for a portrait.
 const CRAMPED_FOCUS = 7;
@@ -56,7 +56,8 @@ export function candidatesOn(gate, listed, sets) {
       handicap:
         HANDICAPS.specialist * Boolean(lens.kind || lens.zoomMaxMm || coverage?.circleMm < TIGHT_CIRCLE * diagonalMm) +
         HANDICAPS.scarce * (!owned && !lens.system && made.get(lens.focalMm) < SCARCE_BELOW) +
-        HANDICAPS.bellows * (verdict === "unknown" || nearestMm > CRAMPED_FOCUS * lens.focalMm),
+        HANDICAPS.reachUnknown * (verdict === "unknown") +
+        HANDICAPS.cramped * (nearestMm > CRAMPED_FOCUS * lens.focalMm),
       bulk: coverage ? ratioGap(lens.circleMm, HANDY_CIRCLE * diagonalMm) : 0,
     };
   });
