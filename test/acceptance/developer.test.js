@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { fullDarkroom, SAMPLE_DARKROOM } from "../../dev/darkroomData";
-import { control, field, keyIn, openApp, pick, restartApp, result, tap, type } from "../support/driveApp";
+import { control, field, keyIn, openApp, pick, restartApp, result, results, tap, type } from "../support/driveApp";
 
 const volumes = () => ["volume-a", "volume-b", "volume-water"].map(result);
 
@@ -60,7 +60,7 @@ test("a mix with no concentrate says so", async () => {
 
 test.each([
   ["Total volume", "10001", /between 1 and 10,000 ml/],
-  ["Total volume", "16 oz", /US ounce/],
+  ["Total volume", "16 oz", /US or imperial/],
   ["Total volume", "", /Fill in Total volume/],
   ["Part A", "-1", /^Part A must be between 0/],
   ["Part B", "two", /^Part B: That is not a number/],
@@ -222,4 +222,80 @@ test("one recipe among 500 is found by search", async () => {
   await openApp("/developer", { stored: fullDarkroom(500) });
   await pick("Find a recipe", "recipe 30 280", "Recipe 30");
   expect(volumes()).toEqual(["5.5 ml", undefined, "274.5 ml"]);
+});
+
+describe("US and imperial measures", () => {
+  test("1 US gal at 1+4 is in ml, with ounces beside it, typed or by the control", async () => {
+    await openApp("/developer?a=1&water=4");
+    expect(results("ounces")).toEqual([]);
+    await keyIn("Total volume", "1 US gal");
+    expect(volumes()).toEqual(["757.1 ml", undefined, "3028.3 ml"]);
+    expect(results("ounces")).toEqual(["25.6 fl oz", "102.4 fl oz"]);
+    await keyIn("Total volume", "16 US fl oz");
+    expect(result("volume-a")).toBe("94.6 ml");
+    await keyIn("Total volume", "1 imperial pint");
+    expect(result("volume-a")).toBe("113.7 ml");
+    await keyIn("Total volume", "1");
+    await pick(/^Volume unit/, "gal", "Imperial gallons");
+    expect(volumes()).toEqual(["909.2 ml", undefined, "3636.9 ml"]);
+    expect(results("ounces")).toEqual(["32 fl oz", "128 fl oz"]);
+  });
+
+  test("a bare gal asks which, and a bare oz then does not", async () => {
+    const devices = await openApp("/developer?a=1&water=4");
+    await keyIn("Total volume", "1 gal");
+    expect(result("volume-a")).toBeUndefined();
+    await tap("Use 1 imperial gal");
+    expect(result("volume-a")).toBe("909.2 ml");
+    await restartApp("/developer", devices);
+    await keyIn("Total volume", "10 oz");
+    expect(result("volume-a")).toBe("56.8 ml");
+  });
+
+  test("a recipe and an address keep their millilitres in a field of ounces", async () => {
+    const devices = await openApp("/developer", { stored: SAMPLE_DARKROOM });
+    await pick(/^Volume unit/, "oz", "US fluid ounces");
+    await tap("16 US fl oz");
+    expect(result("volume-water")).toBe("463.9 ml");
+    await tap("Tri-X in HC-110 B");
+    expect([field("Total volume").props.value, result("volume-water")]).toEqual(["16.91", "484.4 ml"]);
+    expect(screen.queryByText("Update recipe")).toBeNull();
+    await restartApp("/developer?volume=320", devices);
+    expect([result("volume-a"), result("ounces")]).toEqual(["10.0 ml", "0.34 fl oz"]);
+  });
+});
+
+test("six 4×5 sheets in 475 ml of HC-110 H are offered 576 ml, also as a recipe", async () => {
+  await openApp("/developer?volume=475&load=6&size=4x5");
+  await pick(/^Choose a developer/, "hc110 1+63", /^HC-110/);
+  expect(screen.getByText("This load gets 7.4 ml of HC-110 and wants 9 ml.")).toBeOnTheScreen();
+  await saveAs("Small tank");
+  expect(screen.getByText("Too little developer")).toBeOnTheScreen();
+  await tap("Use 576 ml");
+  expect(volumes()).toEqual(["9.0 ml", undefined, "567.0 ml"]);
+  expect(screen.getByText("Enough developer")).toBeOnTheScreen();
+});
+
+test("a load of rolls is checked, and nothing is said where no minimum is known", async () => {
+  await openApp("/developer");
+  await tap(/^Film load/);
+  await keyIn("Load", "6 sheets");
+  expect(screen.getByText(/and wants 7.5 ml/)).toBeOnTheScreen();
+  await keyIn("Load", "2");
+  await pick(/^Film size/, "120", "120");
+  expect(control("Use 510 ml")).toBeOnTheScreen();
+  await pick(/^Choose a developer/, "pmk", /^PMK/);
+  expect(screen.queryByText(/This load|Too little|Enough|too much/)).toBeNull();
+});
+
+test("stop bath, fixer and wetting agent are ready dilutions", async () => {
+  await openApp("/developer?volume=1000");
+  for (const [query, row, concentrate] of [
+    ["stop bath", "Ilfostop", "50.0 ml"],
+    ["fixer", "Hypam", "200.0 ml"],
+    ["wetting", "Ilfotol", "5.0 ml"],
+  ]) {
+    await pick(/^Choose a developer/, query, row);
+    expect(result("volume-a")).toBe(concentrate);
+  }
 });

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { SAMPLE_DARKROOM, stepsOf } from "../../dev/darkroomData";
 import { keyNames } from "../../dev/keyNames";
 import { control, field, keyIn, openApp, pick, restartApp, result, results, tap, type } from "../support/driveApp";
@@ -206,6 +206,116 @@ describe("N adjust", () => {
     await tap("Save");
     expect(control("Development profile: My profile")).toBeOnTheScreen();
     expect(result("adjusted-time")).toBe("14:00");
+  });
+});
+
+describe("a step in an address", () => {
+  test("is selected, and outlasts the making of a first profile", async () => {
+    await openApp("/time?mode=adjust&n=-1&base=600&temperature=20");
+    expect(screen.getByText("N−1 needs a development profile.")).toBeOnTheScreen();
+    expect(control("Start timer")).toBeDisabled();
+    await tap("Add Conventional film");
+    expect(result("adjusted-time")).toBe("7:00");
+  });
+
+  test.each([["0", "10:00"], ["+2", "19:00"], ["N-1", "7:30"], ["0.5"], ["3"]].map(([n, time]) => [n, time]))(
+    "n=%s gives %s",
+    async (n, adjusted) => {
+      await openApp(`/time?mode=adjust&base=600&n=${n}`, { stored });
+      expect(result("adjusted-time")).toBe(adjusted);
+    },
+  );
+});
+
+describe("temperature", () => {
+  const DAY_MS = 24 * 3600 * 1000;
+
+  test("10:00 is an estimated 7:52 at 23 °C and 7:20 at 75 °F, with no profile", async () => {
+    await openApp("/time?mode=adjust&base=600&temperature=23");
+    expect(result("adjusted-time")).toBe("7:52");
+    expect(screen.getByText(/^Estimate · N · 23/)).toBeOnTheScreen();
+    expect(screen.getByText(/for black-and-white film/)).toBeOnTheScreen();
+    await keyIn("Temperature", "75");
+    expect(result("adjusted-time")).toBeUndefined();
+    await tap("°F");
+    expect(result("adjusted-time")).toBe("7:20");
+    await tap("°C");
+    expect([field("Temperature").props.value, result("adjusted-time")]).toEqual(["23.89", "7:20"]);
+    await keyIn("Temperature", "68F");
+    expect(result("adjusted-time")).toBe("10:00");
+  });
+
+  test("outside 14–30 °C there is no figure, and under five minutes there is a note", async () => {
+    await openApp("/time?base=600&n=0&temperature=28", { stored });
+    expect(screen.queryByText(/Under five minutes/)).toBeNull();
+    await keyIn("Temperature", "30");
+    expect(result("adjusted-time")).toBe("4:30");
+    expect(screen.getByText(/Under five minutes/)).toBeOnTheScreen();
+    await keyIn("Temperature", "30,5");
+    expect([...results("adjusted-time"), ...results("step-time")]).toEqual([]);
+    expect(screen.getByText("Temperature must be between 14 and 30 °C.")).toBeOnTheScreen();
+    expect(control("Start timer")).toBeDisabled();
+  });
+
+  test("it is kept for the day, but not for the next, nor for an address", async () => {
+    const devices = await openApp("/time?base=600&n=0&temperature=23", { stored });
+    await restartApp("/time?mode=adjust", devices);
+    expect(result("adjusted-time")).toBe("7:52");
+    devices.clock.advance(DAY_MS);
+    await restartApp("/time?mode=adjust", devices);
+    expect([field("Temperature").props.value, result("adjusted-time")]).toEqual(["", "10:00"]);
+    await tap("°F");
+    await keyIn("Temperature", "75");
+    await restartApp("/time?base=600", devices);
+    expect(result("adjusted-time")).toBe("10:00");
+    await restartApp("/time?temperature=23", devices);
+    expect(result("adjusted-time")).toBe("7:52");
+  });
+
+  test("it is dropped from a screen that stays open overnight", async () => {
+    const { clock } = await openApp("/time?base=600&n=0&temperature=23", { stored });
+    clock.advance(DAY_MS);
+    await waitFor(() => expect(result("adjusted-time")).toBe("10:00"), { timeout: 10000 });
+    expect(screen.getByText(/from another day/)).toBeOnTheScreen();
+  });
+
+  test("a profile keeps its normal time and temperature, and lends them to no other", async () => {
+    const devices = await openApp("/time?base=5:00&n=0", { stored });
+    await restartApp("/development-profiles", devices);
+    await tap(/^Edit FP4/);
+    await keyIn("Normal time", "10");
+    await tap("Save");
+    await tap("Use 10 min");
+    await keyIn("Timed at", "75.2 F");
+    await tap("Save");
+    await restartApp("/time?temperature=27", devices);
+    await pick(/^Development profile:/, "fp4", "FP4 in Rodinal");
+    expect([field("Base time").props.value, result("adjusted-time")]).toEqual(["10:00", "7:52"]);
+    await pick(/^Development profile:/, "hp5", "HP5 in Pyrocat");
+    expect(field("Base time")).toHaveDisplayValue("");
+    await type("Base time", "20:00");
+    await pick(/^Development profile:/, "fp4", "FP4 in Rodinal");
+    expect(result("adjusted-time")).toBe("15:44");
+    await tap("Use the normal time, 10:00");
+    expect(result("adjusted-time")).toBe("7:52");
+  });
+});
+
+describe("Start timer", () => {
+  test("takes the adjusted time as it is shown, under the profile's name", async () => {
+    await openApp("/time?base=600&n=0&temperature=23", { stored });
+    await tap("Start timer");
+    expect(result("time-left")).toBe("7:52");
+    expect(screen.getByRole("heading", { name: "HP5 in Pyrocat" })).toBeOnTheScreen();
+  });
+
+  test("takes the calculator's answer, but not half a number", async () => {
+    await openApp("/time");
+    await press("7:30 + 1:4");
+    expect(control("Start timer")).toBeDisabled();
+    await press("5");
+    await tap("Start timer");
+    expect(result("time-left")).toBe("9:15");
   });
 });
 

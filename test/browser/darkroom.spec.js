@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
-import { control, field, openApp, tap, type } from "../../dev/browser/drive";
+import { control, doubleTap, field, openApp, tap, type } from "../../dev/browser/drive";
 import { pressKeys } from "../../dev/browser/pressKeys";
-import { fullDarkroom } from "../../dev/darkroomData";
+import { fullDarkroom, SAMPLE_DARKROOM } from "../../dev/darkroomData";
 import { keyNames } from "../../dev/keyNames";
 import { SIZES } from "../../dev/screenshots/staging";
 import { test } from "./guardedTest";
@@ -29,9 +29,36 @@ test("Developer keeps the volumes in view and the field still, in the room that 
   for (const digit of "10000") {
     await page.keyboard.press(digit, { delay: 50 });
     for (const volume of await volumes(page).all()) await expect(volume).toBeInViewport({ ratio: 0.99 });
+    await expect(total).toBeInViewport({ ratio: 0.99 });
     expect((await total.boundingBox()).y).toBe(y);
   }
   await expect(volumes(page)).toHaveText(["97.1 ml", "194.2 ml", "9708.7 ml"]);
+});
+
+test("Developer shares out a dilution that is keyed into one part, and updates a recipe once", async ({ page }) => {
+  await openApp(page, "/developer", SAMPLE_DARKROOM);
+  await tap(page, /^Rodinal stand/);
+  await field(page, "Part A").clear();
+  await field(page, "Part A").pressSequentially("1+2+100");
+  await type(page, "Total volume", "1000");
+  await expect(field(page, "Part A")).toHaveValue("1");
+  await expect(volumes(page)).toHaveText(["9.7 ml", "19.4 ml", "970.9 ml"]);
+  await expect(control(page, "Update recipe")).toHaveAccessibleDescription("“Rodinal stand”");
+  await doubleTap(page, "Update recipe");
+  await expect(control(page, /^Rodinal stand/)).toContainText("1000 ml at 1+2+100");
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("N adjust hands the timer its time at 23 °C", async ({ page }) => {
+  await openApp(page, "/time?mode=adjust&base=600&temperature=23");
+  await expect(page.getByTestId("adjusted-time")).toHaveText("7:52");
+  await tap(page, "Start timer");
+  await expect(page.getByTestId("time-left")).toBeVisible();
+  expect(Object.fromEntries(new URL(page.url()).searchParams)).toEqual({
+    seconds: "472",
+    kind: "process",
+    detail: "N · 23 °C",
+  });
 });
 
 test("Time Calculator sums 7:30 + 1:45", async ({ page }) => {

@@ -1,4 +1,6 @@
 import { readBaseTime, readNFactor } from "#photography/darkroom/inputs";
+import { readTemperature, temperatureFactor } from "#photography/darkroom/temperature";
+import PUBLISHED from "../fixtures/publishedTemperatures.json";
 
 const offered = ({ offers }) => offers.map(({ text }) => text);
 
@@ -33,3 +35,34 @@ test.each([
   ["7:30", []],
   ["450", []],
 ])("a base time of %s offers %j", (text, offers) => expect(offered(readBaseTime(text))).toEqual(offers));
+
+test("the temperature rule is within 5% of the makers' times, on average", () => {
+  const errors = PUBLISHED.flatMap(({ minutesByCelsius }) => Object.values(minutesByCelsius)).flatMap(
+    ({ 20: normal, ...others }) =>
+      Object.entries(others).map(([celsius, minutes]) =>
+        Math.abs((normal * temperatureFactor(Number(celsius), 20)) / minutes - 1),
+      ),
+  );
+  expect(errors).toHaveLength(350);
+  expect(errors.reduce((sum, error) => sum + error) / errors.length).toBeLessThan(0.05);
+});
+
+test.each([
+  [23.5, "°C", ["23.5", "23,5", " 23.5° ", "23½", "23.5 deg", "74.3F", "74,3 °f", "74.3℉", "74.3 degrees Fahrenheit"]],
+  [20, "°F", ["68", "68°", "20c", "20 °C", "20ºC", "20˚C", "20℃"]],
+  [14, "°F", ["57.2", "14 C"]],
+  [30, "°F", ["86", "30 C"]],
+])("%d °C is read in a field of %s from %j", (celsius, unit, texts) =>
+  texts.forEach((text) => expect(readTemperature(text, unit).value).toBe(celsius)),
+);
+
+test.each([
+  ["13.9", /between 14 and 30 °C/],
+  ["30.1", /between 14 and 30 °C/],
+  ["-20", /between 14 and 30 °C/],
+  ["100 F", /between 57.2 and 86 °F/],
+  ["293 K", /“k” is not a unit/],
+  ["°C", /not a number/],
+])("a temperature of %s is refused", (text, message) =>
+  expect(readTemperature(text, "°C")).toEqual({ error: expect.stringMatching(message) }),
+);

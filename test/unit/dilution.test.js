@@ -1,11 +1,13 @@
 import fc from "fast-check";
 import * as v from "valibot";
 import { splitMix } from "#photography/darkroom/dilution";
+import { checkLoad, LOAD_SIZES, readLoad } from "#photography/darkroom/filmLoad";
 import { DILUTIONS } from "#photography/darkroom/readyDilutions";
 import { DARKROOM_DATA } from "#photography/darkroom/records";
 import { readParts, spreadParts, withTypedPart } from "#photography/darkroom/typedParts";
 import { readVolume } from "#photography/darkroom/volumes";
 import { dilutionText, syringeText } from "#photography/darkroom/words";
+import { FORMATS } from "#photography/gear/formats";
 import { vesselFor } from "#screens/developer/vessels";
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
@@ -56,10 +58,14 @@ test.each([
 ])("a volume of “%s” is %d ml", (text, value) => expect(readVolume(text).value).toBe(value));
 
 test.each([
-  ["16 oz", /US ounce.*imperial/],
-  ["16 fl. oz.", /US ounce/],
-  ["16FLOZ", /US ounce/],
-  ["8 ounces", /US ounce/],
+  ["16 oz", /US or imperial/],
+  ["16 fl. oz.", /US or imperial/],
+  ["16FLOZ", /US or imperial/],
+  ["1 gal", /US or imperial/],
+  ["2 pints", /US or imperial/],
+  ["3 gal", /between 1 and 10,000 ml/],
+  ["1 US qt 2 imp oz", /not both/],
+  ["500 US", /“us” is not a unit/],
   ["0.9", /between 1 and 10,000 ml/],
   ["10001", /between 1 and 10,000 ml/],
   ["1,000", /could mean 1 or 1000/],
@@ -127,4 +133,53 @@ test("the ready dilutions are distinct, and written as photographers write them"
   const textOf = (name, label) =>
     dilutionText(DILUTIONS.find((each) => each.developer === name && each.label === label));
   expect([textOf("PMK", "Standard"), textOf("HC-110", "Dilution B")]).toEqual(["1+2+100", "1+31"]);
+});
+
+test.each([
+  [473.18, ["16 US fl oz", "16usfloz", "16 fl. oz. (US)", "16 U.S. fluid ounces", "1 US pint", "½ us qt"]],
+  [3785.41, ["1 US gal", "1 gallon US", "3 US qt 32 oz", "4 US liquid quarts"]],
+  [454.61, ["16 imp oz", "16 Imp. fl oz", "16 UK oz"]],
+  [568.26, ["1 imperial pint", "20 oz imperial", "0,5 uk quarts"]],
+  [4546.09, ["1 imp gal"]],
+])("%d ml is read from %j", (ml, texts) => texts.forEach((text) => expect(readVolume(text).value).toBeCloseTo(ml, 2)));
+
+describe("a load", () => {
+  test("of sheets has its format's id, and a little more area than its image", () => {
+    for (const { id, widthMm, heightMm } of FORMATS.filter(({ group }) => group === "large")) {
+      const { area } = readLoad("1", id);
+      const imageShare = (widthMm * heightMm) / 25.4 ** 2 / area;
+      expect([id, imageShare > 0.8 && imageShare < 1]).toEqual([id, true]);
+    }
+  });
+
+  test.each([
+    ["Rodinal", "2", "120", 10],
+    ["Rodinal", "1", "220", 10],
+    ["HC-110", "6 sheets", "4x5", 9],
+    ["Xtol", "1", "8x10", 100],
+    ["D-76", "2 rolls", "135", 237],
+    ["ID-11", "1", "135", undefined],
+    ["PMK", "1", "135", undefined],
+  ])("in %s, %s of %s, wants %s ml", (developer, count, size, wants) =>
+    expect(checkLoad({ totalMl: 300, partA: 1, water: 1 }, developer, readLoad(count, size).area)?.wants).toBe(wants),
+  );
+
+  test.each(["1.5", "-1", "2 rolls", "1000"])("of %s sheets is refused", (text) =>
+    expect(readLoad(text, "4x5").error).toBeTruthy(),
+  );
+
+  test("is offered the least whole volume that is enough", () => {
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 10, max: 200 }),
+        fc.integer({ min: 1, max: 20 }),
+        fc.constantFrom(...LOAD_SIZES),
+        (water, count, { area }) => {
+          const offerAt = (totalMl) => checkLoad({ totalMl, partA: 1, water }, "HC-110", count * area).leastTotalMl;
+          const offered = offerAt(1);
+          expect([offerAt(offered), offerAt(offered - 1)]).toEqual([null, offered]);
+        },
+      ),
+    );
+  });
 });

@@ -1,4 +1,4 @@
-const { tap } = require("../../browser/drive");
+const { pick, tap, field } = require("../../browser/drive");
 const { fullDarkroom, SAMPLE_DARKROOM } = require("../../darkroomData");
 const { LONG_NAMES } = require("../../sampleData");
 
@@ -11,6 +11,16 @@ const scrollTo = (name) => (page) =>
 const showMeasures = scrollTo("Measure it out");
 const showRecipes = scrollTo("Recipes");
 
+async function overloadHc110(page) {
+  await pick(page, /^Choose a developer/, "hc110 1+63", /^HC-110/);
+  await page.getByRole("button", { name: "Use 576 ml" }).scrollIntoViewIfNeeded();
+}
+
+async function keyInDilution(page) {
+  await field(page, "Water").clear();
+  await field(page, "Water").pressSequentially("1+2+100");
+}
+
 module.exports = [
   { name: "developer-first-visit", address },
   { name: "developer-pyro", address: `${address}?volume=1000&a=1&b=2&water=100`, act: showMeasures },
@@ -18,7 +28,21 @@ module.exports = [
   { name: "developer-two-syringes", address: `${address}?volume=40&a=1&b=2&water=100`, act: showMeasures },
   { name: "developer-largest", address: `${address}?volume=10 l&a=1&b=1&water=1`, act: showMeasures },
   { name: "developer-no-concentrate", address: `${address}?a=0&water=100` },
-  { name: "developer-error", address: `${address}?volume=16 oz&a=x&water=0` },
+  { name: "developer-error", address: `${address}?volume=16 oz&a=x&water=1/50` },
+  { name: "developer-whole-dilution", address, act: keyInDilution },
+  {
+    name: "developer-ounces",
+    address: `${address}?volume=1 US gal&a=1&b=2&water=100`,
+    act: (page) => pick(page, /^Volume unit/, "us oz", /^US fluid ounces/),
+  },
+  { name: "developer-units", address, act: (page) => tap(page, /^Volume unit/) },
+  { name: "developer-load", address: `${address}?volume=475&load=6&size=4x5`, act: overloadHc110 },
+  {
+    name: "developer-update",
+    address,
+    stored: LONG,
+    act: (page) => tap(page, /262 ml/).then(() => tap(page, "300 ml")),
+  },
   { name: "developer-dilutions", address, act: (page) => tap(page, /^Choose a developer/) },
   { name: "developer-save", address, act: (page) => tap(page, "Save as a recipe") },
   { name: "developer-recipes", address, stored, act: (page) => tap(page, /^Tri-X/).then(() => showRecipes(page)) },

@@ -8,6 +8,10 @@ const PROFILES = "/development-profiles";
 
 const using = (lastDevProfileName) => ({ ...SAMPLE_DARKROOM, settings: { lastDevProfileName } });
 const stored = using("HP5 in Pyrocat");
+const TIMED = {
+  ...stored,
+  devProfiles: stored.devProfiles.map((record) => ({ ...record, normalS: 480, normalC: 21 })),
+};
 const LONG = {
   devProfiles: LONG_NAMES.flatMap((name) => stepsOf(name, { "-1": 0.725, 0.5: 1.15, 2: 2.125 })),
   settings: { lastDevProfileName: LONG_NAMES[0] },
@@ -34,6 +38,14 @@ module.exports = [
       await type(page, "Base time", "10");
     },
   },
+  { name: "time-adjust-temperature", address: "/time?mode=adjust&base=600&temperature=23" },
+  {
+    name: "time-adjust-warm",
+    address: "/time?n=-1",
+    stored: TIMED,
+    act: (page) => tap(page, "°F").then(() => type(page, "Temperature", "75.5")),
+  },
+  { name: "time-adjust-missing-step", address: "/time?base=7.30&n=-2", stored: using("FP4 in Rodinal") },
   { name: "time-adjust-stand", address: "/time?base=1 h", stored },
   { name: "time-adjust-error", address: "/time?base=1:75", stored: SAMPLE_DARKROOM },
   {
@@ -43,14 +55,14 @@ module.exports = [
   },
   { name: "time-adjust-picker", address: ADJUST, stored, act: (page) => tap(page, /^Development profile:/) },
   { name: "time-profiles-empty", address: PROFILES },
-  { name: "time-profiles", address: PROFILES, stored, act: (page) => tap(page, "Add Conventional film") },
+  { name: "time-profiles", address: PROFILES, stored: TIMED, act: (page) => tap(page, "Add Conventional film") },
   { name: "time-profiles-long-names", address: PROFILES, stored: LONG },
   { name: "time-profiles-new", address: PROFILES, act: (page) => tap(page, "New profile") },
   {
     name: "time-profiles-edit-error",
     address: PROFILES,
     stored,
-    act: (page) => tap(page, /^Edit HP5/).then(() => type(page, "N+2 factor", "4")),
+    act: (page) => tap(page, /^Edit HP5/).then(() => type(page, "N+2 factor", "+0.9")),
   },
   {
     name: "time-profiles-delete",

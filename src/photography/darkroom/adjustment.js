@@ -1,18 +1,34 @@
 import { readBaseTime } from "./inputs";
 import { everyStep, stepInUse } from "./nSteps";
+import { readTemperature, temperatureFactor, temperatureText, USUAL_C } from "./temperature";
 import { boundedTime } from "./timeSum";
 import { timerText } from "./words";
 
-function baseOf(entry) {
+function baseOf(entry, normalS) {
   if (entry?.seconds) return { value: entry.seconds, text: timerText(entry.seconds), source: "calculator" };
+  if (!entry && normalS) return { value: normalS, text: timerText(normalS), source: "profile" };
   const text = entry?.text ?? "";
   return { ...readBaseTime(text), text };
 }
 
-/** N adjust as it was `left`, with this profile: its `base`, its `steps` with their `seconds`, and the `step` in use. */
-export function adjustmentOf(left, profile) {
-  const base = baseOf(left.base);
-  const timed = (step) => (step.factor && base.value ? { ...step, ...boundedTime(base.value * step.factor) } : step);
-  const steps = profile ? everyStep(profile.steps).map(timed) : [];
-  return { base, steps, step: profile && stepInUse(steps, left.step) };
+/** The temperature as it was left: its `text`, reading and `words`. One from another day is `stale`, and is dropped. */
+export function temperatureOf(typed, unit, isToday) {
+  const text = isToday ? typed : "";
+  const reading = readTemperature(text, unit);
+  const words = reading.value && temperatureText(reading.value, reading.unit);
+  return { ...reading, text, unit, words, stale: !isToday && typed !== "" };
+}
+
+/** N adjust as it was `left`: its `base`, the profile's `steps` with their `seconds`, and the `step` in use. */
+export function adjustmentOf(left, profile, temperature) {
+  const base = baseOf(left.base, profile?.normalS);
+  const warmth = temperature.value ? temperatureFactor(temperature.value, profile?.normalC ?? USUAL_C) : 1;
+  const timed = (step) =>
+    step.factor && base.value && !temperature.error
+      ? { ...step, ...boundedTime(base.value * step.factor * warmth) }
+      : step;
+  const steps = everyStep(profile?.steps ?? []).map(timed);
+  // With no profile there is only N, which says something once a temperature or a step is given.
+  const asked = profile || temperature.value || left.step;
+  return { base, steps, step: asked ? stepInUse(steps, left.step) : undefined };
 }

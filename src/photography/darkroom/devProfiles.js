@@ -2,9 +2,11 @@ import { leave, leftIn, newId, together } from "#utils/changes";
 
 // A development profile is all the records that share a name: one for each step, N−2 to N+2.
 
-/** The profiles by name, each with its `steps` from contraction to expansion. */
+/** The profiles by name, each with its `steps` from contraction to expansion, and any `normalS` and `normalC`. */
 export function profilesOf(records) {
-  const profiles = new Map(records.map(({ id, name }) => [name, { id, name, steps: [] }]));
+  const profiles = new Map(
+    records.map(({ id, name, normalS, normalC }) => [name, { id, name, normalS, normalC, steps: [] }]),
+  );
   [...records].sort((a, b) => a.n - b.n).forEach((record) => profiles.get(record.name).steps.push(record));
   return [...profiles.values()];
 }
@@ -19,10 +21,11 @@ const replaceRecords =
     return { devProfiles: others };
   };
 
-const recordsOf = ({ name, steps }) => steps.map((step) => ({ ...step, id: step.id ?? newId(), name }));
+const recordsOf = ({ name, normalS, normalC, steps }) =>
+  steps.map((step) => ({ ...step, id: step.id ?? newId(), name, normalS, normalC }));
 
 // The choice goes by one of the profile's records, which an edit may drop.
-const recordInUse = (state) => state.devProfiles.find(({ id }) => id === leftIn(state, "adjust").profileId);
+export const recordInUse = (state) => state.devProfiles.find(({ id }) => id === leftIn(state, "adjust").profileId);
 
 export const chooseDevProfile = (name) => (state) =>
   leave("adjust", { profileId: state.devProfiles.find((record) => record.name === name).id })(state);

@@ -2,7 +2,7 @@ import { plainNumberText, roundTo } from "#utils/numbers";
 import { plainTyping } from "#utils/numerals";
 import { readDuration, readQuantity } from "#utils/readQuantity";
 import { unitTable } from "#utils/units";
-import { BASE_TIME_LIMITS, N_FACTOR_LIMITS } from "./records";
+import { BASE_TIME_LIMITS, N_FACTOR_LIMITS, STEP_LIMITS } from "./records";
 import { multiplierText } from "./words";
 
 const FACTOR = {
@@ -51,3 +51,19 @@ export function readBaseTime(text, name = "Base time") {
   const meanings = [clock && `${clock[1]}:${clock[2]}`, bare && `${plainNumberText(value)} min`].filter(Boolean);
   return { offers: meanings.map(offerOf), ...reading, bare };
 }
+
+/** A time to be saved, where a bare 8 must not pass for 8 s unasked. */
+export function readNormalTime(text) {
+  const { bare, ...reading } = readBaseTime(text, "Normal time");
+  return bare ? { error: "Minutes or seconds?", offers: [...reading.offers, offerOf(`${reading.value} s`)] } : reading;
+}
+
+/** A step in an address: -1, +2 or N−1. */
+export const readStep = (text) =>
+  readQuantity(text.replace(/^\s*n\s*$/i, "0"), {
+    ...STEP_LIMITS,
+    name: "The step",
+    prefix: /^n ?/,
+    range: "N−2 and N+2",
+    example: "-1 or 2",
+  });

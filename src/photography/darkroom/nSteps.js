@@ -9,10 +9,10 @@ const startingProfile = (name, films, factors) => ({
   steps: N_STEPS.map((n, index) => ({ n, factor: factors[index], startingPoint: n !== 0 })),
 });
 
-// Model-recalled, so the app offers them only as starting points.
+// The first is model-recalled, and the second follows Kodak's table for T-MAX 100 (docs/tools/time.md).
 export const STARTING_PROFILES = [
   startingProfile("Conventional film", "HP5, FP4, Tri-X", [0.6, 0.7, 1, 1.4, 2]),
-  startingProfile("Tabular-grain film", "T-Max, Delta", [0.8, 0.9, 1, 1.15, 1.3]),
+  startingProfile("Tabular-grain film", "T-Max, Delta", [0.7, 0.8, 1, 1.2, 1.5]),
 ];
 
 /** A profile's steps, with a blank for each whole step that it lacks. N is the base time unless the profile has its own. */

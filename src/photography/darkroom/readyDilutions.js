@@ -1,5 +1,6 @@
 const twoPart = (id, developer, [partA, partB, water], label) => ({ id, developer, partA, partB, water, label });
 const onePlus = (id, developer, water, label) => twoPart(id, developer, [1, null, water], label);
+const bath = (...dilution) => ({ ...onePlus(...dilution), afterDeveloper: true });
 
 // Recipes keep these ids, so they never change. docs/tools/developer.md says where the figures come from.
 export const DILUTIONS = [
@@ -39,4 +40,10 @@ export const DILUTIONS = [
   onePlus("id-11-1-3", "ID-11", 3),
   onePlus("xtol-1-1", "Xtol", 1),
   onePlus("t-max-1-4", "T-Max Developer", 4),
+  bath("ilfostop-1-19", "Ilfostop", 19, "Stop bath"),
+  bath("kodak-stop-1-63", "Kodak Indicator", 63, "Stop bath"),
+  bath("ilford-rapid-fixer-1-4", "Ilford Rapid Fixer", 4, "Fixer for film"),
+  bath("hypam-1-4", "Hypam", 4, "Fixer for film"),
+  bath("ilfotol-1-200", "Ilfotol", 200, "Wetting agent"),
+  bath("photo-flo-1-200", "Photo-Flo 200", 200, "Wetting agent"),
 ];

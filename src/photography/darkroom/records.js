@@ -3,8 +3,11 @@ import { COPY_FIELDS, finiteField, idField, rangeField, typedField } from "#util
 import { LONGEST_TIME_S } from "#utils/timeText";
 
 export const VOLUME_LIMITS = { min: 1, max: 10000 };
+export const STEP_LIMITS = { min: -2, max: 2 };
 export const N_FACTOR_LIMITS = { min: 0.3, max: 3 };
 export const BASE_TIME_LIMITS = { min: 0.001, max: LONGEST_TIME_S };
+export const TEMPERATURE_LIMITS = { min: 14, max: 30 };
+export const TEMPERATURE_UNITS = ["°C", "°F"];
 
 const partField = v.pipe(finiteField, v.minValue(0));
 export const DILUTION_FIELDS = {
@@ -13,7 +16,7 @@ export const DILUTION_FIELDS = {
   water: v.pipe(finiteField, v.gtValue(0)),
 };
 export const volumeField = rangeField(VOLUME_LIMITS);
-export const STEP_FIELDS = { id: idField, n: rangeField({ min: -2, max: 2 }) };
+export const STEP_FIELDS = { id: idField, n: rangeField(STEP_LIMITS) };
 
 export const partsOf = ({ partA, partB, water }) => ({ partA, partB, water });
 
@@ -30,6 +33,9 @@ export const DARKROOM_DATA = {
         name: v.string(),
         factor: rangeField(N_FACTOR_LIMITS),
         startingPoint: v.nullish(v.boolean()),
+        // The profile's normal time, and the temperature that it is for. Each of its records has them.
+        normalS: v.nullish(rangeField(BASE_TIME_LIMITS)),
+        normalC: v.nullish(rangeField(TEMPERATURE_LIMITS)),
       }),
     },
     recipes: {
@@ -55,13 +61,22 @@ export const DARKROOM_DATA = {
       partB: typedField(),
       water: typedField("50"),
       sourceId: v.optional(v.nullable(v.string()), "rodinal-1-50"),
+      unit: v.optional(v.string(), "ml"),
+      // What a bare "oz" or "gal" means. Null until the user has said.
+      system: v.nullish(v.picklist(["us", "imperial"]), null),
+      load: typedField(),
+      size: v.optional(v.string(), "4x5"),
     },
     adjust: {
       // Any one of the profile's records.
       profileId: v.nullish(v.string(), null),
       step: v.nullish(v.looseObject(STEP_FIELDS), null),
-      // What was typed, or the calculator's exact answer.
+      // What was typed, or the calculator's exact answer. Null follows the profile's normal time.
       base: v.nullish(v.union([typedEntry, v.object({ seconds: rangeField(BASE_TIME_LIMITS) })]), null),
+      temperature: typedField(),
+      temperatureUnit: v.optional(v.picklist(TEMPERATURE_UNITS), "°C"),
+      // The local day on which the temperature was given, and the only one on which it applies.
+      temperatureDay: v.nullish(v.string(), null),
     },
     calculator: {
       terms: v.optional(

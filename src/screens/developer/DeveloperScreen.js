@@ -1,6 +1,7 @@
 import { useDeferredValue } from "react";
 import PinnedAnswer from "#components/PinnedAnswer";
 import ScreenFrame from "#components/ScreenFrame";
+import LoadCard from "./LoadCard";
 import MeasuresCard from "./MeasuresCard";
 import MixCard from "./MixCard";
 import RecipeActions from "./RecipeActions";
@@ -16,10 +17,10 @@ export default function DeveloperScreen({ route: { params } }) {
   return (
     <ScreenFrame title="Developer">
       <PinnedAnswer>{answer}</PinnedAnswer>
-      <RecipeList chosenId={mixer.recipe?.id}>
+      <RecipeList chosenId={mixer.recipe?.id} footer={<MeasuresCard mix={drawnMix} />}>
         <PinnedAnswer inline>{answer}</PinnedAnswer>
         <MixCard mixer={mixer} />
-        <MeasuresCard mix={drawnMix} />
+        <LoadCard {...mixer.load} check={mixer.loadCheck} />
       </RecipeList>
       <RecipeActions mixer={mixer} />
     </ScreenFrame>

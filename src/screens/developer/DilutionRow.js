@@ -6,13 +6,14 @@ import { dilutionText } from "#photography/darkroom/words";
 import { useMixEdits } from "./useMix";
 
 const OPTIONS = DILUTIONS.map((dilution) => {
-  const { id, developer, label } = dilution;
+  const { id, developer, label, afterDeveloper } = dilution;
   const ratio = dilutionText(dilution);
   return {
     id,
     title: developer,
     subtitle: label,
     value: ratio,
+    section: afterDeveloper ? "Stop, fix and rinse" : "Developers",
     keywords: [developer, label, ratio, ratio.replace(/\+/g, ":")].join(" "),
     dilution,
   };
@@ -34,7 +35,7 @@ export default function DilutionRow({ dilution, recipeName }) {
       {picking && (
         <PickerModal
           title="Ready dilutions"
-          placeholder="Pyrocat, Rodinal, 1+31…"
+          placeholder="Pyrocat, fixer, 1+31…"
           options={OPTIONS}
           chosenId={dilution?.id}
           onPick={(option) => fillFrom(option.dilution)}

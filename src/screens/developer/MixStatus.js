@@ -12,7 +12,7 @@ const MOST_DOSES = 2;
 const doseText = ({ part, ml }) => `${PARTS[part].shortLabel} ${syringeText(ml)}`;
 
 /** What to say under the volumes: a `detail`, led by a `warning` if the mix needs one. */
-export function statusOf({ parts, total, mix, recipe, dilution }, volumes) {
+export function statusOf({ parts, total, mix, recipe, dilution, loadCheck }, volumes) {
   if (!mix) {
     const [name, { error }] = Object.entries(parts).find(([, { valid }]) => !valid) ?? [null, total];
     return { detail: `${error ? "Check" : "Fill in"} ${PARTS[name]?.label ?? "Total volume"} below.` };
@@ -20,6 +20,7 @@ export function statusOf({ parts, total, mix, recipe, dilution }, volumes) {
   if (!hasConcentrate(mix)) return { warning: "No concentrate", detail: "This is only water" };
   const doses = volumes.filter(({ syringe }) => syringe).map(doseText);
   if (doses.length) return { warning: "Use a syringe", detail: `${doses.slice(0, MOST_DOSES).join(", ")} ml` };
+  if (loadCheck?.leastTotalMl) return { warning: "Too little developer", detail: "for the load" };
   return { detail: [mixText(mix.totalMl, mix), recipe?.name ?? dilution?.developer].filter(Boolean).join(" · ") };
 }
 

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import GlyphIcon from "#components/GlyphIcon";
 import IconButton from "#components/IconButton";
 import IconWell from "#components/IconWell";
@@ -32,12 +32,15 @@ function RecipeRow({ recipe, chosen, onRecall, onEdit }) {
   );
 }
 
-/** The page: its `children`, then the recipes, newest first. */
-export default function RecipeList({ chosenId, children }) {
+/** The page: its `children`, then the recipes, newest first, and its `footer`. */
+export default function RecipeList({ chosenId, footer, children }) {
   const { fillFrom } = useMixEdits();
   const recipes = useSaved((state) => state.recipes);
   const [editing, setEditing] = useState(null);
   const [searching, setSearching] = useState(false);
+  // The first frame has only the answer and the inputs. What lies under them follows.
+  const whole = useDeferredValue(true, false);
+  const shown = whole ? [...recipes].reverse() : [];
   return (
     <>
       <ListPage
@@ -47,7 +50,8 @@ export default function RecipeList({ chosenId, children }) {
             <RecipesHeading count={recipes.length} onSearch={() => setSearching(true)} />
           </>
         }
-        items={[...recipes].reverse()}
+        items={shown}
+        footer={whole && footer}
         renderRow={(recipe) => (
           <RecipeRow recipe={recipe} chosen={recipe.id === chosenId} onRecall={fillFrom} onEdit={setEditing} />
         )}

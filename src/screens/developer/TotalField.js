@@ -1,32 +1,58 @@
 import Chip from "#components/Chip";
 import ChipRow from "#components/ChipRow";
 import Field from "#components/Field";
-import { plainNumberText } from "#utils/numbers";
+import { VOLUME_UNITS } from "#photography/darkroom/volumes";
+import { mlText } from "#photography/darkroom/words";
+import { roundTo } from "#utils/numbers";
+import ChoiceButton from "./ChoiceButton";
 import { useMixEdits } from "./useMix";
 
-const USUAL_VOLUMES = [250, 300, 500, 600, 1000];
+const UNIT_OPTIONS = VOLUME_UNITS.map(({ id, title, symbol, ml, system }) => ({
+  id,
+  title,
+  system,
+  value: system && mlText(ml),
+  keywords: `${title} ${symbol}`,
+}));
 
-function VolumeChip({ ml, chosen }) {
+function VolumeChip({ amount, unit, chosen }) {
   const { fillTotal } = useMixEdits();
-  return <Chip title={String(ml)} label={`${ml} ml`} chosen={chosen} onPress={() => fillTotal(ml)} />;
+  return (
+    <Chip
+      title={String(amount)}
+      label={`${amount} ${unit.symbol}`}
+      chosen={chosen}
+      onPress={() => fillTotal(amount * unit.ml)}
+    />
+  );
 }
 
-export default function TotalField({ text, value, error, offers }) {
-  const { typeTotal } = useMixEdits();
+export default function TotalField({ text, unit, value, error, offers }) {
+  const { typeTotal, chooseUnit } = useMixEdits();
+  const amount = roundTo(value / unit.ml, 6);
   return (
     <>
       <Field
         label="Total volume"
-        unit="ml"
+        accessibilityHint={unit.title}
         value={text}
         error={error}
         offers={offers}
-        hint={value && text.trim() !== plainNumberText(value) ? `That is ${plainNumberText(value)} ml.` : undefined}
-        onChangeText={typeTotal}
+        hint={value && (unit.system || Number(text) !== roundTo(value, 2)) ? `That is ${mlText(value)}.` : undefined}
+        onChangeText={(typed) => typeTotal(typed, offers?.find((offer) => offer.text === typed)?.system)}
+        beside={
+          <ChoiceButton
+            purpose="Volume unit"
+            title={unit.symbol}
+            options={UNIT_OPTIONS}
+            chosenId={unit.id}
+            onPick={chooseUnit}
+          />
+        }
       />
       <ChipRow label="Usual volumes">
-        {USUAL_VOLUMES.map((ml) => (
-          <VolumeChip key={ml} ml={ml} chosen={ml === value} />
+        {unit.usual.map((usual) => (
+          <VolumeChip key={usual} amount={usual} unit={unit} chosen={usual === amount} />
         ))}
       </ChipRow>
     </>

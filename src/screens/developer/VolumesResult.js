@@ -4,6 +4,7 @@ import ThemedText from "#components/ThemedText";
 import { useCardWidth } from "#hooks/useCardWidth";
 import { usePalette } from "#hooks/usePalette";
 import { splitMix } from "#photography/darkroom/dilution";
+import { ouncesText } from "#photography/darkroom/volumes";
 import { fixedText } from "#utils/numbers";
 import MixStatus, { statusOf } from "./MixStatus";
 import { PARTS } from "./parts";
@@ -24,7 +25,7 @@ function fittingSize(volumes, room) {
 export default function VolumesResult({ mixer }) {
   const palette = usePalette();
   const room = useCardWidth();
-  const { mix } = mixer;
+  const { mix, total } = mixer;
   const volumes = mix ? splitMix(mix).map((volume) => ({ ...volume, text: fixedText(volume.ml, 1) })) : NO_VOLUMES;
   const status = statusOf(mixer, volumes);
   const largest = room < 300 ? 36 : 48;
@@ -33,7 +34,7 @@ export default function VolumesResult({ mixer }) {
 
   return (
     <ResultCard tone="green" className="gap-x-1 pt-2" spoken={mix && sentences.filter(Boolean).join(". ")}>
-      {volumes.map(({ part, text }) => {
+      {volumes.map(({ part, text, ml }) => {
         const { label, tone, testID } = PARTS[part];
         const color = palette[text ? tone : "muted"];
         return (
@@ -58,6 +59,17 @@ export default function VolumesResult({ mixer }) {
                 )}
               </ThemedText>
             </View>
+            {total.system && (
+              <ThemedText
+                tabular
+                variant="label"
+                testID={text && "ounces"}
+                maxFontSizeMultiplier={1.1}
+                className="font-bold"
+              >
+                {text ? ouncesText(ml, total.system) : "–"}
+              </ThemedText>
+            )}
             <ThemedText variant="caption" maxFontSizeMultiplier={1.4}>
               {label}
             </ThemedText>

@@ -1,17 +1,27 @@
 import { useResumed } from "#hooks/useResumed";
 import { useApply, useSaved } from "#hooks/useSaved";
 import { partTexts, sameDilution } from "#photography/darkroom/dilution";
+import { checkLoad, readLoad } from "#photography/darkroom/filmLoad";
 import { DILUTIONS } from "#photography/darkroom/readyDilutions";
 import { readParts, spreadParts, withTypedPart } from "#photography/darkroom/typedParts";
-import { readTotal } from "#photography/darkroom/volumes";
+import { readTotal, readVolume } from "#photography/darkroom/volumes";
 import { paramText } from "#utils/addressParams";
 import { leave } from "#utils/changes";
+import { roundTo } from "#utils/numbers";
 
-function onOpening(left, { volume, a, b, water } = {}) {
+// An address gives millilitres, whatever unit the field was left in.
+function totalInAddress(text, unit) {
+  const { value } = readVolume(text);
+  return value && unit !== "ml" ? { total: { ml: value } } : { total: { text }, unit: "ml" };
+}
+
+function onOpening(left, { volume, a, b, water, load, size } = {}) {
   const parts = { partA: paramText(a ?? ""), partB: paramText(b ?? ""), water: paramText(water ?? "") };
   return {
     ...((a ?? b ?? water) == null ? spreadParts(left) : { ...spreadParts(parts), sourceId: null }),
-    ...(volume != null && { total: { text: paramText(volume) } }),
+    ...(volume != null && totalInAddress(paramText(volume), left.unit)),
+    ...(load != null && { load: paramText(load) }),
+    ...(size != null && { size: paramText(size) }),
   };
 }
 
@@ -26,13 +36,18 @@ function mixerOf(left, recalled) {
   const ifUnchanged = (source) => (source && typed && sameDilution(source, typed) ? source : null);
   const mix = typed && total.value ? { ...typed, totalMl: total.value } : null;
   const recipe = ifUnchanged(recalled);
+  const origin = DILUTIONS.find(({ id }) => id === (recalled?.catalogueId ?? left.sourceId));
+  const dilution = ifUnchanged(origin);
+  const load = readLoad(left.load, left.size);
   return {
     parts,
     total,
     mix,
     recipe,
-    dilution: ifUnchanged(DILUTIONS.find(({ id }) => id === (recalled?.catalogueId ?? left.sourceId))),
-    outdated: mix && recalled && (!recipe || mix.totalMl !== recalled.lastVolumeMl) ? recalled : null,
+    dilution,
+    load,
+    loadCheck: checkLoad(mix, (recipe || dilution) && origin?.developer, load.area),
+    outdated: mix && recalled && (!recipe || roundTo(mix.totalMl - recalled.lastVolumeMl, 6) !== 0) ? recalled : null,
   };
 }
 
@@ -54,7 +69,10 @@ export function useMixEdits() {
     fillFrom: ({ id, lastVolumeMl: ml, ...parts }) =>
       edit({ ...partTexts(parts), ...(ml && { total: { ml } }), sourceId: id }),
     fillTotal: (ml) => edit({ total: { ml } }),
-    typeTotal: (text) => edit({ total: { text } }),
+    typeTotal: (text, system) => edit({ total: { text }, ...(system && { system }) }),
+    chooseUnit: ({ id, system }) => edit({ unit: id, ...(system && { system }) }),
+    typeLoad: (load) => edit({ load }),
+    chooseSize: ({ id }) => edit({ size: id }),
     typePart: (part, text) => edit((left) => withTypedPart(left, part, text)),
     leavePart: () => edit(spreadParts),
   };

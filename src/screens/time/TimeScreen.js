@@ -27,7 +27,7 @@ export default function TimeScreen({ route: { params } }) {
   }
 
   function show(next) {
-    if (next === "adjust" && mode !== next) adjustment.receiveAnswer(keyed);
+    if (next === "adjust" && mode !== next) adjustment.choices.receiveAnswer(keyed);
     setMode(next);
   }
 
@@ -37,7 +37,7 @@ export default function TimeScreen({ route: { params } }) {
         <Segments tabs label="View" options={MODES} value={mode} onChange={show} />
       </PageColumn>
       {mode === "adjust" ? (
-        <AdjustView adjustment={adjustment} answerS={keyed ? answerS : null} />
+        <AdjustView {...adjustment} answerS={keyed ? answerS : null} />
       ) : (
         <CalculatorView calculator={calculator} earlier={!keyed} onKey={press} />
       )}

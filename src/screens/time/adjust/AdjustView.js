@@ -5,7 +5,7 @@ import Card from "#components/Card";
 import Notice from "#components/Notice";
 import ScrollPage from "#components/ScrollPage";
 import ThemedText from "#components/ThemedText";
-import { adjustmentOf } from "#photography/darkroom/adjustment";
+import { adjustmentOf, temperatureOf } from "#photography/darkroom/adjustment";
 import ProfileModal from "#screens/time/profiles/ProfileModal";
 import StartingPoints from "#screens/time/profiles/StartingPoints";
 import { useDevProfiles } from "#screens/time/profiles/useDevProfiles";
@@ -13,13 +13,24 @@ import AdjustedResult from "./AdjustedResult";
 import BaseTimeField from "./BaseTimeField";
 import ProfilePickerRow from "./ProfilePickerRow";
 import StepRows from "./StepRows";
+import TemperatureCard from "./TemperatureCard";
+import TimerBar from "./TimerBar";
+import { useToday } from "./useToday";
 
-export default function AdjustView({ adjustment, answerS }) {
+function useTemperature({ temperature, temperatureUnit, temperatureDay }) {
+  const today = useToday();
+  return { ...temperatureOf(temperature, temperatureUnit, temperatureDay === today), today };
+}
+
+/** `answerS` is the calculator's answer, if it was worked out in this visit. */
+export default function AdjustView({ left, stepError, choices, answerS }) {
   const navigation = useNavigation();
-  const { left, chooseStep, chooseProfile, startProfile } = adjustment;
+  const { chooseStep, chooseProfile, startProfile } = choices;
   const { profiles, chosen: profile } = useDevProfiles();
   const [form, setForm] = useState(null);
-  const { base, steps, step } = adjustmentOf(left, profile);
+  const temperature = useTemperature(left);
+  const { base, steps, step: stepInUse } = adjustmentOf(left, profile, temperature);
+  const step = stepError ? undefined : stepInUse;
 
   const addProfile = () => setForm({ onSaved: startProfile });
   const addFactor = (n) =>
@@ -30,34 +41,48 @@ export default function AdjustView({ adjustment, answerS }) {
     });
 
   return (
-    <ScrollPage answer={<AdjustedResult baseS={base.value} step={step} profileName={profile?.name} />}>
-      <Card>
-        <BaseTimeField base={base} answerS={answerS} adjustment={adjustment} />
-      </Card>
-      {profiles.length ? (
-        <Card className="gap-2 py-3">
-          <ProfilePickerRow profiles={profiles} chosen={profile} onPick={chooseProfile} onNew={addProfile} />
-          {profile && <StepRows steps={steps} chosen={step} onChoose={chooseStep} onAdd={addFactor} />}
-          {step?.startingPoint && (
-            <Notice>This factor is a starting point. Test it with your film and developer.</Notice>
-          )}
+    <>
+      <ScrollPage
+        answer={
+          <AdjustedResult
+            baseS={base.value}
+            step={step}
+            stepError={stepError}
+            temperature={temperature}
+            profileName={profile?.name}
+          />
+        }
+      >
+        <Card>
+          <BaseTimeField base={base} answerS={answerS} normalS={profile?.normalS} choices={choices} />
         </Card>
-      ) : (
-        <Card title="Create a development profile" className="gap-2">
-          <ThemedText variant="caption" className="pb-1">
-            It holds your time factors for contraction (N−) and expansion (N+).
-          </ThemedText>
-          <Button icon="add" title="New profile" onPress={addProfile} />
-        </Card>
-      )}
-      {!profile && <StartingPoints profiles={profiles} onAdded={startProfile} />}
-      <Button
-        variant="tinted"
-        icon="list"
-        title="Development Profiles"
-        onPress={() => navigation.navigate("DevProfiles")}
-      />
+        {profiles.length ? (
+          <Card className="gap-2 py-3">
+            <ProfilePickerRow profiles={profiles} chosen={profile} onPick={chooseProfile} onNew={addProfile} />
+            {profile && <StepRows steps={steps} chosen={step} onChoose={chooseStep} onAdd={addFactor} />}
+            {step?.startingPoint && (
+              <Notice>This factor is a starting point. Test it with your film and developer.</Notice>
+            )}
+          </Card>
+        ) : (
+          <Card title="Create a development profile" className="gap-2">
+            <ThemedText variant="caption" className="pb-1">
+              It holds your time factors for contraction (N−) and expansion (N+).
+            </ThemedText>
+            <Button icon="add" title="New profile" onPress={addProfile} />
+          </Card>
+        )}
+        {!profile && <StartingPoints profiles={profiles} onAdded={startProfile} />}
+        <TemperatureCard temperature={temperature} normalC={profile?.normalC} />
+        <Button
+          variant="tinted"
+          icon="list"
+          title="Development Profiles"
+          onPress={() => navigation.navigate("DevProfiles")}
+        />
+      </ScrollPage>
+      {step && <TimerBar step={step} profileName={profile?.name} temperatureWords={temperature.words} />}
       {form && <ProfileModal {...form} onClose={() => setForm(null)} />}
-    </ScrollPage>
+    </>
   );
 }

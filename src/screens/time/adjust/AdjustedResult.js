@@ -14,18 +14,32 @@ function changeText(baseS, seconds) {
   return `${change < 0 ? "−" : "+"}${clockText(Math.abs(change))}`;
 }
 
-export default function AdjustedResult({ baseS, step, profileName }) {
-  const { n, factor, seconds } = step ?? {};
-  const error = step && !factor ? `“${profileName}” has no ${stepText(n)}.` : step?.error;
+function captionOf(step, { words, error }) {
+  if (error) return "Check the temperature";
+  if (!step) return "Adjusted time";
+  return words ? `Estimate · ${stepText(step.n)} · ${words.replace(" ", "\u00a0")}` : `Time for ${stepText(step.n)}`;
+}
+
+function faultOf(step, profileName) {
+  if (!step || step.factor) return step?.error;
+  return profileName
+    ? `“${profileName}” has no ${stepText(step.n)}.`
+    : `${stepText(step.n)} needs a development profile.`;
+}
+
+export default function AdjustedResult({ baseS, step, stepError, temperature, profileName }) {
+  const { factor, seconds } = step ?? {};
+  const caption = captionOf(step, temperature);
+  const error = stepError ?? faultOf(step, profileName);
   const dense = Math.max(baseS, seconds ?? 0) >= HOUR_S;
   return (
-    <ResultCard tone="teal" spoken={error ?? (seconds && `${stepText(n)}: ${spelledTime(seconds)}`)}>
+    <ResultCard tone="teal" spoken={error ?? (seconds && `${caption}: ${spelledTime(seconds)}`)}>
       <Figure
         dense={dense}
         tone="teal"
         testID="adjusted-time"
         value={seconds && timerText(seconds)}
-        caption={step ? `Time for ${stepText(n)}` : "Adjusted time"}
+        caption={caption}
       />
       <View className="flex-row flex-wrap gap-x-3 min-[360px]:gap-x-6">
         <Figure dense={dense} testID="n-factor" value={factor && multiplierText(factor)} caption="Factor" />

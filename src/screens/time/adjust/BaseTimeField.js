@@ -4,7 +4,7 @@ import { timerText } from "#photography/darkroom/words";
 import { countText, roundTo } from "#utils/numbers";
 import { spelledTime } from "#utils/timeText";
 
-const SOURCES = { calculator: "From the calculator" };
+const SOURCES = { calculator: "From the calculator", profile: "This profile’s normal time" };
 
 function echoOf({ value, source, bare }) {
   if (!value) return "Your normal time, such as 7:30 or 10 min.";
@@ -14,7 +14,7 @@ function echoOf({ value, source, bare }) {
 
 const OtherTime = (props) => <Button variant="tinted" haptic="light" {...props} />;
 
-export default function BaseTimeField({ base, answerS, adjustment: { typeBase, takeAnswer } }) {
+export default function BaseTimeField({ base, answerS, normalS, choices: { typeBase, takeAnswer, takeNormalTime } }) {
   const { text, value, error, bare, offers } = base;
   // Nearly every time starts as a bare number, so its one offer goes where it moves nothing.
   const inMinutes = bare && offers.length === 1 && offers[0];
@@ -41,6 +41,9 @@ export default function BaseTimeField({ base, answerS, adjustment: { typeBase, t
       />
       {answerS && answerS !== value && (
         <OtherTime icon="calculator-outline" title={`Use the result, ${timerText(answerS)}`} onPress={takeAnswer} />
+      )}
+      {normalS && normalS !== value && (
+        <OtherTime title={`Use the normal time, ${timerText(normalS)}`} onPress={takeNormalTime} />
       )}
     </>
   );

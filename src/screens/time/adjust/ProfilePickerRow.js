@@ -3,12 +3,15 @@ import Button from "#components/Button";
 import ListRow from "#components/ListRow";
 import PickerModal from "#components/PickerModal";
 import { stepsText } from "#photography/darkroom/nSteps";
+import { normalTimeText, timerText } from "#photography/darkroom/words";
+import { useTemperatureUnit } from "#screens/time/profiles/useDevProfiles";
 
 function ProfilePickerModal({ profiles, chosen, onPick, onNew, onClose }) {
-  const options = profiles.map(({ id, name, steps }) => ({
+  const options = profiles.map(({ id, name, normalS, steps }) => ({
     id,
     title: name,
     subtitle: stepsText(steps),
+    value: normalS && timerText(normalS),
     keywords: name,
   }));
 
@@ -32,12 +35,14 @@ function ProfilePickerModal({ profiles, chosen, onPick, onNew, onClose }) {
 /** Shows the chosen profile, and opens the picker. */
 export default function ProfilePickerRow(props) {
   const [picking, setPicking] = useState(false);
+  const unit = useTemperatureUnit();
   const name = props.chosen?.name;
+  const normal = props.chosen && normalTimeText(props.chosen, unit);
   return (
     <>
       <ListRow
         title={name ?? "Choose a profile"}
-        subtitle="Development profile"
+        subtitle={normal ? `Profile · ${normal}` : "Development profile"}
         label={`Development profile: ${name ?? "none"}`}
         onPress={() => setPicking(true)}
       />

@@ -3,12 +3,13 @@ import FormModal from "#components/FormModal";
 import ThemedText from "#components/ThemedText";
 import { useApply } from "#hooks/useSaved";
 import { addDevProfile, editDevProfile, removeDevProfile } from "#photography/darkroom/devProfiles";
-import { readNFactor } from "#photography/darkroom/inputs";
+import { readNFactor, readNormalTime } from "#photography/darkroom/inputs";
 import { everyStep, likelierFactor } from "#photography/darkroom/nSteps";
-import { multiplierText, stepText } from "#photography/darkroom/words";
+import { readTemperature, temperatureFieldText, USUAL_C } from "#photography/darkroom/temperature";
+import { multiplierText, stepText, timeFieldText } from "#photography/darkroom/words";
 import { nameField } from "#utils/names";
 import { plainNumberText } from "#utils/numbers";
-import { useDevProfiles } from "./useDevProfiles";
+import { useDevProfiles, useTemperatureUnit } from "./useDevProfiles";
 
 /** Asks about `doubtful` steps, whose factors go the wrong way. */
 function questionOf(values, doubtful) {
@@ -24,10 +25,33 @@ function questionOf(values, doubtful) {
   };
 }
 
+const normalFields = ({ normalS, normalC }, unit) => [
+  {
+    name: "normalS",
+    label: "Normal time",
+    keypad: "symbols",
+    read: readNormalTime,
+    initial: normalS && timeFieldText(normalS),
+    optional: true,
+    half: true,
+  },
+  {
+    name: "normalC",
+    label: "Timed at",
+    unit,
+    placeholder: temperatureFieldText(USUAL_C, unit),
+    read: (text) => readTemperature(text, unit),
+    initial: normalC && temperatureFieldText(normalC, unit),
+    optional: true,
+    half: true,
+  },
+];
+
 /** Edits all the steps of `profile`, starting at step `focusN` if given, or adds a profile. It then tells `onSaved`. */
 export default function ProfileModal({ profile, focusN, onSaved, onClose }) {
   const apply = useApply();
   const { profiles } = useDevProfiles();
+  const unit = useTemperatureUnit();
   const steps = everyStep(profile?.steps ?? []);
 
   const factorFields = steps.map(({ n, factor }, index) => ({
@@ -50,13 +74,13 @@ export default function ProfileModal({ profile, focusN, onSaved, onClose }) {
     return doubtful.length ? questionOf(values, doubtful) : null;
   }
 
-  function store({ name, ...factors }) {
+  function store({ name, normalS, normalC, ...factors }) {
     const filled = steps.flatMap((step, index) => {
       const factor = factors[index];
       if (!factor) return [];
       return isNew(factor, index) ? { ...step, factor, startingPoint: undefined } : step;
     });
-    const edited = { name, steps: filled };
+    const edited = { name, normalS, normalC, steps: filled };
     apply(profile ? editDevProfile(profile.name, edited) : addDevProfile(edited));
     onSaved?.(edited);
   }
@@ -69,14 +93,19 @@ export default function ProfileModal({ profile, focusN, onSaved, onClose }) {
   return (
     <FormModal
       title={profile ? "Edit profile" : "New profile"}
-      fields={[nameField("profile", profiles, { record: profile, suggested: "My profile" }), ...factorFields]}
+      fields={[
+        nameField("profile", profiles, { record: profile, suggested: "My profile" }),
+        ...factorFields,
+        ...normalFields(profile ?? {}, unit),
+      ]}
       footer={profile && <DeleteRecordButton kind="profile" name={profile.name} onDelete={remove} />}
       query={query}
       onSubmit={store}
       onClose={onClose}
     >
       <ThemedText variant="caption">
-        A factor multiplies the base time: 1.4 turns 10:00 into 14:00. Fill in only the steps that you use.
+        A factor multiplies the base time: 1.4 turns 10:00 into 14:00. Fill in only the steps that you use. A normal
+        time is optional, and saves typing the base.
       </ThemedText>
     </FormModal>
   );

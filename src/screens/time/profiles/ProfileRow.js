@@ -4,17 +4,21 @@ import ThemedText from "#components/ThemedText";
 import TileGrid from "#components/TileGrid";
 import Touchable from "#components/Touchable";
 import { everyStep, stepKey, stepsText } from "#photography/darkroom/nSteps";
-import { multiplierText, stepText } from "#photography/darkroom/words";
+import { multiplierText, normalTimeText, stepText } from "#photography/darkroom/words";
 import { joinClasses } from "#utils/joinClasses";
+import { useTemperatureUnit } from "./useDevProfiles";
 
 // Five fit the narrowest phone.
 const CELL_WIDTH = 50;
 
 export default function ProfileRow({ profile, chosen, onEdit }) {
   const { name, steps } = profile;
-  const notes = [chosen && "In use", steps.some((step) => step.startingPoint) && "Starting point, to be tested"].filter(
-    Boolean,
-  );
+  const unit = useTemperatureUnit();
+  const notes = [
+    chosen && "In use",
+    normalTimeText(profile, unit),
+    steps.some((step) => step.startingPoint) && "Starting point, to be tested",
+  ].filter(Boolean);
   return (
     <Touchable
       label={[`Edit ${name}`, ...notes, stepsText(steps)].join(". ")}
@@ -32,7 +36,6 @@ export default function ProfileRow({ profile, chosen, onEdit }) {
         {everyStep(steps).map((step) => (
           <View
             key={stepKey(step)}
-
             className={joinClasses("grow items-center rounded-thumb py-1.5", step.factor ? "bg-teal/10" : "bg-well")}
           >
             <ThemedText variant="caption">{stepText(step.n)}</ThemedText>

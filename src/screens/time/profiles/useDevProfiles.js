@@ -10,3 +10,5 @@ export function useDevProfiles() {
   const [chosenId] = useResumedField("adjust", "profileId");
   return { profiles, chosen: profiles.find(({ steps }) => steps.some(({ id }) => id === chosenId)) };
 }
+
+export const useTemperatureUnit = () => useResumedField("adjust", "temperatureUnit")[0];
