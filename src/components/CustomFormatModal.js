@@ -1,5 +1,6 @@
 import { useApply, useSaved } from "#hooks/useSaved";
-import { addCustomFormat, editCustomFormat } from "#photography/gear/formatChanges";
+import { useServices } from "#hooks/useServices";
+import { addCustomFormat, droppedBacksText, editCustomFormat } from "#photography/gear/formatChanges";
 import { FORMATS } from "#photography/gear/formats";
 import { lengthField } from "#photography/gear/lengths";
 import { newId } from "#utils/changes";
@@ -39,12 +40,16 @@ function askUnit({ name, width, height }) {
 
 /** Edits `format`, or adds one and gives its id to `onAdded`. */
 export default function CustomFormatModal({ format, onAdded, onClose }) {
+  const { saved } = useServices();
   const apply = useApply();
   const customFormats = useSaved((state) => state.customFormats);
 
   function store({ name, width, height }) {
     const fields = { name, sides: [width.mm, height.mm] };
-    if (format) return apply(editCustomFormat(format.id, fields));
+    if (format) {
+      const change = editCustomFormat(format.id, fields);
+      return apply(change, droppedBacksText(change, saved.getState()));
+    }
     const id = newId();
     apply(addCustomFormat(id, fields));
     return onAdded?.(id);

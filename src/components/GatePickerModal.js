@@ -10,7 +10,10 @@ import Button from "./Button";
 import CustomFormatModal from "./CustomFormatModal";
 import PickerModal from "./PickerModal";
 
-/** The one picker for formats and cameras. `onPick` gets a gate, and the option that held it. */
+/**
+ * The one picker for formats and cameras. `onPick` gets a gate, and the option that held it. With `onUnlisted`, the user
+ * can say that their camera is not here.
+ */
 export default function GatePickerModal({
   formatsOnly,
   title = formatsOnly ? "Format" : "Format or camera",
@@ -18,6 +21,7 @@ export default function GatePickerModal({
   chosen,
   exceptFormatId,
   onPick,
+  onUnlisted,
   onClose,
 }) {
   const { saved } = useServices();
@@ -48,7 +52,14 @@ export default function GatePickerModal({
         recent={recentGates.flatMap((choice) => options.filter(({ id }) => id === gateOptionId(choice)))}
         first={firstOptions}
         chosenId={chosenSet ? chosenSet.id : chosen && gateOptionId(chosen)}
-        footer={<Button variant="tinted" icon="add" title="Add a custom format" onPress={() => setAdding(true)} />}
+        footer={
+          <>
+            {onUnlisted && (
+              <Button variant="tinted" icon="create-outline" title="My camera is not listed" onPress={onUnlisted} />
+            )}
+            <Button variant="tinted" icon="add" title="Add a custom format" onPress={() => setAdding(true)} />
+          </>
+        }
         onPick={pick}
         onClose={onClose}
       />

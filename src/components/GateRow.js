@@ -3,9 +3,15 @@ import { gateDetailText } from "#photography/gear/gateOptions";
 import GatePickerModal from "./GatePickerModal";
 import ListRow from "./ListRow";
 
-/** Shows the chosen format or camera, and opens the picker. `onPick` gets a gate, and the option that held it. */
-export default function GateRow({ gate, purpose = "Format or camera", formatsOnly, firstOptions, inset, onPick }) {
+/** Shows the chosen format or camera, and opens GatePickerModal, which takes the other props. `children` sit beside it. */
+export default function GateRow({ gate, purpose = "Format or camera", inset, onUnlisted, children, ...picker }) {
   const [picking, setPicking] = useState(false);
+
+  function leaveList() {
+    setPicking(false);
+    onUnlisted();
+  }
+
   return (
     <>
       <ListRow
@@ -14,14 +20,15 @@ export default function GateRow({ gate, purpose = "Format or camera", formatsOnl
         label={`${purpose}: ${gate?.name ?? "none"}`}
         inset={inset}
         onPress={() => setPicking(true)}
-      />
+      >
+        {children}
+      </ListRow>
       {picking && (
         <GatePickerModal
+          {...picker}
           title={purpose}
-          formatsOnly={formatsOnly}
-          firstOptions={firstOptions}
           chosen={gate}
-          onPick={onPick}
+          onUnlisted={onUnlisted && leaveList}
           onClose={() => setPicking(false)}
         />
       )}

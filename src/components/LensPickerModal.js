@@ -1,58 +1,59 @@
 import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
+import { useResumedField } from "#hooks/useResumed";
 import { inchNames, lensNameText } from "#photography/gear/words";
 import { equivalentText } from "#photography/optics/conversion";
 import { fitOf, FITS, fitText } from "#photography/optics/coverage";
 import PickerModal from "./PickerModal";
 
-function lensOptions(lenses, gate) {
+function optionOf(lens, gate, section, subtitle) {
+  const title = lensNameText(lens);
+  return {
+    id: lens.id,
+    title,
+    subtitle,
+    keywords: [title, lens.kind, lens.setName, lens.system ?? inchNames(lens)].flat().join(" | "),
+    value: `${equivalentText(lens, gate)} mm`,
+    detail: "on 35 mm",
+    section,
+    lens,
+  };
+}
+
+function catalogueOptions(lenses, gate, heldLenses, distanceUnit) {
   const sections = {
     fits: `For ${gate.name}`,
     unknown: "Fit unknown",
     bellows: "Beyond these bellows",
     uncovered: `Too small a circle for ${gate.shortName}`,
   };
-  return FITS.flatMap((fit) =>
-    lenses
-      .filter((lens) => fitOf(lens, gate) === fit)
-      .map((lens) => {
-        const title = lensNameText(lens);
-        return {
-          id: lens.id,
-          title,
-          subtitle: fitText(lens, gate),
-          keywords: [title, lens.kind, lens.system ?? inchNames(lens)].flat().join(" | "),
-          value: `${equivalentText(lens, gate)} mm`,
-          detail: "on 35 mm",
-          section: sections[fit],
-          lens,
-        };
-      }),
-  );
+  const heldIds = new Set(heldLenses?.map(({ catalogueId }) => catalogueId));
+  const byFit = new Map(FITS.map((fit) => [fit, []]));
+  for (const lens of lenses ?? []) {
+    const fit = fitOf(lens, gate);
+    const subtitle = heldIds.has(lens.id) ? "Already in this set" : fitText(lens, gate, distanceUnit);
+    byFit.get(fit).push(optionOf(lens, gate, sections[fit], subtitle));
+  }
+  return [...byFit.values()].flat();
 }
 
 const ownOptions = (lenses, gate) =>
-  lenses.map((lens) => ({
-    id: lens.id,
-    title: lensNameText(lens),
-    value: `${equivalentText(lens, gate)} mm`,
-    detail: "on 35 mm",
-    section: "Your lenses",
-    lens,
-  }));
+  lenses?.map((lens) => optionOf(lens, gate, "Your lenses", lens.setName && `In ${lens.setName}`));
 
-/** The user's `firstLenses`, then the catalogue's for a gate, those that fit first. `onPick` gets a lens. */
-export default function LensPickerModal({ gate, firstLenses, chosenId, onPick, onClose }) {
+/**
+ * The user's `firstLenses`, then the catalogue's for a gate, those that fit first. Any that are among `heldLenses` say
+ * so. `onPick` gets a lens, and PickerModal takes the other props.
+ */
+export default function LensPickerModal({ gate, firstLenses, heldLenses, onPick, ...picker }) {
   const lenses = useCatalogueLenses(gate);
-  const options = lensOptions(lenses ?? [], gate);
+  const [distanceUnit] = useResumedField("gear", "distanceUnit");
   return (
     <PickerModal
       title="Lenses"
       placeholder="Name or focal length"
-      first={ownOptions(firstLenses ?? [], gate)}
-      options={options}
-      chosenId={chosenId}
+      first={ownOptions(firstLenses, gate)}
+      options={catalogueOptions(lenses, gate, heldLenses, distanceUnit)}
       onPick={({ lens }) => onPick(lens)}
-      onClose={onClose}
+      {...picker}
     />
   );
 }

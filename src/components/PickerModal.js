@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePageScrolling } from "#hooks/usePageScrolling";
 import { createSearch } from "#utils/search";
 import GateIcon from "./GateIcon";
@@ -8,7 +9,9 @@ import SearchField from "./SearchField";
 import SheetModal from "./SheetModal";
 import ThemedText from "./ThemedText";
 
-function PickerRow({ option, heading, chosen, onPick }) {
+const NONE = [];
+
+function PickerRow({ option, heading, chosen, tickable, onPick }) {
   const { title, subtitle, value, detail } = option;
   return (
     <>
@@ -20,8 +23,8 @@ function PickerRow({ option, heading, chosen, onPick }) {
       <ListRow
         {...{ title, subtitle, value, detail }}
         leading={option.gate && <GateIcon gate={option.gate} />}
-        icon={chosen ? "checkmark-circle" : null}
-        accessibilityState={{ selected: chosen }}
+        icon={chosen ? "checkmark-circle" : tickable ? "ellipse-outline" : null}
+        {...(tickable ? { role: "checkbox", "aria-checked": chosen } : { accessibilityState: { selected: chosen } })}
         haptic="light"
         className="border-b border-track py-1.5"
         onPress={() => onPick(option)}
@@ -38,7 +41,21 @@ const searchedText = ({ title, subtitle = "", keywords, aliases = [] }) => [
 // Rows are reused by position, so that a key press changes their text and mounts nothing.
 const positionOf = (_, index) => String(index);
 
-function OptionList({ options, search, first, recent = [], chosenId, placeholder, header, footer, onPick }) {
+function OptionList({
+  options,
+  search,
+  first,
+  recent = NONE,
+  chosenId,
+  tickedIds,
+  placeholder,
+  header,
+  footer,
+  action,
+  onPick,
+}) {
+  const { bottom } = useSafeAreaInsets();
+  const scrolling = usePageScrolling(action && { paddingBottom: 12 });
   const [query, setQuery] = useState("");
   const [typing, setTyping] = useState(false);
   const list = useRef(null);
@@ -59,7 +76,7 @@ function OptionList({ options, search, first, recent = [], chosenId, placeholder
         onBlur={() => setTyping(false)}
       />
       <FlatList
-        {...usePageScrolling()}
+        {...scrolling}
         ref={list}
         automaticallyAdjustKeyboardInsets={false}
         data={shown}
@@ -71,7 +88,8 @@ function OptionList({ options, search, first, recent = [], chosenId, placeholder
           <PickerRow
             option={item}
             heading={item.section !== shown[index - 1]?.section && item.section}
-            chosen={item.id === chosenId}
+            chosen={tickedIds ? tickedIds.includes(item.id) : item.id === chosenId}
+            tickable={Boolean(tickedIds)}
             onPick={onPick}
           />
         )}
@@ -83,18 +101,25 @@ function OptionList({ options, search, first, recent = [], chosenId, placeholder
         }
         ListFooterComponent={footer ? <View className="gap-3 pt-4">{footer}</View> : null}
       />
+      {action ? (
+        <View className="border-t border-track px-4 pt-2.5" style={{ paddingBottom: (typing ? 0 : bottom) + 10 }}>
+          {action}
+        </View>
+      ) : null}
     </>
   );
 }
 
 /**
  * A searchable sheet, open while mounted, that closes on a choice. An option is { id, title }, with any of subtitle,
- * value, detail, section and keywords (searched in place of its title and subtitle). Above `options` come the
- * `header`, the `first` options, and those that are `recent`.
+ * value, detail, section, keywords (searched in place of its title and subtitle) and aliases. Above `options` come the
+ * `header`, the `first` options, and those that are `recent`. With `tickedIds` it takes several choices and stays open,
+ * over the `action` that finishes.
  */
-export default function PickerModal({ title, first = [], options, onPick, onClose, ...list }) {
+export default function PickerModal({ title, first = NONE, options, onPick, onClose, ...list }) {
+  const staysOpen = Boolean(list.tickedIds);
   const pick = (option) => {
-    onClose();
+    if (!staysOpen) onClose();
     onPick(option);
   };
   return (

@@ -1,12 +1,21 @@
+import { useRef } from "react";
 import { TextInput, View } from "react-native";
 import GlyphIcon from "./GlyphIcon";
 import IconButton from "./IconButton";
 
 export default function SearchField({ value, onChangeText, placeholder = "Search", ...input }) {
+  const textInput = useRef(null);
+
+  function clear() {
+    onChangeText("");
+    textInput.current.focus();
+  }
+
   return (
     <View className="mx-4 mb-1 flex-row items-center gap-2 rounded-field bg-well pl-3">
       <GlyphIcon name="search" tone="muted" size={18} />
       <TextInput
+        ref={textInput}
         aria-label="Search"
         value={value}
         onChangeText={onChangeText}
@@ -19,7 +28,7 @@ export default function SearchField({ value, onChangeText, placeholder = "Search
         className="min-h-12 min-w-0 flex-1 text-[16px] font-medium text-ink placeholder:text-muted web:outline-none web:placeholder-shown:text-ink"
         {...input}
       />
-      {value ? <IconButton icon="close-circle" tone="muted" label="Clear" onPress={() => onChangeText("")} /> : null}
+      {value ? <IconButton icon="close-circle" tone="muted" label="Clear" onPress={clear} /> : null}
     </View>
   );
 }

@@ -5,11 +5,16 @@ import Touchable from "./Touchable";
 
 /**
  * One choice among a few. An option is { value, title }, with an optional spoken `label` and `content` under its
- * title. `tabs` is for switching views; `compact` sizes the control to its titles.
+ * title. `tabs` is for switching views; `compact` sizes the control to its titles; one that `wraps` takes any number
+ * of options. `children` follow them in the track.
  */
-export default function Segments({ label, options, value, onChange, tabs, compact }) {
+export default function Segments({ label, options, value, onChange, tabs, compact, wraps, children }) {
   return (
-    <View role={tabs ? "tablist" : "radiogroup"} aria-label={label} className="flex-row rounded-track bg-track px-0.5">
+    <View
+      role={tabs ? "tablist" : "radiogroup"}
+      aria-label={label}
+      className={joinClasses("flex-row rounded-track bg-track px-0.5", wraps && "flex-wrap")}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -19,12 +24,12 @@ export default function Segments({ label, options, value, onChange, tabs, compac
             label={option.label}
             haptic="light"
             onPress={() => onChange(option.value)}
-            className={joinClasses("px-0.5 py-1", !compact && "flex-1")}
+            className={joinClasses("px-0.5 py-1", wraps ? "max-w-full grow" : !compact && "flex-1")}
           >
             <View
               className={joinClasses(
                 "grow items-center justify-center rounded-thumb py-1.5",
-                compact ? "px-2.5" : "px-0.5",
+                compact || wraps ? "px-2.5" : "px-0.5",
                 chosen && "bg-thumb",
               )}
             >
@@ -40,6 +45,7 @@ export default function Segments({ label, options, value, onChange, tabs, compac
           </Touchable>
         );
       })}
+      {children}
     </View>
   );
 }

@@ -11,7 +11,8 @@ test("from an empty Compare to a camera's set, by number and from the catalogue"
   await tap("New lens set");
   await pick(/^Format or camera/, "pentax 67", /^Pentax 67/);
   await tap("Create set");
-  await pick("Add from the catalogue", "105", /^105 mm/);
+  await pick("Add lenses", "105", /^105 mm/);
+  await tap("Add 1 lens");
   await tap("Add a lens");
   await type("Focal length", "20 cm");
   await tap("Save");

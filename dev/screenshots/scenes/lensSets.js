@@ -1,13 +1,34 @@
-const { tap, type } = require("../../browser/drive");
+const { pick, tap, type } = require("../../browser/drive");
 const { LONG_NAMES, SAMPLE_KIT } = require("../../sampleData");
 
 const FIELD_KIT = { address: "/lens-set?id=field", stored: SAMPLE_KIT };
+
+const OUTFIT = {
+  storageVersion: 2,
+  lensSets: [
+    { id: "field", name: "Field kit", formatId: "4x5", cameraId: "chamonix-45n-2", backs: ["6x12", "6x7"], order: 0 },
+    { id: "big", name: "Big camera", formatId: "8x10", cameraId: "intrepid-8x10", backs: ["4x10"], order: 1 },
+  ],
+  lenses: [
+    { focalMm: 90, label: "Nikon Nikkor-SW f/8", catalogueId: "nikon-nikkor-sw-90-f8" },
+    { focalMm: 150, label: "Rodenstock Sironar-N f/5.6", catalogueId: "rodenstock-sironar-n-150-f5.6" },
+    { focalMm: 184.15, label: "Brass Petzval", unit: "in" },
+    { focalMm: 450, label: "Fujinon-C f/12.5", catalogueId: "fujinon-c-450-f12.5" },
+  ].map((lens, order) => ({ ...lens, id: `lens${order}`, setId: "field", order })),
+};
+const WITH_BACKS = { address: "/lens-set?id=field", stored: OUTFIT };
 
 const WORDY = {
   customFormats: [
     { id: "own", name: LONG_NAMES[0], widthMm: 130, heightMm: 80, group: "large", createdAt: "2027-01-01T12:00:00Z" },
   ],
-  lensSets: LONG_NAMES.map((name, order) => ({ id: `set${order}`, name, formatId: order ? "6x7" : "own", order })),
+  lensSets: LONG_NAMES.map((name, order) => ({
+    id: `set${order}`,
+    name,
+    formatId: order ? "6x7" : "own",
+    backs: ["6x6", "instax-square", "horseman-6x7", "toyo-6x7"],
+    order,
+  })),
   lenses: LONG_NAMES.map((label, order) => ({
     id: `lens${order}`,
     setId: `set${order % 2}`,
@@ -25,11 +46,23 @@ const inTurn =
 
 module.exports = [
   { name: "sets-empty", address: "/lens-sets" },
-  { name: "sets", address: "/lens-sets", stored: SAMPLE_KIT },
+  { name: "sets", address: "/lens-sets", stored: OUTFIT },
   { name: "sets-reorder", address: "/lens-sets", stored: WORDY, act: inTurn("Reorder") },
   { name: "sets-new", address: "/lens-sets", act: inTurn("New lens set") },
   { name: "set-empty", address: "/lens-sets", act: inTurn("New lens set", "Create set") },
   { name: "set", ...FIELD_KIT },
+  { name: "set-backs", ...WITH_BACKS, act: inTurn("6×12") },
+  { name: "set-choose-backs", ...WITH_BACKS, act: inTurn("Backs and masks") },
+  {
+    name: "set-add-lenses",
+    address: "/lens-set?id=big",
+    stored: OUTFIT,
+    act: inTurn("Add lenses", /^450.*In Field kit/, /Petzval/),
+  },
+  { name: "set-lens", ...WITH_BACKS, act: inTurn(/^7¼ in/) },
+  { name: "set-lens-details", ...WITH_BACKS, act: inTurn(/^90 mm/, /^More details/) },
+  { name: "set-own-camera", ...FIELD_KIT, act: inTurn("Camera name and bellows") },
+  { name: "set-change-camera", ...WITH_BACKS, act: (page) => pick(page, /^Format or camera/, "980", /^Horseman 980/) },
   { name: "set-long-names", address: "/lens-set?id=set0", stored: WORDY },
   {
     name: "set-lens-error",

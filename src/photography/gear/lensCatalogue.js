@@ -16,7 +16,8 @@ export const ALL_LENSES = [
 
 /** The lenses made for a camera, or for any camera of a bare format. */
 export function lensesFor(gate) {
-  const cameras = gate.camera ? [gate.camera] : CAMERAS.filter(({ formatId }) => formatId === gate.formatId);
+  const { camera, ownFormatId = gate.formatId } = gate;
+  const cameras = camera ? [camera] : CAMERAS.filter(({ formatId }) => formatId === ownFormatId);
   const cameraIds = new Set(cameras.map(({ id }) => id));
   return ALL_LENSES.filter(({ cameraId }) => (cameraId ? cameraIds.has(cameraId) : gate.takesViewLenses));
 }

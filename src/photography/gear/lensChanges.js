@@ -1,6 +1,16 @@
-import { addRecords, editRecord, editSettings, leave, newId, removeRecord, sameData, together } from "#utils/changes";
+import {
+  addRecords,
+  editRecord,
+  editSettings,
+  leave,
+  leftIn,
+  newId,
+  removeRecord,
+  sameData,
+  together,
+} from "#utils/changes";
 import { fittedName, freeName } from "#utils/names";
-import { choiceOf } from "./gates";
+import { choiceOf, fittingBacks } from "./gates";
 import { lensFigures } from "./records";
 
 export const inOrder = (records) => [...records].sort((a, b) => a.order - b.order);
@@ -31,6 +41,16 @@ export const addLenses = (setId, lenses) => (state) => {
   return addRecords("lenses", ...records)(state);
 };
 
+/** The lenses of the other `sets` that `set` lacks, once each and with a `setName`. Those of like cameras come first. */
+export function lensesToShare(set, sets) {
+  const seen = new Set(set.lenses.map(identityOf));
+  const alike = ({ gate }) => gate?.takesViewLenses === set.gate?.takesViewLenses;
+  return [...sets]
+    .sort((a, b) => alike(b) - alike(a))
+    .flatMap(({ name, lenses }) => lenses.map((lens) => ({ ...lens, setName: name })))
+    .filter((lens) => !seen.has(identityOf(lens)) && seen.add(identityOf(lens)));
+}
+
 /** Changes a lens in every set that it is in. */
 export const editLens = (lens, fields) => (state) => {
   const records = state.lenses.filter((record) => identityOf(record) === identityOf(lens));
@@ -42,10 +62,10 @@ export const freeSetName = (lensSets, gate) =>
   freeName(fittedName(gate.camera ? gate.name : gate.shortName, " kit"), lensSets);
 
 export const addLensSet =
-  ({ id, name, gate, lenses = [] }) =>
+  ({ id, name, gate, ownCamera, lenses = [] }) =>
   (state) =>
     together(
-      addRecords("lensSets", { id, name, ...choiceOf(gate), order: nextOrder(state.lensSets) }),
+      addRecords("lensSets", { id, name, ...choiceOf(gate), ownCamera, order: nextOrder(state.lensSets) }),
       addLenses(id, lenses),
     )(state);
 
@@ -59,6 +79,24 @@ export const removeLensSet = (id) =>
 /** Puts one of a set's backs on its camera, for every tool. */
 export const chooseBack = (setId, formatId) =>
   leave("gear", ({ backsInUse }) => ({ backsInUse: { ...backsInUse, [setId]: formatId } }));
+
+/** Gives a set a back or mask of this format, or takes off the one that it has. */
+export const toggleBack = (setId, formatId) => (state) => {
+  const { backs, formatId: ownFormatId } = state.lensSets.find(({ id }) => id === setId);
+  const next = backs?.includes(formatId) ? backs.filter((id) => id !== formatId) : [...(backs ?? []), formatId];
+  const inUse = leftIn(state, "gear").backsInUse[setId] === formatId;
+  return together(
+    editRecord("lensSets", setId, { backs: next }),
+    inUse ? chooseBack(setId, ownFormatId) : () => ({}),
+  )(state);
+};
+
+/** `camera` is { formatId, cameraId, ownCamera }. The set keeps its lenses, and the backs that still fit. */
+export const changeCamera = (set, camera) => (state) =>
+  together(
+    editRecord("lensSets", set.id, { ...camera, backs: fittingBacks({ ...set, ...camera }, state.customFormats) }),
+    camera.formatId === set.formatId ? () => ({}) : chooseBack(set.id, camera.formatId),
+  )(state);
 
 // Renumbers all the siblings, because stored orders may have gaps or ties.
 function moveAmong(records, siblings, id, step) {

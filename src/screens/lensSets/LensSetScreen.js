@@ -1,50 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import ActionBar from "#components/ActionBar";
 import Button from "#components/Button";
 import EmptyState from "#components/EmptyState";
-import LensPickerModal from "#components/LensPickerModal";
 import LensRow from "#components/LensRow";
 import ListPage from "#components/ListPage";
 import ScreenFrame from "#components/ScreenFrame";
 import ScrollPage from "#components/ScrollPage";
-import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
 import { useLensSets } from "#hooks/useLensSets";
 import { useApply } from "#hooks/useSaved";
-import { addLenses, moveLens } from "#photography/gear/lensChanges";
-import { spanText } from "#photography/gear/words";
+import { moveLens } from "#photography/gear/lensChanges";
+import { focalText } from "#photography/gear/words";
+import AddLensesModal from "./AddLensesModal";
+import CameraCard from "./CameraCard";
 import LensModal from "./LensModal";
 import ReorderButtons from "./ReorderButtons";
 import ReorderToggle from "./ReorderToggle";
-import SetCard from "./SetCard";
+import SetButtons from "./SetButtons";
+import TypedLensRow from "./TypedLensRow";
+
+const TYPED_LENS_ROW = { id: "typed lens" };
 
 function SetEditor({ set }) {
+  const navigation = useNavigation();
   const apply = useApply();
-  const catalogue = useCatalogueLenses(set.gate);
   const [reordering, setReordering] = useState(false);
-  const [browsing, setBrowsing] = useState(false);
+  const [adding, setAdding] = useState(false);
   const [form, setForm] = useState(null);
   const { lenses, gate } = set;
 
-  const renderRow = (lens, index) =>
-    reordering ? (
+  function renderRow(lens, index) {
+    if (lens === TYPED_LENS_ROW) return <TypedLensRow onPress={() => setForm({})} />;
+    if (!reordering) return <LensRow editable lens={lens} gate={gate} icon={null} onPress={() => setForm({ lens })} />;
+    return (
       <LensRow lens={lens}>
         <ReorderButtons
-          name={`${spanText(lens)} mm`}
+          name={focalText(lens)}
           index={index}
           count={lenses.length}
           onMove={(step) => apply(moveLens(lens, step))}
         />
       </LensRow>
-    ) : (
-      <LensRow lens={lens} gate={gate} onPress={() => setForm({ lens })} />
     );
-  const addButtons = (
-    <>
-      <Button icon="add" title="Add a lens" onPress={() => setForm({})} />
-      {catalogue?.length > 0 && (
-        <Button variant="tinted" icon="search" title="Add from the catalogue" onPress={() => setBrowsing(true)} />
-      )}
-    </>
-  );
+  }
+
   const emptyState = (
     <EmptyState
       of="lenses"
@@ -52,7 +51,7 @@ function SetEditor({ set }) {
       title="No lenses in this set"
       message="Add the ones that you carry, or are thinking of."
     >
-      {addButtons}
+      <TypedLensRow inset onPress={() => setForm({})} />
     </EmptyState>
   );
 
@@ -62,19 +61,29 @@ function SetEditor({ set }) {
       action={lenses.length > 1 && <ReorderToggle active={reordering} onChange={setReordering} />}
     >
       <ListPage
-        header={<SetCard set={set} />}
-        items={lenses}
+        header={<CameraCard set={set} />}
+        items={reordering || !lenses.length ? lenses : [...lenses, TYPED_LENS_ROW]}
         renderRow={renderRow}
-        footer={lenses.length ? addButtons : emptyState}
+        footer={
+          <>
+            {!lenses.length && emptyState}
+            <SetButtons set={set} />
+          </>
+        }
       />
-      {form && <LensModal set={set} lens={form.lens} onClose={() => setForm(null)} />}
-      {browsing && (
-        <LensPickerModal
-          gate={gate}
-          onPick={(lens) => apply(addLenses(set.id, [lens]))}
-          onClose={() => setBrowsing(false)}
-        />
+      {gate && (
+        <ActionBar>
+          <Button icon="add" title="Add lenses" className="grow" onPress={() => setAdding(true)} />
+          <Button
+            variant="tinted"
+            title="Viewfinder"
+            className="grow"
+            onPress={() => navigation.navigate("Viewfinder", { set: set.id }, { pop: true })}
+          />
+        </ActionBar>
       )}
+      {form && <LensModal set={set} lens={form.lens} onClose={() => setForm(null)} />}
+      {adding && gate && <AddLensesModal set={set} onClose={() => setAdding(false)} />}
     </ScreenFrame>
   );
 }

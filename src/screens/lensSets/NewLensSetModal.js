@@ -1,20 +1,23 @@
 import { useState } from "react";
 import FormModal from "#components/FormModal";
-import GateRow from "#components/GateRow";
 import { useApply, useSaved } from "#hooks/useSaved";
+import { choiceOf, gatesOfSet } from "#photography/gear/gates";
 import { addLensSet, freeSetName } from "#photography/gear/lensChanges";
 import { newId } from "#utils/changes";
 import { nameField } from "#utils/names";
+import CameraRow from "./CameraRow";
 
 /** Makes a set, named after its format or camera unless the user types a name. `onAdded` gets its id. */
 export default function NewLensSetModal({ initialGate, onAdded, onClose }) {
   const apply = useApply();
   const lensSets = useSaved((state) => state.lensSets);
-  const [gate, setGate] = useState(initialGate);
+  const customFormats = useSaved((state) => state.customFormats);
+  const [camera, setCamera] = useState(choiceOf(initialGate));
+  const [gate = initialGate] = gatesOfSet(camera, customFormats);
 
   function create({ name }) {
     const id = newId();
-    apply(addLensSet({ id, name, gate }));
+    apply(addLensSet({ id, name, gate, ownCamera: camera.ownCamera }));
     onAdded(id);
   }
 
@@ -26,7 +29,7 @@ export default function NewLensSetModal({ initialGate, onAdded, onClose }) {
       onSubmit={create}
       onClose={onClose}
     >
-      <GateRow gate={gate} onPick={setGate} inset />
+      <CameraRow inset camera={camera} onChange={setCamera} />
     </FormModal>
   );
 }

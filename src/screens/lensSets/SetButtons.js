@@ -2,19 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
 import Button from "#components/Button";
-import Card from "#components/Card";
 import ConfirmModal from "#components/ConfirmModal";
 import FormModal from "#components/FormModal";
-import GateRow from "#components/GateRow";
 import { useApply, useSaved } from "#hooks/useSaved";
-import { choiceOf } from "#photography/gear/gates";
 import { removeLensSet } from "#photography/gear/lensChanges";
 import { lensCountText } from "#photography/gear/words";
 import { editRecord } from "#utils/changes";
 import { nameField } from "#utils/names";
 
-/** The set's own format, name and deletion. */
-export default function SetCard({ set }) {
+export default function SetButtons({ set }) {
   const navigation = useNavigation();
   const apply = useApply();
   const lensSets = useSaved((state) => state.lensSets);
@@ -28,9 +24,8 @@ export default function SetCard({ set }) {
   }
 
   return (
-    <Card className="pt-3">
-      <GateRow gate={set.gate} onPick={(gate) => edit(choiceOf(gate))} />
-      <View className="flex-row flex-wrap gap-3">
+    <>
+      <View className="flex-row flex-wrap gap-2.5">
         <Button variant="quiet" title="Rename" className="min-h-11 grow" onPress={() => setTask("rename")} />
         <Button variant="danger" title="Delete set" className="min-h-11 grow" onPress={() => setTask("delete")} />
       </View>
@@ -50,6 +45,6 @@ export default function SetCard({ set }) {
           onClose={endTask}
         />
       )}
-    </Card>
+    </>
   );
 }
