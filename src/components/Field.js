@@ -18,13 +18,16 @@ const KEYPADS = {
 const KEEP_FOCUS = Platform.select({ web: { tabIndex: -1, onMouseDown: (event) => event.preventDefault() } });
 
 /** A decimal pad has the largest keys, but no slash, quote, plus or letter. */
-function KeypadSwitch({ keypad, onSwitch }) {
+function KeypadSwitch({ keypad, raised, onSwitch }) {
   const decimal = keypad === "decimal";
   return (
     <Touchable
       {...KEEP_FOCUS}
       label={decimal ? "More keys" : "Number pad"}
-      className="absolute bottom-0 right-0 items-end justify-end p-1.5"
+      className={joinClasses(
+        "absolute items-end",
+        raised ? "-right-1.5 -top-3.5" : "bottom-0 right-0 justify-end p-1.5",
+      )}
       onPress={() => onSwitch(decimal ? "symbols" : "decimal")}
     >
       <View className="rounded-thumb bg-accent-tint px-1.5 py-1">
@@ -38,7 +41,7 @@ function KeypadSwitch({ keypad, onSwitch }) {
 
 /**
  * A labelled input with its unit, and its error or `hint` beneath. `offers` are a reader's: a tap on one types it.
- * `beside` is a control that shares its row.
+ * `beside` is a control that shares its row. A `narrow` field keeps its keypad switch clear of the text.
  */
 export default function Field({
   label,
@@ -48,6 +51,7 @@ export default function Field({
   offers,
   keypad = "decimal",
   beside,
+  narrow,
   className,
   onBlur,
   ...input
@@ -124,7 +128,7 @@ export default function Field({
             {...input}
           />
           {focused && keypad === "decimal" && (
-            <KeypadSwitch keypad={switchedKeypad ?? keypad} onSwitch={switchKeypad} />
+            <KeypadSwitch keypad={switchedKeypad ?? keypad} raised={narrow} onSwitch={switchKeypad} />
           )}
         </View>
         {beside}

@@ -233,7 +233,8 @@ describe("temperature", () => {
   test("10:00 is an estimated 7:52 at 23 °C and 7:20 at 75 °F, with no profile", async () => {
     await openApp("/time?mode=adjust&base=600&temperature=23");
     expect(result("adjusted-time")).toBe("7:52");
-    expect(screen.getByText(/^Estimate · N · 23/)).toBeOnTheScreen();
+    expect(screen.getByText("Estimate for N")).toBeOnTheScreen();
+    expect(result("temperature-factor")).toBe("×0.79");
     expect(screen.getByText(/for black-and-white film/)).toBeOnTheScreen();
     await keyIn("Temperature", "75");
     expect(result("adjusted-time")).toBeUndefined();

@@ -21,7 +21,7 @@ const keyed = (name, keys) => ({ name, address: "/time", act: (page) => pressKey
 
 module.exports = [
   { name: "time-empty", address: "/time" },
-  keyed("time-sum", "6:00 × 1.4 = 7:30 + 1:45 × 1.4 ="),
+  keyed("time-sum", "6:00 × 1.4 = 8:30 + 1:45 × 1.4 ="),
   keyed("time-long-sum", "88:00:00 + 90 × 2 − 1:45 ÷ 3 + 12:30"),
   keyed("time-below-zero", "1:00 − 2:00 ="),
   keyed("time-bad-minutes", "1:75:00"),

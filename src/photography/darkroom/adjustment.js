@@ -19,7 +19,7 @@ export function temperatureOf(typed, unit, isToday) {
   return { ...reading, text, unit, words, stale: !isToday && typed !== "" };
 }
 
-/** N adjust as it was `left`: its `base`, the profile's `steps` with their `seconds`, and the `step` in use. */
+/** N adjust's `base`, the temperature's factor (`warmth`), the `steps` with their `seconds`, and the `step` in use. */
 export function adjustmentOf(left, profile, temperature) {
   const base = baseOf(left.base, profile?.normalS);
   const warmth = temperature.value ? temperatureFactor(temperature.value, profile?.normalC ?? USUAL_C) : 1;
@@ -30,5 +30,5 @@ export function adjustmentOf(left, profile, temperature) {
   const steps = everyStep(profile?.steps ?? []).map(timed);
   // With no profile there is only N, which says something once a temperature or a step is given.
   const asked = profile || temperature.value || left.step;
-  return { base, steps, step: asked ? stepInUse(steps, left.step) : undefined };
+  return { base, warmth, steps, step: asked ? stepInUse(steps, left.step) : undefined };
 }

@@ -62,7 +62,7 @@ export function readLoad(text, sizeId) {
  */
 export function checkLoad(mix, developer, area) {
   const minimum = MINIMUMS.get(developer);
-  if (!mix || !minimum || !area) return null;
+  if (!mix || mix.partB || !minimum || !area) return null;
   const [{ ml: has, share }] = splitMix(mix);
   const rolls = area / ROLL_AREA;
   const wants = minimum.ml * rolls;

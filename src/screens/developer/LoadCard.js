@@ -19,7 +19,10 @@ const SIZE_OPTIONS = LOAD_SIZES.map(({ id, name, kind }) => ({
 function Verdict({ check: { developer, has, wants, leastTotalMl, slower } }) {
   const { fillTotal } = useMixEdits();
   const barely = leastTotalMl && mlText(has) === mlText(wants) ? "just under " : "";
-  const amounts = `This load gets ${barely}${mlText(has)} of ${developer} and wants ${mlText(wants)}.`;
+  const amounts = `This load gets ${barely}${mlText(has)} of ${developer} and wants ${mlText(wants)}.`.replace(
+    / ml/g,
+    "\u00a0ml",
+  );
   if (!leastTotalMl) {
     return (
       <Notice tone={slower ? "info" : "good"} title={slower ? "Enough, with 10% more time" : "Enough developer"}>
@@ -46,7 +49,7 @@ export default function LoadCard({ text, size, words, error, offers, check }) {
   return (
     <Disclosure
       title="Film load"
-      subtitle={check?.leastTotalMl ? `${words} · too much for this mix` : (words ?? "Optional")}
+      subtitle={check?.leastTotalMl ? `${words} · too much for this mix` : (words ?? "Optional · rolls or sheets")}
       startsOpen={text !== ""}
     >
       <Field

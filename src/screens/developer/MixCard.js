@@ -23,6 +23,7 @@ function PartField({ part, text, invalid, abreast }) {
       label={PARTS[part].label}
       placeholder={part === "partB" ? "–" : undefined}
       aria-invalid={invalid}
+      narrow={abreast}
       className={abreast && `min-w-[68px] ${shareOf(part, text)}`}
       value={text}
       onChangeText={(typed) => typePart(part, typed)}

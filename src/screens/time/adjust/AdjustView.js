@@ -29,8 +29,11 @@ export default function AdjustView({ left, stepError, choices, answerS }) {
   const { profiles, chosen: profile } = useDevProfiles();
   const [form, setForm] = useState(null);
   const temperature = useTemperature(left);
-  const { base, steps, step: stepInUse } = adjustmentOf(left, profile, temperature);
+  // A temperature that is already applied comes before the starting points. One being typed stays where it is.
+  const [temperatureFirst] = useState(temperature.text !== "");
+  const { base, warmth, steps, step: stepInUse } = adjustmentOf(left, profile, temperature);
   const step = stepError ? undefined : stepInUse;
+  const startingPoints = !profile && <StartingPoints profiles={profiles} onAdded={startProfile} />;
 
   const addProfile = () => setForm({ onSaved: startProfile });
   const addFactor = (n) =>
@@ -49,6 +52,7 @@ export default function AdjustView({ left, stepError, choices, answerS }) {
             step={step}
             stepError={stepError}
             temperature={temperature}
+            warmth={warmth}
             profileName={profile?.name}
           />
         }
@@ -72,8 +76,9 @@ export default function AdjustView({ left, stepError, choices, answerS }) {
             <Button icon="add" title="New profile" onPress={addProfile} />
           </Card>
         )}
-        {!profile && <StartingPoints profiles={profiles} onAdded={startProfile} />}
+        {!temperatureFirst && startingPoints}
         <TemperatureCard temperature={temperature} normalC={profile?.normalC} />
+        {temperatureFirst && startingPoints}
         <Button
           variant="tinted"
           icon="list"

@@ -15,9 +15,9 @@ function changeText(baseS, seconds) {
 }
 
 function captionOf(step, { words, error }) {
-  if (error) return "Check the temperature";
+  if (error) return "Check temperature";
   if (!step) return "Adjusted time";
-  return words ? `Estimate · ${stepText(step.n)} · ${words.replace(" ", "\u00a0")}` : `Time for ${stepText(step.n)}`;
+  return `${words ? "Estimate" : "Time"} for ${stepText(step.n)}`;
 }
 
 function faultOf(step, profileName) {
@@ -27,7 +27,7 @@ function faultOf(step, profileName) {
     : `${stepText(step.n)} needs a development profile.`;
 }
 
-export default function AdjustedResult({ baseS, step, stepError, temperature, profileName }) {
+export default function AdjustedResult({ baseS, step, stepError, temperature, warmth, profileName }) {
   const { factor, seconds } = step ?? {};
   const caption = captionOf(step, temperature);
   const error = stepError ?? faultOf(step, profileName);
@@ -43,7 +43,16 @@ export default function AdjustedResult({ baseS, step, stepError, temperature, pr
       />
       <View className="flex-row flex-wrap gap-x-3 min-[360px]:gap-x-6">
         <Figure dense={dense} testID="n-factor" value={factor && multiplierText(factor)} caption="Factor" />
-        <Figure dense={dense} testID="time-change" value={seconds && changeText(baseS, seconds)} caption="Change" />
+        {temperature.words ? (
+          <Figure
+            dense={dense}
+            testID="temperature-factor"
+            value={multiplierText(roundTo(warmth, 2))}
+            caption={temperature.words}
+          />
+        ) : (
+          <Figure dense={dense} testID="time-change" value={seconds && changeText(baseS, seconds)} caption="Change" />
+        )}
       </View>
       {error && (
         <ThemedText variant="caption" role="alert" className="w-full font-bold text-error">

@@ -104,8 +104,7 @@ export default function ProfileModal({ profile, focusN, onSaved, onClose }) {
       onClose={onClose}
     >
       <ThemedText variant="caption">
-        A factor multiplies the base time: 1.4 turns 10:00 into 14:00. Fill in only the steps that you use. A normal
-        time is optional, and saves typing the base.
+        A factor multiplies the base time: 1.4 turns 10:00 into 14:00. Fill in only what you use.
       </ThemedText>
     </FormModal>
   );
