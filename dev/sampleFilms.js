@@ -42,4 +42,12 @@ const manyFilms = (count) => ({
   ),
 });
 
-module.exports = { manyFilms, SAMPLE_FILMS };
+/** As many filters of the user's own. */
+const manyFilters = (count) =>
+  Array.from({ length: count }, (_, index) => ({
+    id: `filter${index}`,
+    name: `Gel ${index + 1}`,
+    factor: 2 + (index % 7),
+  }));
+
+module.exports = { manyFilms, manyFilters, SAMPLE_FILMS };

@@ -20,7 +20,11 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
     return { name, text, value, half, below, conflict, props: { offers, ...props }, fault: error ?? missing, error };
   });
   const values = Object.fromEntries(readings.map(({ name, value }) => [name, value]));
-  const entries = readings.map((entry) => ({ ...entry, fault: entry.fault ?? entry.conflict?.(values) }));
+  const entries = readings.map((entry) => ({
+    ...entry,
+    fault: entry.fault ?? entry.conflict?.(values),
+    below: typeof entry.below === "function" ? entry.below(values) : entry.below,
+  }));
 
   function type(name, text) {
     const next = { ...typed, [name]: text };
@@ -60,8 +64,8 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
  * read(text) gives { value } or { error }. `onSubmit` gets the values by name once all are valid, and the sheet then
  * closes. `children` go above the button (`submitTitle`) and `footer` below it.
  *
- * A field may have a control `below` it, and a `conflict(values)` that says how it disagrees with the others. `changed`
- * says that something other than a field has been edited, so that closing asks first.
+ * A field may have a control `below` it, or `below(values)`, and a `conflict(values)` that says how it disagrees with
+ * the others. `changed` says that something other than a field has been edited, so that closing asks first.
  *
  * `query(values)` may first ask about values that are valid but unlikely: it gives { title, message, answers }, where
  * each answer is a { title, values } to submit.

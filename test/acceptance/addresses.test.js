@@ -14,8 +14,21 @@ const GATE = {
 const PARAMETERS = {
   conversion: { ...GATE, mode: ["match", "compare"], like: ["1,2000", "24,,35", ...NUMBERS] },
   viewfinder: { ...GATE, set: ["pentax", "box"] },
-  bellows: { focal: NUMBERS, extension: NUMBERS, time: NUMBERS },
-  reciprocity: { profile: ["hp5", "foma"], time: NUMBERS, from: ["bellows"] },
+  bellows: {
+    focal: NUMBERS,
+    extension: NUMBERS,
+    added: NUMBERS,
+    magnification: ["1:2", "50"],
+    filter: NUMBERS,
+    time: NUMBERS,
+  },
+  reciprocity: {
+    profile: ["hp5", "foma"],
+    film: ["velvia-50", "e100"],
+    filter: NUMBERS,
+    time: NUMBERS,
+    from: ["bellows"],
+  },
   developer: { volume: NUMBERS, a: NUMBERS, b: NUMBERS, water: NUMBERS },
   time: { mode: ["adjust"], base: NUMBERS },
   negative: { film: ["colour", "bw"] },

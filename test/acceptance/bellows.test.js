@@ -1,15 +1,20 @@
 import { screen } from "@testing-library/react-native";
-import { control, field, openApp, pick, restartApp, result, tap, type } from "../support/driveApp";
+import { control, field, keyIn, openApp, pick, restartApp, result, tap, type } from "../support/driveApp";
 
 const LABELS = ["Focal length", "Bellows extension", "Metered time", "Filter"];
 const NO_ANSWER = [undefined, undefined, undefined];
 const KIT = {
-  lensSets: [{ id: "kit", name: "Field kit", formatId: "4x5", order: 0 }],
+  lensSets: [
+    { id: "kit", name: "Field kit", formatId: "4x5", ownCamera: { name: "Wista", maxDrawMm: 300 }, order: 0 },
+    { id: "roll", name: "Pentax", formatId: "6x7", cameraId: "pentax-67", order: 1 },
+  ],
   lenses: [
-    { focalMm: 150, label: "Sironar" },
+    { focalMm: 150, label: "Sironar", flangeMm: 142 },
     { focalMm: 360, label: "Nikkor-T", kind: "telephoto", flangeMm: 261 },
     { focalMm: 100, zoomMaxMm: 200 },
-  ].map((lens, order) => ({ ...lens, id: `lens${order}`, setId: "kit", order })),
+    { focalMm: 55, label: "Takumar", setId: "roll" },
+    { focalMm: 45, label: "Retrofocus", setId: "roll", pupilRatio: 2 },
+  ].map((lens, order) => ({ setId: "kit", ...lens, id: `lens${order}`, order })),
 };
 
 const answer = () => ["exposure-factor", "stops", "corrected-time"].map(result);
@@ -34,7 +39,7 @@ test("check 2: short bellows give the message, a line on telephotos, and no resu
   await openApp("/bellows");
   await enter("210", "180", "1");
   expect(screen.getByText("Extension shorter than focal length")).toBeOnTheScreen();
-  expect(screen.getByText(/For a true telephoto/)).toBeOnTheScreen();
+  expect(screen.getByText(/a true telephoto, choose Added/)).toBeOnTheScreen();
   expect(answer()).toEqual(NO_ANSWER);
   expect(control("Correct for reciprocity")).toBeDisabled();
 });
@@ -98,7 +103,7 @@ test("a filter counts the same as a factor or in stops", async () => {
   expect(answer()).toEqual(["×9", "+3 1/3", "36 s"]);
   await type("Filter", "2");
   await tap("stops");
-  expect(screen.getByText("4 s × 2.25 × 4 = 36 s")).toBeOnTheScreen();
+  expect(screen.getByText("4 s × 4 × 2.25 = 36 s")).toBeOnTheScreen();
   expect(screen.getByText("With filter")).toBeOnTheScreen();
 });
 
@@ -110,9 +115,11 @@ test("saved lenses fill the focal length, and a zoom offers both ends", async ()
   expect(result("exposure-factor")).toBe("×2.25");
 });
 
-test("a saved telephoto is measured to its board, until a focal length is typed", async () => {
+test("a saved telephoto starts on added, and its total is to its board, until a focal length is typed", async () => {
   const devices = await openApp("/bellows?extension=351", { stored: KIT });
   await pick(/^Choose a lens/, "nikkor", /^360 mm/);
+  expect(control("Added")).toBeChecked();
+  await tap("Total");
   await restartApp("/bellows", devices);
   // 90 mm past infinity: (450 / 360)².
   expect(result("exposure-factor")).toBe("×1.56");
@@ -147,4 +154,101 @@ test("lengths from Convert are millimetres whatever the switch says, and start a
   await tap("Work out the exposure");
   expect(typed()).toEqual(["150", "8.86", "", ""]);
   expect(result("exposure-factor")).toBe("×2.25");
+});
+
+test.each([
+  ["focal=50&added=50", "×4", "2 stops"],
+  ["focal=135&added=50", "×1.88", "0.91 stop"],
+  ["focal=110&added=127", "×4.64", "2.21 stops"],
+  ["magnification=0.5", "×2.25", "1.17 stops"],
+  ["magnification=1:2&filter=2", "×4.5", "2.17 stops"],
+  ["filter=ND%200.9", "×8", "3 stops"],
+])("/bellows?%s is %s", async (query, factor, stops) => {
+  await openApp(`/bellows?${query}`);
+  expect(result("exposure-factor")).toBe(factor);
+  expect(screen.getByText(stops)).toBeOnTheScreen();
+});
+
+test.each([
+  ["Focal length", "extension=300", { "15 cm": "×4", "f=100": "×9", "150/5.6": "×4" }],
+  ["Bellows extension", "focal=127", { "25,4 cm": "×4", '7 1/2"': "×2.25" }],
+  ["Added extension", "focal=127&added=1", { "63,5": "×2.25", "5 in": "×4", 0: "×1" }],
+  ["Magnification", "magnification=1", { "1:2": "×2.25", "2x": "×9", "100%": "×4", "0,5": "×2.25" }],
+  ["Filter", "time=1", { "ND 0.9": "×8", ND8: "×8", ND1000: "×1024", "+2": "×4", "1 stop": "×2", "2,5x": "×2.5" }],
+])("each spelling of %s can be keyed in", async (label, query, factors) => {
+  await openApp(`/bellows?${query}`);
+  for (const [text, factor] of Object.entries(factors)) {
+    await keyIn(label, text);
+    expect([text, result("exposure-factor")]).toEqual([text, factor]);
+  }
+});
+
+test("a filter works alone, filters stack, and 3.0 is asked about", async () => {
+  await openApp("/bellows?time=1");
+  expect(screen.getByText("Add bellows or a filter")).toBeOnTheScreen();
+  await tap("Yellow");
+  expect(answer()).toEqual(["×2", "+1", "2 s"]);
+  await keyIn("Filter", "3.0");
+  expect(answer()).toEqual(NO_ANSWER);
+  expect(control("Use ×3")).toBeOnTheScreen();
+  await tap("Use ND 3.0 (10 stops)");
+  expect(answer()).toEqual(["×2048", "+11", "34:08"]);
+});
+
+test("a roll-film camera's lens starts on added, and a view lens on the total", async () => {
+  await openApp("/bellows?extension=120", { stored: KIT });
+  expect(screen.getByText("Needs a focal length")).toBeOnTheScreen();
+  await pick(/^Choose a lens/, "takumar", /^55 mm/);
+  expect(answer()).toEqual(NO_ANSWER);
+  await type("Added extension", "45");
+  expect(result("exposure-factor")).toBe("×3.31");
+  await pick(/^Takumar/, "retrofocus", /^45 mm/);
+  // Life size through a pupil ratio of 2: (1 + 1/2)².
+  expect(result("exposure-factor")).toBe("×2.25");
+  await pick(/^Retrofocus/, "sironar", /^150 mm/);
+  expect(screen.getByText("Extension shorter than focal length")).toBeOnTheScreen();
+});
+
+test("an address takes nothing from a remembered lens, filter or switch", async () => {
+  const devices = await openApp("/bellows?magnification=1", { stored: KIT });
+  await pick(/^Choose a lens/, "retrofocus", /^45 mm/);
+  await tap("Red");
+  await tap("stops");
+  expect(result("exposure-factor")).toBe("×18");
+  await restartApp("/bellows?time=1&filter=3", devices);
+  expect(result("exposure-factor")).toBe("×3");
+  await restartApp("/bellows?magnification=1", devices);
+  expect(result("exposure-factor")).toBe("×4");
+});
+
+test("a subject's width is held against the film's, or against a width on the glass", async () => {
+  await openApp("/bellows", { stored: KIT });
+  await tap("Subject");
+  await keyIn("Subject width", "24 cm");
+  expect(result("exposure-factor")).toBe("×2.25");
+  await pick(/^Choose a lens/, "takumar", /^55 mm/);
+  expect(field("Width on the film")).toHaveDisplayValue("70");
+  await keyIn("Width on the film", "6 cm");
+  expect(result("exposure-factor")).toBe("×1.56");
+});
+
+test("a draw that the set's camera lacks is said, and still worked out", async () => {
+  await openApp("/bellows?magnification=1", { stored: KIT });
+  await pick(/^Choose a lens/, "sironar", /^150 mm/);
+  expect(screen.queryByText(/cannot draw/)).toBeNull();
+  await type("Magnification", "2:1");
+  expect(screen.getByText("Wista cannot draw that far")).toBeOnTheScreen();
+  expect(screen.getByText("This needs about 442 mm, and its bellows reach about 300 mm.")).toBeOnTheScreen();
+  expect(result("exposure-factor")).toBe("×9");
+});
+
+test("refused text and the measure come back as they were left", async () => {
+  const devices = await openApp("/bellows");
+  await enter("15o", "8 1/", "1:7", "ND");
+  await tap("Ratio");
+  await type("Magnification", "1:");
+  await restartApp("/bellows", devices);
+  expect(field("Magnification")).toHaveDisplayValue("1:");
+  await tap("Total");
+  expect(typed()).toEqual(["15o", "8 1/", "1:7", "ND"]);
 });

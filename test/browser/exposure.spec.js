@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { field, openApp, tap, type } from "../../dev/browser/drive";
+import { control, doubleTap, field, openApp, tap, type } from "../../dev/browser/drive";
 import { SAMPLE_FILMS } from "../../dev/sampleFilms";
 import { SIZES } from "../../dev/screenshots/staging";
 import { test } from "./guardedTest";
@@ -63,6 +63,7 @@ for (const address of [
   "/bellows?focal=90&extension=310&time=1/125",
   "/bellows?focal=47&extension=1900&time=47",
   "/reciprocity?profile=foma&time=2000",
+  "/reciprocity?film=velvia-50&time=8&filter=4",
 ]) {
   test(`${address} leaves room for a field above a small phone's keyboard`, async ({ page }) => {
     await page.setViewportSize(SIZES.small);
@@ -72,3 +73,33 @@ for (const address of [
     expect(answer.y + answer.height + GAP_UNDER_ANSWER + input.height).toBeLessThan(ROOM_ABOVE_KEYBOARD);
   });
 }
+
+for (const gapMs of [120, 250]) {
+  test(`a double tap of ${gapMs} ms on a film leaves the metered time and the filters`, async ({ page }) => {
+    await page.setViewportSize(SIZES.phone);
+    await openApp(page, "/reciprocity", SAMPLE_FILMS);
+    await tap(page, "15 min");
+    // Between them, these rows lie over the field and both rows of chips.
+    for (const film of ["Fomapan 100 Classic", "Acros II", "HP5 Plus (Bond)", "FP4 Plus"]) {
+      await tap(page, /^Film:/);
+      await doubleTap(page, new RegExp(`^${film.replace(/[()]/g, ".")}`), gapMs);
+      await expect(control(page, `Film: ${film}`)).toBeVisible();
+      await expect(field(page, "Metered time")).toHaveValue("15 min");
+      await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(0);
+    }
+  });
+}
+
+test("an exposure lapses on an open screen, and a reload keeps one that was handed over", async ({ page }) => {
+  await page.clock.install();
+  await openApp(page, "/reciprocity?film=hp5-plus&time=4", SAMPLE_FILMS);
+  await tap(page, "Orange");
+  await tap(page, /^Bellows or a filter/);
+  await type(page, "Focal length", "150");
+  await type(page, "Bellows extension", "225");
+  await page.reload();
+  await tap(page, "Correct for reciprocity");
+  await expect(correctedTime(page)).toHaveText("1:49");
+  await page.clock.fastForward("31:00");
+  await expect(correctedTime(page)).toHaveCount(0);
+});

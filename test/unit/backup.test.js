@@ -30,6 +30,7 @@ const ANY_DATA = fc.record({
   }),
   lenses: listOf({ setId: fc.uuid(), focalMm: between(1, 2000), label: name, order: fc.nat(), unknown: fc.boolean() }),
   filmProfiles: listOf({ name, exponent: between(1, 2), thresholdS: between(0, 36000), note: name }),
+  filters: listOf({ name, factor: between(1, 1e6) }),
   devProfiles: listOf({ name, n: fc.integer({ min: -2, max: 2 }), factor: between(0.3, 3) }),
   recipes: listOf({
     name,

@@ -24,6 +24,18 @@ module.exports = [
     act: (page) => pick(page, /^Choose a lens/, "150", /^150 mm/),
   },
   { name: "bellows-filter", address: CLOSE_UP, act: (page) => addFilter(page, "3 stops") },
+  { name: "bellows-density", address: "/bellows?time=1/15", act: (page) => addFilter(page, "3.0") },
+  { name: "bellows-added", address: "/bellows?focal=135&added=50&time=1/8" },
+  {
+    name: "bellows-subject-beyond-camera",
+    address: "/bellows?time=2",
+    stored: { ...SAMPLE_KIT, lensSets: [{ ...SAMPLE_KIT.lensSets[0], cameraId: "wista-45dx" }] },
+    async act(page) {
+      await pick(page, /^Choose a lens/, "150", /^150 mm/);
+      await tap(page, "Subject");
+      await type(page, "Subject width", "80");
+    },
+  },
   { name: "bellows-too-short", address: "/bellows?focal=210&extension=180&time=1" },
   {
     name: "bellows-shutter",
@@ -35,7 +47,7 @@ module.exports = [
   { name: "bellows-lenses", address: CLOSE_UP, stored: SAMPLE_KIT, act: (page) => tap(page, /^Choose a lens/) },
   {
     name: "bellows-telephoto-long-names",
-    address: "/bellows?extension=300&time=1/60",
+    address: "/bellows?added=40&time=1/60",
     stored: TELEPHOTO,
     act: (page) => pick(page, /^Choose a lens/, "360", /^360 mm/),
   },

@@ -1,7 +1,37 @@
 import { plainTyping } from "#utils/numerals";
 import { readQuantity } from "#utils/readQuantity";
 import { unitTable } from "#utils/units";
+import { MOST_FILTER_STOPS } from "./records";
 import { stopsText } from "./words";
+
+const coloured = (id, name, factor) => ({ id, name, title: `${name} filter`, factor });
+const neutral = (density, stops) => ({ id: `nd-${density}`, name: `ND ${density}`, factor: 2 ** stops });
+
+// Starting points for panchromatic film in daylight, model-recalled. An exposure keeps these ids, so they never change.
+export const FILTERS = [
+  coloured("yellow", "Yellow", 2),
+  coloured("orange", "Orange", 4),
+  coloured("red", "Red", 8),
+  coloured("green", "Green", 4),
+  { id: "polariser", name: "Polariser", factor: 2.5 },
+  neutral("0.3", 1),
+  neutral("0.6", 2),
+  neutral("0.9", 3),
+  neutral("1.8", 6),
+  neutral("3.0", 10),
+];
+
+/** The filters with these ids. One that has gone has no factor, so that no time is given without it. */
+export const filtersOf = (ids, ownFilters) =>
+  ids.map((id) => [...ownFilters, ...FILTERS].find((filter) => filter.id === id) ?? { id, name: "Missing filter" });
+
+const AT_HAND = 3;
+
+/** The few that get a chip: the user's own first, and then whichever others are on the lens. */
+export function filtersAtHand(ids, ownFilters) {
+  const first = [...ownFilters, ...FILTERS].slice(0, AT_HAND).map(({ id }) => id);
+  return filtersOf([...new Set([...first, ...ids])], ownFilters);
+}
 
 // Makers round log 2, so that ND 0.9 is three stops and ND 3.0 is ten.
 const DENSITY_PER_STOP = 0.3;
@@ -20,7 +50,7 @@ const RULES = {
   stops: {
     name: "A filter",
     min: 0,
-    max: 20,
+    max: MOST_FILTER_STOPS,
     range: "0 and 20 stops",
     units: unitTable([1, "stop stops ev"]),
     example,
@@ -62,7 +92,7 @@ function readNeutral(mark) {
   if (stops && Math.abs(Math.log2(value) - stops) < 0.04) return { value: 2 ** stops };
   // Some makers count stops instead: ND10, or ND110.
   const counted = value > 100 ? value - 100 : value;
-  if (counted > RULES.stops.max) return reading;
+  if (counted > MOST_FILTER_STOPS) return reading;
   const density = counted <= 3 ? counted : counted / 10;
   return {
     error: `Makers mean different things by ND${value}. Which is it?`,

@@ -23,9 +23,16 @@ export const MOVED = {
   }),
 };
 
+// The figures that format 1 was released with, where they have been corrected since.
+const AS_RELEASED = {
+  "pancro-400": (film) => ({ ...film, thresholdS: 0.5 }),
+  "chs-100-ii": (film) => ({ ...film, table: film.table.slice(0, 4) }),
+};
+const releasedFigures = (film) => filmFigures(AS_RELEASED[film.id]?.(film) ?? film);
+
 // A saved film is a published one only if its name and all its figures agree.
 function copiedFields(saved) {
-  const agrees = (film) => film.name === saved.name && sameData(filmFigures(film), filmFigures(saved));
+  const agrees = (film) => film.name === saved.name && sameData(releasedFigures(film), filmFigures(saved));
   const film = !saved.catalogueId && FILMS.find(agrees);
   return film && { catalogueId: film.id };
 }
@@ -34,7 +41,8 @@ function bellowsLeft({ lastBellows, lastShot }) {
   const { lensId, focalMm, focalUnit = "mm", extensionUnit = "mm", filterUnit = "factor" } = lastBellows ?? {};
   const { at: editedAt = 0, extensionMm, time = "", filter = "" } = lastShot ?? {};
   const focal = { unit: focalUnit, mm: focalMm };
-  return { lensId, focal, extension: { unit: extensionUnit, mm: extensionMm }, time, filter, filterUnit, editedAt };
+  const extension = { unit: extensionUnit, mm: extensionMm };
+  return { lensId, focal, measure: extensionMm && "extension", extension, time, filter, filterUnit, editedAt };
 }
 
 export const migration = (old) =>

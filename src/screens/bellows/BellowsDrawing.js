@@ -1,7 +1,6 @@
 import { Circle, G, Path, Rect, Text } from "react-native-svg";
 import Drawing from "#components/Drawing";
 import { usePalette } from "#hooks/usePalette";
-import { mmText } from "#photography/gear/words";
 import { trimmedText } from "#utils/numbers";
 import { AXIS_Y, FILM_X, pleatsBetween, RAIL_Y, railFor } from "./cameraOutline";
 
@@ -60,20 +59,22 @@ function StopScale({ marks }) {
   );
 }
 
-function legendOf(extensionMm, ratio) {
-  const size = trimmedText(ratio - 1, 2);
-  return `${mmText(extensionMm)} · ${{ 0: "infinity", 1: "life size" }[size] ?? `${size}× life size`}`;
+function legendOf(length, magnification) {
+  const size = trimmedText(magnification, 2);
+  return [length, { 0: "infinity", 1: "life size" }[size] ?? `${size}× life size`].filter(Boolean).join(" · ");
 }
 
-/** The camera racked out to `ratio` focal lengths. It is grey until it focuses, and so has a `factor`. */
-export default function BellowsDrawing({ ratio = RESTING_RATIO, factor, extensionMm }) {
+/** The camera racked out to a `magnification`, and grey without one. `length` is the extension in words. */
+export default function BellowsDrawing({ magnification, length, pupilRatio }) {
   const palette = usePalette();
-  const [leather, metal, glass] = ["amber", "ink", "accent"].map((tone) => palette[factor ? tone : "rim"]);
-  const legend = factor && legendOf(extensionMm, ratio);
+  const focused = magnification !== undefined;
+  const ratio = focused ? 1 + magnification : RESTING_RATIO;
+  const [leather, metal, glass] = ["amber", "ink", "accent"].map((tone) => palette[focused ? tone : "rim"]);
+  const legend = focused && legendOf(length, magnification);
   return (
     <Drawing label={legend ? `Bellows drawn out to ${legend}` : "A view camera, not yet focused"} height={HEIGHT}>
       {(width) => {
-        const { lensX, infinityX, marks } = railFor(width, ratio);
+        const { lensX, infinityX, marks } = railFor(width, ratio, pupilRatio ?? 1);
         const { outline, shade } = pleatsBetween(FILM_X + 5, lensX - 5);
         return (
           <>

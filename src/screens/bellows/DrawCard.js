@@ -1,29 +1,66 @@
+import { useDeferredValue } from "react";
 import Card from "#components/Card";
 import LengthField from "#components/LengthField";
-import ThemedText from "#components/ThemedText";
-import { measuringHint, tooShortText } from "#photography/optics/closeFocus";
+import Notice from "#components/Notice";
+import Segments from "#components/Segments";
+import { drawBeyondCamera } from "#photography/exposure/bellows";
+import { lengthInput, readFocal } from "#photography/gear/lengths";
 import BellowsDrawing from "./BellowsDrawing";
+import { AddedField, ExtensionField, MagnificationField, SubjectFields } from "./MeasureFields";
 import SavedLensRow from "./SavedLensRow";
 
-export default function DrawCard({ exposure: { lens, focal, chooseLens, extension, draw } }) {
-  const tooShort = Boolean(draw) && !draw.factor;
+const MEASURES = [
+  { value: "extension", title: "Total" },
+  { value: "added", title: "Added" },
+  { value: "magnification", title: "Ratio" },
+  { value: "subject", title: "Subject" },
+];
+const FIELDS = {
+  extension: ExtensionField,
+  added: AddedField,
+  magnification: MagnificationField,
+  subject: SubjectFields,
+};
+
+function FocalField({ entry, onEdit }) {
+  // A focal length that is typed is no longer the saved lens. A change of unit still is.
+  const input = lengthInput(readFocal, entry, (focal) => onEdit(focal.mm ? { focal } : { focal, lensId: null }));
+  return <LengthField label="Focal length" input={input} />;
+}
+
+function ReachNotice({ lens, magnification }) {
+  const beyond = drawBeyondCamera(lens, magnification);
+  if (!beyond) return null;
+  const { camera, maxDrawMm, neededMm, atLeast } = beyond;
+  return (
+    <Notice tone="warning" title={`${camera} cannot draw that far`}>
+      {`This needs ${atLeast ? "over" : "about"} ${Math.round(neededMm)} mm, and its bellows reach about ${Math.round(maxDrawMm)} mm.`}
+    </Notice>
+  );
+}
+
+export default function DrawCard({ exposure, worked: { measure, bellows }, savedLens, gate, onEdit }) {
+  const { magnification, length, error } = bellows ?? {};
+  const MeasureField = FIELDS[measure];
+  const drawing = useDeferredValue(
+    <BellowsDrawing magnification={magnification} length={length} pupilRatio={savedLens?.pupilRatio} />,
+  );
   return (
     <Card className="py-3">
-      <SavedLensRow lens={lens?.id ? lens : null} onPick={chooseLens} />
-      <LengthField label="Focal length" input={focal} />
-      <LengthField
-        label="Bellows extension"
-        input={extension}
-        error={tooShort ? tooShortText(lens) : extension.error}
-        hint={measuringHint(lens)}
+      <SavedLensRow lens={savedLens} onEdit={onEdit} />
+      <FocalField entry={exposure.focal} onEdit={onEdit} />
+      <Segments label="Measure by" options={MEASURES} value={measure} onChange={(next) => onEdit({ measure: next })} />
+      <MeasureField
+        entry={exposure[measure]}
+        image={exposure.image}
+        lens={savedLens}
+        gate={gate}
+        error={error}
+        atInfinity={magnification === 0}
+        onEdit={(fields) => onEdit({ ...fields, measure })}
       />
-      {tooShort && (
-        <ThemedText variant="caption" className="-mt-2">
-          {lens.flangeMm ? "If yours needs less, retype its focal length. Then" : "For a true telephoto,"} enter its
-          focal length plus how far you racked out from infinity.
-        </ThemedText>
-      )}
-      <BellowsDrawing {...draw} extensionMm={extension.value} />
+      {savedLens && magnification !== undefined && <ReachNotice lens={savedLens} magnification={magnification} />}
+      {drawing}
     </Card>
   );
 }

@@ -1,19 +1,42 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import Button from "#components/Button";
 import Card from "#components/Card";
-import MeteredTimeField from "#components/MeteredTimeField";
+import FilterChips from "#components/exposure/FilterChips";
+import MeteredTimeField from "#components/exposure/MeteredTimeField";
+import Field from "#components/Field";
 import ThemedText from "#components/ThemedText";
+import UnitSegments from "#components/UnitSegments";
 import { nearestShutterMark } from "#photography/exposure/bellows";
-import { factorText, thirdsText } from "#photography/exposure/words";
-import { plainNumberText } from "#utils/numbers";
+import { readFilter } from "#photography/exposure/filters";
+import { factorText, stopsText, thirdsText } from "#photography/exposure/words";
 import { spelledTime } from "#utils/timeText";
-import FilterField from "./FilterField";
 
-function workingOf({ time, draw, filter, correctedS }) {
-  const factors = [draw.factor, filter.value].filter(Boolean).map(factorText);
-  return `${[spelledTime(time.value), ...factors].join(" × ")} = ${spelledTime(correctedS)}`;
+function FilterField({ text, unit, onEdit }) {
+  const { value, error, offers } = readFilter(text, unit);
+  return (
+    <Field
+      label="Filter"
+      // Stops come in thirds.
+      keypad={unit === "stops" ? "symbols" : "decimal"}
+      value={text}
+      error={error}
+      offers={offers}
+      hint={value && `That is ×${factorText(value)}, or ${stopsText(Math.log2(value))}.`}
+      onChangeText={(filter) => onEdit({ filter })}
+      beside={
+        <UnitSegments
+          label="Filter given as"
+          units={["factor", "stops"]}
+          value={unit}
+          onChange={(filterUnit) => onEdit({ filterUnit })}
+        />
+      }
+    />
+  );
 }
+
+const workingOf = ({ meteredS, steps, correctedS }) =>
+  `${[spelledTime(meteredS), ...steps.map(({ factor }) => factorText(factor))].join(" × ")} = ${spelledTime(correctedS)}`;
 
 function shutterAdvice(seconds) {
   const { mark, stops } = nearestShutterMark(seconds);
@@ -22,41 +45,38 @@ function shutterAdvice(seconds) {
   return `Nearest speed: ${mark > 1 ? `1/${mark}` : "1 s"}${aperture}`;
 }
 
-function Working({ exposure }) {
+function Working({ worked }) {
   return (
     <View accessible className="rounded-field bg-amber-tint px-3 py-2">
       <ThemedText tabular variant="label" className="text-center font-bold text-amber">
-        {workingOf(exposure)}
+        {workingOf(worked)}
       </ThemedText>
-      {exposure.correctedS < 1 && (
+      {worked.correctedS < 1 && (
         <ThemedText variant="caption" className="text-center">
-          {shutterAdvice(exposure.correctedS)}
+          {shutterAdvice(worked.correctedS)}
         </ThemedText>
       )}
     </View>
   );
 }
 
-export default function MeteringCard({ exposure }) {
-  const navigation = useNavigation();
+export default function MeteringCard({ exposure, worked, onEdit, onHandOver }) {
+  const carries = Boolean(worked.correctedS) && !worked.beyondFilm;
   return (
     <Card>
-      <MeteredTimeField input={exposure.time} />
-      <FilterField input={exposure.filter} />
-      {exposure.carriedS ? <Working exposure={exposure} /> : null}
+      <MeteredTimeField text={exposure.time} onEdit={onEdit} />
+      <FilterField text={exposure.filter} unit={exposure.filterUnit} onEdit={onEdit} />
+      <FilterChips filterIds={exposure.filterIds} onEdit={onEdit} />
+      {carries && <Working worked={worked} />}
       <Button
         variant="tinted"
         icon="arrow-forward"
         title="Correct for reciprocity"
-        disabled={!exposure.carriedS}
-        onPress={() =>
-          navigation.navigate("Reciprocity", { time: plainNumberText(exposure.carriedS), from: "bellows" })
-        }
+        disabled={!carries}
+        onPress={onHandOver}
       />
       <ThemedText variant="caption" className="-mt-1 text-center">
-        {exposure.correctedS && !exposure.carriedS
-          ? "Reciprocity takes times of up to 10 hours."
-          : "It comes last, after bellows and filter."}
+        {worked.beyondFilm ? "Reciprocity takes times of up to 10 hours." : "It comes last, after bellows and filter."}
       </ThemedText>
     </Card>
   );

@@ -3,34 +3,50 @@ import { useState } from "react";
 import ListRow from "#components/ListRow";
 import PickerModal from "#components/PickerModal";
 import { useLensSets } from "#hooks/useLensSets";
-import { mmText, spanText } from "#photography/gear/words";
+import { useSaved } from "#hooks/useSaved";
+import { withLens } from "#photography/exposure/changes";
+import { focalText, mmText } from "#photography/gear/words";
 import { focalsOf } from "#photography/optics/lensFocals";
 
-const optionId = (lensId, focalMm) => `${lensId}@${focalMm}`;
+const optionId = ({ id, focalMm }) => `${id}@${focalMm}`;
 
 // A zoom is offered at each of its ends.
 const optionsOf = (set) =>
   set.lenses.flatMap((lens) =>
-    focalsOf(lens).map(({ focalMm }) => ({
-      id: optionId(lens.id, focalMm),
-      title: mmText(focalMm),
-      subtitle: [lens.zoomMaxMm && `${spanText(lens)} mm`, lens.label].filter(Boolean).join(" "),
-      keywords: [mmText(focalMm), lens.label, set.name].join(" "),
-      section: set.name,
-      lensId: lens.id,
-      focalMm,
-    })),
+    focalsOf(lens).map(({ focalMm }) => {
+      const title = focalText({ focalMm, unit: lens.unit });
+      return {
+        id: optionId({ id: lens.id, focalMm }),
+        title,
+        subtitle: [lens.zoomMaxMm && focalText(lens), lens.label].filter(Boolean).join(" "),
+        keywords: [mmText(focalMm), lens.unit === "in" ? title : "", lens.label, set.name].join(" "),
+        section: set.name,
+        lens: { ...lens, focalMm, gate: set.gate },
+      };
+    }),
   );
 
-/** Fills the focal length from the user's lens sets. `lens` is the one in use, if any. */
-export default function SavedLensRow({ lens, onPick }) {
-  const navigation = useNavigation();
+function SavedLensPicker({ lens, onEdit, onClose }) {
   const sets = useLensSets();
-  const options = sets.flatMap(optionsOf);
-  const [picking, setPicking] = useState(false);
-  const chosen = lens && options.find(({ id }) => id === optionId(lens.id, lens.focalMm));
+  return (
+    <PickerModal
+      title="Your lenses"
+      placeholder="Focal length, name or set"
+      options={sets.flatMap(optionsOf)}
+      chosenId={lens && optionId(lens)}
+      onPick={(option) => onEdit((exposure) => withLens(exposure, option.lens, lens))}
+      onClose={onClose}
+    />
+  );
+}
 
-  if (!options.length) {
+/** Fills the focal length from the user's lens sets. `lens` is the one in use, if any. */
+export default function SavedLensRow({ lens, onEdit }) {
+  const navigation = useNavigation();
+  const hasLenses = useSaved((state) => state.lenses.length > 0);
+  const [picking, setPicking] = useState(false);
+
+  if (!hasLenses) {
     return (
       <ListRow
         title="Add your lenses"
@@ -42,20 +58,11 @@ export default function SavedLensRow({ lens, onPick }) {
   return (
     <>
       <ListRow
-        title={chosen ? chosen.subtitle || chosen.title : "Choose a lens"}
-        subtitle={chosen ? `From ${chosen.section}` : "From your lens sets"}
+        title={lens ? lens.label || focalText(lens) : "Choose a lens"}
+        subtitle={lens ? `From ${lens.setName}` : "From your lens sets"}
         onPress={() => setPicking(true)}
       />
-      {picking && (
-        <PickerModal
-          title="Your lenses"
-          placeholder="Focal length, name or set"
-          options={options}
-          chosenId={chosen?.id}
-          onPick={onPick}
-          onClose={() => setPicking(false)}
-        />
-      )}
+      {picking && <SavedLensPicker lens={lens} onEdit={onEdit} onClose={() => setPicking(false)} />}
     </>
   );
 }

@@ -34,9 +34,9 @@ export function pleatsBetween(rearX, frontX) {
 }
 
 /** Where the lens stands at `ratio` focal lengths, and a scale on the rail in thirds of a stop, where it has room. */
-export function railFor(width, ratio) {
+export function railFor(width, ratio, pupilRatio = 1) {
   const focalWidth = (width - FILM_X - LENS_ROOM) / Math.max(SHORTEST_RAIL, ratio);
-  const xAt = (thirds) => FILM_X + focalWidth * 2 ** (thirds / 6);
+  const xAt = (thirds) => FILM_X + focalWidth * (1 + pupilRatio * (2 ** (thirds / 6) - 1));
   const marks = [];
   for (let thirds = 0; xAt(thirds) < width - LABEL_WIDTH / 2 && focalWidth > 0; thirds++) {
     if (xAt(thirds + 3) - xAt(thirds) >= LABEL_WIDTH) marks.push({ x: xAt(thirds), stops: thirds / 3 });

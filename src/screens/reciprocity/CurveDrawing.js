@@ -72,11 +72,7 @@ function MarkedCurve({ film, step, exposure, width }) {
     <>
       <Curve plot={plot} width={width} />
       {exposure && (
-        <Mark
-          x={plot.x(exposure.meteredS)}
-          y={plot.y(exposure.exactS)}
-          text={spelledTime(exposure.coarse ? exposure.exactS : exposure.correctedS)}
-        />
+        <Mark x={plot.x(exposure.meteredS)} y={plot.y(exposure.exactS)} text={spelledTime(exposure.correctedS)} />
       )}
     </>
   );

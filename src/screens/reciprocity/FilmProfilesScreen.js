@@ -1,4 +1,5 @@
 import { useState } from "react";
+import ActionBar from "#components/ActionBar";
 import Button from "#components/Button";
 import GlyphIcon from "#components/GlyphIcon";
 import IconWell from "#components/IconWell";
@@ -6,8 +7,9 @@ import ListPage from "#components/ListPage";
 import ListRow from "#components/ListRow";
 import ScreenFrame from "#components/ScreenFrame";
 import { useApply, useSaved } from "#hooks/useSaved";
-import { chooseFilmProfile, chosenFilmProfile } from "#photography/exposure/changes";
-import { filmSummary } from "#photography/exposure/reciprocity";
+import { savedFilm } from "#photography/exposure/films";
+import { filmSummary } from "#photography/exposure/words";
+import { leave, leftIn } from "#utils/changes";
 import FilmPickerModal from "./FilmPickerModal";
 import FilmProfileModal from "./FilmProfileModal";
 import FirstFilmPage from "./FirstFilmPage";
@@ -15,13 +17,14 @@ import FirstFilmPage from "./FirstFilmPage";
 export default function FilmProfilesScreen() {
   const apply = useApply();
   const profiles = useSaved((state) => state.filmProfiles);
-  const inUse = useSaved(chosenFilmProfile);
+  const idInUse = useSaved((state) => leftIn(state, "reciprocity").filmId);
+  const inUse = profiles.find(({ id }) => id === idInUse);
   const [browsing, setBrowsing] = useState(false);
   const [form, setForm] = useState(null);
 
   // Adding to the list must not change the film that an exposure is being worked out for.
   function chooseIfNone(id) {
-    if (!inUse) apply(chooseFilmProfile(id));
+    if (!inUse) apply(leave("reciprocity", ({ publishedId }) => (publishedId ? {} : { filmId: id })));
   }
 
   function renderRow(profile) {
@@ -29,7 +32,7 @@ export default function FilmProfilesScreen() {
     return (
       <ListRow
         title={profile.name}
-        subtitle={[`${profile === inUse ? "In use · " : ""}${filmSummary(profile)}`, profile.note]
+        subtitle={[`${profile === inUse ? "In use · " : ""}${filmSummary(savedFilm(profile))}`, profile.note]
           .filter(Boolean)
           .join("\n")}
         leading={
@@ -41,17 +44,17 @@ export default function FilmProfilesScreen() {
       />
     );
   }
-  const addButtons = (
-    <>
-      <Button icon="add" title="Add a published film" onPress={() => setBrowsing(true)} />
-      <Button variant="tinted" icon="create-outline" title="Enter my own" onPress={() => setForm({})} />
-    </>
-  );
 
   return (
     <ScreenFrame title="Film Profiles">
       {profiles.length ? (
-        <ListPage items={profiles} renderRow={renderRow} footer={addButtons} />
+        <>
+          <ListPage items={profiles} renderRow={renderRow} />
+          <ActionBar>
+            <Button title="Add a published film" className="grow px-3" onPress={() => setBrowsing(true)} />
+            <Button variant="tinted" title="Enter my own" className="grow px-3" onPress={() => setForm({})} />
+          </ActionBar>
+        </>
       ) : (
         <FirstFilmPage onAdded={chooseIfNone} />
       )}

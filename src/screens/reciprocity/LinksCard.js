@@ -12,38 +12,25 @@ function ToolWell({ icon, tone }) {
   );
 }
 
-function ToolLink({ route, time, icon, tone, ...row }) {
+/** There is no `onBellows` where they are counted already. */
+export default function LinksCard({ onBellows }) {
   const navigation = useNavigation();
   return (
-    <ListRow
-      {...row}
-      leading={<ToolWell icon={icon} tone={tone} />}
-      onPress={() => navigation.navigate(route, time && { time })}
-    />
-  );
-}
-
-/** A time that has its `bellowsCounted` is not offered to Bellows, which would count them twice. */
-export default function LinksCard({ time, bellowsCounted }) {
-  return (
     <Card>
-      <ToolLink
-        route="FilmProfiles"
-        icon="reciprocity"
-        tone="red"
-        title="Film Profiles"
-        subtitle="Add, edit or delete films"
-      />
-      {!bellowsCounted && (
-        <ToolLink
-          route="Bellows"
-          time={time}
-          icon="bellows"
-          tone="amber"
+      {onBellows && (
+        <ListRow
           title="Bellows or a filter?"
-          subtitle="Add them to this time first"
+          subtitle="Take this exposure to Bellows"
+          leading={<ToolWell icon="bellows" tone="amber" />}
+          onPress={onBellows}
         />
       )}
+      <ListRow
+        title="Film Profiles"
+        subtitle="Add, edit or delete films"
+        leading={<ToolWell icon="reciprocity" tone="red" />}
+        onPress={() => navigation.navigate("FilmProfiles")}
+      />
     </Card>
   );
 }

@@ -1,55 +1,95 @@
-import Card from "#components/Card";
-import MeteredTimeField from "#components/MeteredTimeField";
+import { useDeferredValue, useState } from "react";
+import Button from "#components/Button";
+import ExposureActions from "#components/exposure/ExposureActions";
+import LapseCard from "#components/exposure/LapseCard";
 import Notice from "#components/Notice";
 import ScreenFrame from "#components/ScreenFrame";
 import ScrollPage from "#components/ScrollPage";
-import { useResumed } from "#hooks/useResumed";
+import { useExposure, useExposureGear } from "#hooks/useExposure";
 import { useSaved } from "#hooks/useSaved";
-import { readMeteredTime } from "#photography/exposure/inputs";
-import { reciprocityExposure } from "#photography/exposure/reciprocity";
-import { paramText } from "#utils/addressParams";
-import { isPastTheClock } from "#utils/timeText";
-import BellowsTimeButton from "./BellowsTimeButton";
+import { isBlank, newExposure } from "#photography/exposure/changes";
+import { workOut } from "#photography/exposure/exposure";
+import { choiceInAddress, chosenFilm, profileChoice, publishedChoice } from "#photography/exposure/filmChoice";
+import AdviceCard from "./AdviceCard";
 import CurveCard from "./CurveCard";
-import FilmRow from "./FilmRow";
 import FirstFilmPage from "./FirstFilmPage";
 import LinksCard from "./LinksCard";
-import RangeNotice from "./RangeNotice";
+import MeterCard from "./MeterCard";
 import ReciprocityResult from "./ReciprocityResult";
-import TimeChips from "./TimeChips";
-import { useFilmChoice } from "./useFilmChoice";
+import WorkingCard from "./WorkingCard";
+
+// With no profiles the tool asks for one, whatever film an earlier address named.
+const openingChoice = (params, profiles) =>
+  choiceInAddress(params, profiles) ?? (!profiles.length && { publishedId: null });
+
+function useChosenFilm(filmId, publishedId, isLost) {
+  const profiles = useSaved((state) => state.filmProfiles);
+  return (!isLost && chosenFilm(filmId, publishedId, profiles)) || null;
+}
+
+function NewButton({ disabled, onEdit }) {
+  return (
+    <Button
+      variant="tinted"
+      title="New"
+      accessibilityHint="Clears the time, the filters and the bellows"
+      className="min-h-11 rounded-full border-0 bg-card"
+      disabled={disabled}
+      onPress={() => onEdit((exposure) => newExposure("reciprocity", exposure))}
+    />
+  );
+}
+
+/** Lets the answer be drawn first. */
+const Later = ({ children }) => useDeferredValue(children);
 
 export default function ReciprocityScreen({ route: { params } }) {
-  const hasProfiles = useSaved((state) => state.filmProfiles.length > 0);
-  const { film, unknown, choose } = useFilmChoice(paramText(params?.profile));
-  const [left, edit] = useResumed(
-    "reciprocity",
-    () => params?.time != null && { time: paramText(params.time), carried: params.from === "bellows" },
+  const profiles = useSaved((state) => state.filmProfiles);
+  const { exposure, edit, handOver, revive } = useExposure("reciprocity", params, () =>
+    openingChoice(params, profiles),
   );
-  const time = { ...readMeteredTime(left.time), text: left.time, type: (text) => edit({ time: text, carried: false }) };
-  const { carried } = left;
-  const exposure = film && time.value ? reciprocityExposure(film, time.value) : null;
+  const gear = useExposureGear(exposure.lensId, exposure.focal.mm);
+  // A link to an unknown film never falls back on another.
+  const [filmIsLost, setFilmIsLost] = useState(() => choiceInAddress(params, profiles) === null);
+  const film = useChosenFilm(exposure.filmId, exposure.publishedId, filmIsLost);
+  const worked = workOut(exposure, { ...gear, film });
 
+  function choose(choice) {
+    setFilmIsLost(false);
+    edit(choice);
+  }
+  const chooseProfile = (id) => choose(profileChoice(id));
+  const lostNotice = filmIsLost && (
+    <Notice tone="error">The link names a film that is not on this device. Choose one.</Notice>
+  );
+
+  if (!profiles.length && !film) {
+    return (
+      <ScreenFrame title="Reciprocity">
+        <FirstFilmPage notice={lostNotice} waitingS={worked.lightS} onAdded={chooseProfile} />
+      </ScreenFrame>
+    );
+  }
   return (
-    <ScreenFrame title="Reciprocity">
-      {hasProfiles ? (
-        <ScrollPage answer={<ReciprocityResult exposure={exposure} />}>
-          <Card className="pt-3">
-            <FilmRow film={film} onChoose={choose} />
-            {unknown && <Notice tone="error">The link names a film that is not on this device. Choose one.</Notice>}
-            <MeteredTimeField input={time} remark={carried && "with bellows and any filter"} />
-            <TimeChips seconds={time.value} onPick={time.type} />
-            {!carried && <BellowsTimeButton time={time} onTake={(text) => edit({ time: text, carried: true })} />}
-            {exposure && <RangeNotice film={film} exposure={exposure} />}
-          </Card>
+    <ScreenFrame title="Reciprocity" action={<NewButton disabled={isBlank(exposure)} onEdit={edit} />}>
+      <ScrollPage answer={<ReciprocityResult worked={worked} />}>
+        {lostNotice}
+        {revive && <LapseCard onRevive={revive} />}
+        <MeterCard exposure={exposure} onEdit={edit} />
+        <WorkingCard worked={worked} onEdit={edit} onBellows={handOver} onChoose={chooseProfile} />
+        <Later>
           {film && (
-            <CurveCard film={film} exposure={exposure && !isPastTheClock(exposure.correctedS) ? exposure : null} />
+            <AdviceCard
+              film={film}
+              reciprocity={worked.reciprocity}
+              onRival={(id) => choose(publishedChoice(id, profiles))}
+            />
           )}
-          <LinksCard time={time.value && time.text} bellowsCounted={carried} />
-        </ScrollPage>
-      ) : (
-        <FirstFilmPage waitingS={time.value} onAdded={choose} />
-      )}
+          {film && !film.silent && <CurveCard film={film} reciprocity={worked.reciprocity} />}
+        </Later>
+        <LinksCard onBellows={exposure.carried || worked.bellows ? undefined : handOver} />
+      </ScrollPage>
+      <ExposureActions worked={worked} />
     </ScreenFrame>
   );
 }

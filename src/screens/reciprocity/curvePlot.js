@@ -1,4 +1,4 @@
-import { neededTime, onsetOf, tableEndOf } from "#photography/exposure/reciprocity";
+import { figuresEndOf, neededTime, onsetOf } from "#photography/exposure/reciprocity";
 
 export const PLOT = { height: 200, left: 50, right: 22, top: 12, bottom: 176 };
 
@@ -49,7 +49,7 @@ export function plotOf(film, step, width) {
         (seconds, index) => `${index ? "L" : "M"}${x(seconds).toFixed(1)} ${y(neededTime(film, seconds)).toFixed(1)}`,
       )
       .join("");
-  const endS = tableEndOf(film);
+  const endS = figuresEndOf(film);
 
   return {
     x,

@@ -1,5 +1,5 @@
 import { useApply } from "#hooks/useSaved";
-import { addFilmProfile } from "#photography/exposure/changes";
+import { addFilmProfile } from "#photography/exposure/filmChoice";
 import { newId } from "#utils/changes";
 
 /** Returns add(film), which saves a profile and gives its id to `onAdded`. */

@@ -1,12 +1,12 @@
 import { fractionText } from "#photography/exposure/words";
 import { clockText, exposureText, isPastTheClock, LONGEST_TIME_S, spelledTime } from "#utils/timeText";
-import Figure from "./Figure";
-import ResultCard from "./ResultCard";
+import Figure from "#components/Figure";
+import ResultCard from "#components/ResultCard";
 
 const TOO_LONG = `Longer than ${clockText(LONGEST_TIME_S)}`;
 
 function headlineOf(seconds, note) {
-  if (!seconds) return { caption: "Corrected time" };
+  if (!seconds) return { caption: note ?? "Corrected time" };
   if (isPastTheClock(seconds)) return { caption: TOO_LONG, sentence: TOO_LONG };
   const [value, unit] = exposureText(seconds).split(" ");
   const restated = unit ? fractionText(seconds) : spelledTime(seconds);
