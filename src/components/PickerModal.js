@@ -12,7 +12,7 @@ import ThemedText from "./ThemedText";
 const NONE = [];
 
 function PickerRow({ option, heading, chosen, tickable, onPick }) {
-  const { title, subtitle, value, detail } = option;
+  const { title, subtitle, badges, value, detail } = option;
   return (
     <>
       {heading ? (
@@ -21,7 +21,7 @@ function PickerRow({ option, heading, chosen, tickable, onPick }) {
         </ThemedText>
       ) : null}
       <ListRow
-        {...{ title, subtitle, value, detail }}
+        {...{ title, subtitle, badges, value, detail }}
         leading={option.gate && <GateIcon gate={option.gate} />}
         icon={chosen ? "checkmark-circle" : tickable ? "ellipse-outline" : null}
         {...(tickable ? { role: "checkbox", "aria-checked": chosen } : { accessibilityState: { selected: chosen } })}
@@ -112,9 +112,9 @@ function OptionList({
 
 /**
  * A searchable sheet, open while mounted, that closes on a choice. An option is { id, title }, with any of subtitle,
- * value, detail, section, keywords (searched in place of its title and subtitle) and aliases. Above `options` come the
- * `header`, the `first` options, and those that are `recent`. With `tickedIds` it takes several choices and stays open,
- * over the `action` that finishes.
+ * badges, value, detail, section, keywords (searched in place of its title and subtitle) and aliases. Above `options`
+ * come the `header`, the `first` options, and those that are `recent`. With `tickedIds` it takes several choices and
+ * stays open, over the `action` that finishes.
  */
 export default function PickerModal({ title, first = NONE, options, onPick, onClose, ...list }) {
   const staysOpen = Boolean(list.tickedIds);

@@ -36,7 +36,7 @@ export default function Segments({ label, options, value, onChange, tabs, compac
               <ThemedText
                 variant="label"
                 maxFontSizeMultiplier={1.4}
-                className={joinClasses("text-center", !chosen && "text-muted")}
+                className={joinClasses("text-center", wraps && "max-w-full", !chosen && "text-muted")}
               >
                 {option.title}
               </ThemedText>

@@ -7,7 +7,7 @@ const SMALL_FILM_MM = 35;
 const ROLL_FILM_MM = 62;
 
 const RECENT_GATES = 4;
-const FORGOTTEN_LENS = { gate: null, focal: null, lensId: null };
+const FORGOTTEN_LENS = { gate: null, focal: null, lensId: null, lensTraits: null };
 
 function formatFields({ name, sides }) {
   const heightMm = Math.min(...sides);

@@ -87,7 +87,7 @@ export const toggleBack = (setId, formatId) => (state) => {
   const inUse = leftIn(state, "gear").backsInUse[setId] === formatId;
   return together(
     editRecord("lensSets", setId, { backs: next }),
-    inUse ? chooseBack(setId, ownFormatId) : () => ({}),
+    inUse ? chooseBack(setId, ownFormatId) : together(),
   )(state);
 };
 
@@ -95,7 +95,7 @@ export const toggleBack = (setId, formatId) => (state) => {
 export const changeCamera = (set, camera) => (state) =>
   together(
     editRecord("lensSets", set.id, { ...camera, backs: fittingBacks({ ...set, ...camera }, state.customFormats) }),
-    camera.formatId === set.formatId ? () => ({}) : chooseBack(set.id, camera.formatId),
+    camera.formatId === set.formatId ? together() : chooseBack(set.id, camera.formatId),
   )(state);
 
 // Renumbers all the siblings, because stored orders may have gaps or ties.

@@ -24,17 +24,15 @@ export default function CameraRow({ camera, inset, onChange }) {
   const [doubt, setDoubt] = useState(null);
   const [gate] = gatesOfSet(camera, customFormats);
 
-  function propose(next, replaced) {
-    const losses = lossesText(camera, next, replaced, customFormats);
+  function propose(next) {
+    const losses = lossesText(camera, next, next.cameraId !== gate?.cameraId, customFormats);
     if (losses) setDoubt({ next, losses });
     else onChange(next);
   }
 
   // An unlisted camera stays the same camera when only its format is corrected.
-  function pick(picked) {
-    const replaced = picked.cameraId !== gate?.cameraId;
-    propose({ ...choiceOf(picked), ownCamera: replaced ? undefined : camera.ownCamera }, replaced);
-  }
+  const pick = (picked) =>
+    propose({ ...choiceOf(picked), ownCamera: picked.cameraId === gate?.cameraId ? camera.ownCamera : undefined });
 
   function confirm() {
     setDoubt(null);
@@ -49,7 +47,7 @@ export default function CameraRow({ camera, inset, onChange }) {
         onPick={pick}
         onUnlisted={gate && (() => setDescribed(gate.cameraId ? { formatId: gate.formatId } : camera))}
       >
-        {gate && (
+        {gate && (!inset || camera.ownCamera) && (
           <IconButton
             icon="create-outline"
             tone="accent"
