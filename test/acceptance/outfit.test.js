@@ -130,6 +130,15 @@ describe("a back", () => {
     shows("6×9 · bellows length unknown");
   });
 
+  test("comes with its camera into a new set that is made from it in Convert", async () => {
+    const { storage } = await openKit("/conversion");
+    await pick(/^Format or camera/, "field kit", /^Field kit/);
+    for (const name of ["6×12", "Add to a lens set", "Chamonix 45N-2 kit"]) await tap(name);
+    const { id, ...made } = storage.read("lensSets")[2];
+    expect(made).toMatchObject({ formatId: "4x5", cameraId: "chamonix-45n-2", backs: FIELD.backs });
+    expect(storage.read("left.gear").backsInUse[id]).toBe("6x12");
+  });
+
   test("whose custom format is deleted is taken off, and the question says so", async () => {
     const { savedSet } = await openKit("/settings");
     await tap("Delete Slot");

@@ -61,13 +61,17 @@ export const editLens = (lens, fields) => (state) => {
 export const freeSetName = (lensSets, gate) =>
   freeName(fittedName(gate.camera ? gate.name : gate.shortName, " kit"), lensSets);
 
+/** A set that is made for another set's gate gets that set's camera and backs. */
 export const addLensSet =
   ({ id, name, gate, ownCamera, lenses = [] }) =>
-  (state) =>
-    together(
-      addRecords("lensSets", { id, name, ...choiceOf(gate), ownCamera, order: nextOrder(state.lensSets) }),
+  (state) => {
+    const model = state.lensSets.find((set) => set.id === gate.setId) ?? { ...choiceOf(gate), ownCamera };
+    return together(
+      addRecords("lensSets", { ...model, id, name, order: nextOrder(state.lensSets) }),
       addLenses(id, lenses),
+      model.formatId === gate.formatId ? together() : chooseBack(id, gate.formatId),
     )(state);
+  };
 
 export const removeLensSet = (id) =>
   together(

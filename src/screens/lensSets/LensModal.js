@@ -62,6 +62,7 @@ export default function LensModal({ set, lens = NEW_LENS, onAdded, onClose }) {
         ...(onBellows || unfolded ? [circle, aperture] : []),
         ...(unfolded ? [flange, pupilRatio] : []),
       ]}
+      changed={Boolean(lens.id) && (kind !== (lens.kind ?? undefined) || unit !== (lens.unit ?? "mm"))}
       query={(values) => lensDoubt(values, lens, kind)}
       footer={lens.id && <DeleteRecordButton kind="lens" name={lensNameText(lens)} onDelete={remove} />}
       onSubmit={store}

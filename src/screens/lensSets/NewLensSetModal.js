@@ -26,6 +26,7 @@ export default function NewLensSetModal({ initialGate, onAdded, onClose }) {
       title="New lens set"
       submitTitle="Create set"
       fields={[nameField("set", lensSets, { suggested: freeSetName(lensSets, gate) })]}
+      changed={Boolean(camera.ownCamera)}
       onSubmit={create}
       onClose={onClose}
     >

@@ -46,6 +46,7 @@ export default function OwnCameraModal({ camera, onSave, onClose }) {
     <FormModal
       title={listed?.name ?? "Your camera"}
       fields={[wordsField("name", "Camera name", own?.name), ...(hasBellows ? draws : [])]}
+      changed={gate.formatId !== camera.formatId}
       query={(typed) => drawsDoubt(typed, listed)}
       onSubmit={(typed) => onSave({ ...choiceOf(gate), ownCamera: ownCameraOf(typed, gate) })}
       onClose={onClose}
