@@ -55,7 +55,7 @@ test("each figure can be typed on its own keyboard, and the catalogue does not o
   await keyIn("Image circle", '6 1/2"');
   await keyIn("Aperture", "f/6,3");
   await tap(/^More details/);
-  await keyIn("Flange distance", "8,8 cm");
+  await keyIn("Flange", "8,8 cm");
   await keyIn("Pupil ratio", "1,1");
   await tap("Macro");
   await tap("Save");

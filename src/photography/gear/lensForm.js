@@ -51,7 +51,7 @@ export function lensFields(lens, unit) {
     label: wordsField("label", "Label", lens.label),
     circle: figure(lengthField("circleMm", "Image circle", lens.circleMm), circleHint(lens)),
     aperture: figure(numberField("aperture", "Aperture", readAperture, lens.aperture), "Wide open, if known"),
-    flange: figure(lengthField("flangeMm", "Flange distance", lens.flangeMm), "Film to lens board, at infinity"),
+    flange: figure(lengthField("flangeMm", "Flange", lens.flangeMm), "Film to lens board, at infinity"),
     pupilRatio: figure(
       numberField("pupilRatio", "Pupil ratio", (text) => readQuantity(text, PUPIL_RATIO), lens.pupilRatio),
       "The iris’s width from behind ÷ from the front",
