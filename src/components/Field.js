@@ -104,7 +104,11 @@ export default function Field({
             <ThemedText variant="caption" className="shrink">
               {label}
             </ThemedText>
-            {unit ? <ThemedText variant="caption">{unit}</ThemedText> : null}
+            {unit ? (
+              <ThemedText variant="caption" className="shrink-0">
+                {unit}
+              </ThemedText>
+            ) : null}
           </View>
           <TextInput
             ref={textInput}
