@@ -99,6 +99,6 @@ describe("Match", () => {
 
   test("prefers a lens that a Crown Graphic can focus, and says how close", async () => {
     await openApp("/conversion?mode=match&format=4x5&camera=graflex-pacemaker-crown-graphic&like=85");
-    expectTicked(/focuses to (\d+(\.\d)? cm|1(\.\d)? m)/);
+    expectTicked(/Focuses to (\d+(\.\d)? cm|1(\.\d)? m)/);
   });
 });

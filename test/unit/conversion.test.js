@@ -107,7 +107,7 @@ test("a circle half a millimetre short only just covers, with no room to move", 
   const lens = { focalMm: 120, circleMm: 312 };
   expect(coverageOf(312, format("8x10"))).toMatchObject({ covers: true, barely: true, riseMm: 0, shiftMm: 0 });
   expect(fitOf(lens, format("8x10"))).toBe("fits");
-  expect(fitText(lens, format("8x10"))).toBe("Circle about 312 mm · only just covers");
+  expect(fitText(lens, format("8x10"))).toBe("Circle about 312 mm · Only just covers");
   expect(coverageOf(305, format("8x10")).covers).toBe(false);
 });
 

@@ -1,5 +1,5 @@
 import { FULL_FRAME } from "#photography/gear/formats";
-import { spanText, wholeFocalText } from "#photography/gear/words";
+import { focalText, spanText, wholeFocalText } from "#photography/gear/words";
 import { fixedText } from "#utils/numbers";
 
 // A frame is { widthMm, heightMm }, in either order. A basis says how two frames are lined up: by the "diagonal", the
@@ -65,6 +65,9 @@ const CHARACTERS = [
 export const characterOf = (equivalentMm) => CHARACTERS.find(([below]) => equivalentMm < below)[1];
 
 // Every screen words a lens through these, so that it reads the same everywhere.
+
+/** For a chip or a mark, where millimetres go without saying: "150", or "7¼ in". */
+export const shortFocalText = (lens) => focalText(lens).replace(/ mm$/, "");
 
 /** A lens's 35 mm equivalent, without the unit: "51", or "27–49" for a zoom. */
 export const equivalentText = (lens, frame, basis) =>

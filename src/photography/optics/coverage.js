@@ -86,11 +86,13 @@ export function fitOf(lens, gate) {
   return (coverage || isMadeFor(lens, gate)) && verdict !== "unknown" ? "fits" : "unknown";
 }
 
-const closestText = ({ nearestMm }, distanceUnit) => `Focuses to ${sceneText([nearestMm], distanceUnit)}`;
+/** To two figures, since draws are known no better. */
+export const closestFocusText = ({ nearestMm }, distanceUnit) =>
+  sceneText([Number(nearestMm.toPrecision(2))], distanceUnit);
 
 function reachText(reach, distanceUnit) {
   if (reach?.verdict === "unknown") return REACH_UNKNOWN;
-  return REACH_FAULTS[reach?.verdict] ?? (reach?.nearestMm && closestText(reach, distanceUnit));
+  return REACH_FAULTS[reach?.verdict] ?? (reach?.nearestMm && `Focuses to ${closestFocusText(reach, distanceUnit)}`);
 }
 
 /** A lens's fit in a few words, for a list row. */
@@ -103,7 +105,6 @@ export function fitText(lens, gate, distanceUnit = "m") {
     reachText(reachOf(lens, gate.camera), distanceUnit),
   ]
     .filter(Boolean)
-    .map((words, place) => (place ? words.toLowerCase() : words))
     .join(" · ");
 }
 

@@ -49,7 +49,7 @@ export const withAdded = (added, focalMm) => [...new Set([...added, focalMm])].s
 export const OWN_FOCALS = { liked: null, added: [] };
 
 /** Another From brings its own focal lengths, and the same one keeps those that are liked. */
-export const choosingFrom = (from, next) => ({ from: gearChoiceOf(next), ...(!sameGear(from, next) && OWN_FOCALS) });
+export const choosingFrom = (from, next) => (sameGear(from, next) ? {} : { from: gearChoiceOf(next), ...OWN_FOCALS });
 
 /** The focal lengths that an address lists, as { liked }, with an `error` and none liked if one is bad. */
 export function likedInAddress(params) {

@@ -7,9 +7,10 @@ import { ratioGap } from "./usualFocals";
 export const CLOSE_PERCENT = 20;
 
 // How much nearer a lens must be to beat a plain one, if it is a zoom, is for a special purpose or barely covers; if
-// few were made in its focal length; if the bellows may not reach it; and if they cramp it.
+// it is hard to find; if the bellows may not reach it; and if they cramp it.
 const HANDICAPS = { specialist: 0.08, scarce: 0.04, reachUnknown: 0.04, cramped: 0.16 };
-const SCARCE_BELOW = 4;
+// A large-format lens is easy to find if one of these made it, in a focal length that this many lenses share.
+const COMMON = { maker: /^(Fujinon|Nikon|Rodenstock|Schneider)/, count: 4 };
 // A lens that cannot focus within this many focal lengths is cramped for a portrait.
 const CRAMPED_FOCUS = 7;
 
@@ -42,6 +43,7 @@ export function candidatesOn(gate, listed, sets) {
   );
   const made = new Map();
   listed.forEach(({ focalMm }) => made.set(focalMm, (made.get(focalMm) ?? 0) + 1));
+  const isCommon = ({ label, focalMm }) => COMMON.maker.test(label) && made.get(focalMm) >= COMMON.count;
 
   return [...own, ...listed.filter(({ id }) => !ownedIds.has(id))].flatMap((lens) => {
     const coverage = lens.system ? null : coverageOf(lens.circleMm, gate);
@@ -55,7 +57,7 @@ export function candidatesOn(gate, listed, sets) {
       standing: standingOf({ owned, inSet: owned && lens.setId === gate.setId, covers, verdict }),
       handicap:
         HANDICAPS.specialist * Boolean(lens.kind || lens.zoomMaxMm || coverage?.circleMm < TIGHT_CIRCLE * diagonalMm) +
-        HANDICAPS.scarce * (!owned && !lens.system && made.get(lens.focalMm) < SCARCE_BELOW) +
+        HANDICAPS.scarce * !(owned || lens.system || isCommon(lens)) +
         HANDICAPS.reachUnknown * (verdict === "unknown") +
         HANDICAPS.cramped * (nearestMm > CRAMPED_FOCUS * lens.focalMm),
       bulk: coverage ? ratioGap(lens.circleMm, HANDY_CIRCLE * diagonalMm) : 0,

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import ThemedText from "#components/ThemedText";
 import { usePalette } from "#hooks/usePalette";
-import { lensCountText, spanText, wholeFocalText } from "#photography/gear/words";
-import { equivalentRange } from "#photography/optics/conversion";
+import { lensCountText, wholeFocalText } from "#photography/gear/words";
+import { equivalentRange, shortFocalText } from "#photography/optics/conversion";
 import { stackLabels } from "#photography/optics/scaleLayout";
 
 const LABEL_HEIGHT = 30;
@@ -15,7 +15,7 @@ export default function ChartTrack({ set, basis, scale }) {
   const ends = ranges.flat().sort((a, b) => a - b);
   const [from, to] = [ends[0], ends.at(-1)].map(scale.positionOf);
   const marks = set.lenses.map((lens, index) => ({
-    text: spanText(lens),
+    text: shortFocalText(lens),
     x: scale.positionOf(Math.sqrt(ranges[index][0] * ranges[index][1])),
   }));
   const { labels, dots, laneCount } = stackLabels(marks, scale.width);

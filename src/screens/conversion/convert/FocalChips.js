@@ -2,7 +2,8 @@ import { View } from "react-native";
 import Chip from "#components/Chip";
 import ChipRow from "#components/ChipRow";
 import { useLensSets } from "#hooks/useLensSets";
-import { focalText, lensNameText } from "#photography/gear/words";
+import { lensNameText } from "#photography/gear/words";
+import { shortFocalText } from "#photography/optics/conversion";
 import { lensesShotOn } from "#photography/optics/ownLenses";
 import { usualFocalsFor } from "#photography/optics/usualFocals";
 import FocalChip from "#screens/conversion/FocalChip";
@@ -17,8 +18,7 @@ function chipsOn(gate, sets) {
 }
 
 function OwnChip({ lens, chosen, onPick }) {
-  const title = focalText(lens).replace(/ mm$/, "");
-  return <Chip title={title} label={lensNameText(lens)} chosen={chosen} onPress={() => onPick(lens)} />;
+  return <Chip title={shortFocalText(lens)} label={lensNameText(lens)} chosen={chosen} onPress={() => onPick(lens)} />;
 }
 
 /** The user's lenses for a gate, and then its usual focal lengths. `lensId` is the chosen lens, if it is the user's. */

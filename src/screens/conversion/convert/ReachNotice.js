@@ -1,7 +1,6 @@
 import Notice from "#components/Notice";
 import { useResumedField } from "#hooks/useResumed";
-import { sceneText } from "#photography/gear/words";
-import { reachOf } from "#photography/optics/coverage";
+import { closestFocusText, reachOf } from "#photography/optics/coverage";
 
 const VERDICTS = {
   reaches: { tone: "good", title: "The bellows reach" },
@@ -29,7 +28,7 @@ export default function ReachNotice({ camera, lens }) {
       ? `The lens needs about ${Math.round(neededMm)} mm at infinity.`
       : "No flange distance is listed for this telephoto.",
     drawText(camera, reach),
-    nearestMm && `At full draw it focuses down to about ${sceneText([nearestMm], unit)}.`,
+    nearestMm && `At full draw it focuses down to about ${closestFocusText(reach, unit)}.`,
   ];
   return <Notice {...VERDICTS[verdict]}>{sentences.filter(Boolean).join(" ")}</Notice>;
 }

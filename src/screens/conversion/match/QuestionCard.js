@@ -42,8 +42,8 @@ export default function QuestionCard({ question, measure }) {
         <GlyphIcon name="arrow-forward" tone="muted" size={18} />
         <GateButton purpose="To" gate={to} setName={toSet?.name} firstOptions={setOptions} onPick={question.chooseTo} />
       </View>
-      <EndBacks label="Back to match from" set={fromSet} formatId={from?.formatId} onChange={question.chooseFromBack} />
-      <EndBacks label="Back to match to" set={toSet} />
+      <EndBacks label="From this back" set={fromSet} formatId={from?.formatId} onChange={question.chooseFromBack} />
+      <EndBacks label="To this back" set={toSet} />
       {error && <Notice tone="error">{error}</Notice>}
       {note && <Notice>{note}</Notice>}
       {from && (
