@@ -12,7 +12,17 @@ const GATE = {
 };
 
 const PARAMETERS = {
-  conversion: { ...GATE, mode: ["match", "compare"], like: ["1,2000", "24,,35", ...NUMBERS] },
+  conversion: {
+    ...GATE,
+    mode: ["match", "compare"],
+    like: ["1,2000", "24,,35", ...NUMBERS],
+    from: GATE.format,
+    basis: ["whole", "short"],
+    shape: ["5:4", "6:1"],
+    aperture: ["0.7", "22", "1024"],
+    distance: NUMBERS,
+    spread: ["0.1", "4", "100"],
+  },
   viewfinder: { ...GATE, set: ["pentax", "box"] },
   bellows: {
     focal: NUMBERS,
