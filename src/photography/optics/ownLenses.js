@@ -1,8 +1,8 @@
 // A lens that is in several sets is still one lens.
 function distinct(lenses) {
   const seen = new Set();
-  return lenses.filter(({ focalMm, zoomMaxMm, label, circleMm }) => {
-    const key = [focalMm, zoomMaxMm, label, circleMm].join();
+  return lenses.filter(({ focalMm, zoomMaxMm, label, circleMm, kind }) => {
+    const key = [focalMm, zoomMaxMm, label, circleMm, kind].join();
     return !seen.has(key) && seen.add(key);
   });
 }
