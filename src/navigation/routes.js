@@ -15,12 +15,15 @@ const cameraRoute = (name, title) => ({
   options: DARK_SCREEN,
 });
 
+const exposureRoute = (name, title) =>
+  lazyRoute(name, title, async () => ({ default: (await import("./exposureScreens"))[name] }));
+
 export const ROUTES = [
   { name: "Home", title: "Swingback", component: HomeScreen },
   { name: "Conversion", title: "35 mm Conversion", component: ConversionScreen },
-  lazyRoute("Bellows", "Bellows Extension", () => import("#screens/bellows/BellowsScreen")),
-  lazyRoute("Reciprocity", "Reciprocity", () => import("#screens/reciprocity/ReciprocityScreen")),
-  lazyRoute("FilmProfiles", "Film Profiles", () => import("#screens/reciprocity/FilmProfilesScreen")),
+  exposureRoute("Bellows", "Bellows Extension"),
+  exposureRoute("Reciprocity", "Reciprocity"),
+  exposureRoute("FilmProfiles", "Film Profiles"),
   lazyRoute("Developer", "Developer", () => import("#screens/developer/DeveloperScreen")),
   lazyRoute("Time", "Time Calculator", () => import("#screens/time/TimeScreen")),
   lazyRoute("DevProfiles", "Development Profiles", () => import("#screens/time/DevProfilesScreen")),

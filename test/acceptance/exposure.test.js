@@ -178,3 +178,10 @@ test.each([
   expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
   expect(result("time-left")).toBe(shown);
 });
+
+test("a film with no figure is timed only by a button that says so", async () => {
+  await openApp("/reciprocity?film=e100&time=30&filter=4");
+  expect(control("Start timer")).toBeDisabled();
+  await tap("Time 2 min, uncorrected");
+  expect(await screen.findByTestId("time-left")).toHaveTextContent("2:00");
+});

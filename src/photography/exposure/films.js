@@ -59,20 +59,26 @@ const fujichrome100 = (filter) => ({
 const film = (name, ...parts) =>
   Object.assign({ id: name.toLowerCase().replace(/[()]/g, "").replace(/ /g, "-"), name }, ...parts);
 
-/** A film, and beside it Howard Bond's test of it, as Patrick Gainer fitted that: t + a × t^1.62. */
-function withBond(makers, a, ...parts) {
+/** Howard Bond's test of a film, as Patrick Gainer fitted it: t + a × t^1.62. */
+function bondsTest(name, a, ...parts) {
   const rows = [1, 2, 4, 10, 30, 60, 100].map((t) => [t, Number((t + a * t ** 1.62).toPrecision(3))]);
-  const figures = { thresholdS: 0.1, table: rows, basis: "test", rivalId: makers.id };
-  const bonds = film(`${makers.name} (Bond)`, figures, ...parts);
+  return film(`${name} (Bond)`, { thresholdS: 0.1, table: rows, basis: "test", rivalId: film(name).id }, ...parts);
+}
+
+/** A film whose every answer has Bond's beside it. */
+function withBond(makers, ...test) {
+  const bonds = bondsTest(makers.name, ...test);
   return [{ ...makers, rivalId: bonds.id }, bonds];
 }
 
 const BY_MAKER = {
   Ilford: [
-    withBond(film("HP5 Plus", power(1.31)), 0.101),
+    film("HP5 Plus", power(1.31)),
+    bondsTest("HP5 Plus", 0.101),
     film("FP4 Plus", power(1.26)),
     film("Pan F Plus", power(1.33)),
-    withBond(film("Delta 100", power(1.26)), 0.046),
+    film("Delta 100", power(1.26)),
+    bondsTest("Delta 100", 0.046),
     film("Delta 400", power(1.41)),
     film("Delta 3200", power(1.33)),
     film("XP2 Super", power(1.31)),

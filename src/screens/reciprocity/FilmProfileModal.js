@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 import Button from "#components/Button";
 import DeleteRecordButton from "#components/DeleteRecordButton";
 import FormModal from "#components/FormModal";
@@ -25,12 +26,12 @@ const MODELS = [
 function JumpWarning({ thresholdS, jump, onTable }) {
   const [before, metered, after] = [thresholdS, jump.meteredS, jump.correctedS].map(exposureText);
   return (
-    <>
+    <View className="gap-2">
       <Notice tone="warning" title={`The time jumps from ${before} to ${after}`}>
         {`${before} is left as it is, but ${metered} gets the whole exponent. A table can rise gently.`}
       </Notice>
       <Button variant="tinted" title="Use a table" onPress={onTable} />
-    </>
+    </View>
   );
 }
 

@@ -16,7 +16,7 @@ import { useAddFilm } from "./useAddFilm";
 
 const MAKERS = [...new Set(FILMS.map(({ maker }) => maker))];
 const MAKERS_ON_SCREEN = MAKERS.slice(0, 2);
-// Each film once. A second figure for it is offered with its first answer.
+// Each film once. A search finds any second figure for it too.
 const STOCKS = FILMS.filter(({ basis }) => basis !== "test");
 const search = createSearch(FILMS, filmKeywords);
 

@@ -1,7 +1,7 @@
 import { useDeferredValue, useState } from "react";
-import Button from "#components/Button";
 import ExposureActions from "#components/exposure/ExposureActions";
 import LapseCard from "#components/exposure/LapseCard";
+import HeaderButton from "#components/HeaderButton";
 import Notice from "#components/Notice";
 import ScreenFrame from "#components/ScreenFrame";
 import ScrollPage from "#components/ScrollPage";
@@ -29,11 +29,9 @@ function useChosenFilm(filmId, publishedId, isLost) {
 
 function NewButton({ disabled, onEdit }) {
   return (
-    <Button
-      variant="tinted"
+    <HeaderButton
       title="New"
       accessibilityHint="Clears the time, the filters and the bellows"
-      className="min-h-11 rounded-full border-0 bg-card"
       disabled={disabled}
       onPress={() => onEdit((exposure) => newExposure("reciprocity", exposure))}
     />

@@ -1,11 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
+import Button from "#components/Button";
 import Card from "#components/Card";
 import IconButton from "#components/IconButton";
 import ListRow from "#components/ListRow";
 import Notice from "#components/Notice";
 import ThemedText from "#components/ThemedText";
 import { withoutStep } from "#photography/exposure/changes";
+import { shownSeconds } from "#photography/exposure/exposure";
 import { figuresEndOf } from "#photography/exposure/reciprocity";
 import { factorText, filmSummary, stopsText } from "#photography/exposure/words";
 import { exposureText, isPastTheClock, spelledTime } from "#utils/timeText";
@@ -81,6 +84,17 @@ function warningOf({ film, beyondFilm, reciprocity }) {
     : [`The figures end at a reading of ${spelledTime(figuresEndOf(film))}`, advice];
 }
 
+function UncorrectedTimerButton({ seconds, title }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="tinted"
+      title={`Time ${spelledTime(seconds)}, uncorrected`}
+      onPress={() => navigation.navigate("Timer", { seconds: String(shownSeconds(seconds)), title })}
+    />
+  );
+}
+
 /** Each step that counts, with the time so far. */
 export default function WorkingCard({ worked, onEdit, onBellows, onChoose }) {
   const [warning, advice] = warningOf(worked);
@@ -102,10 +116,11 @@ export default function WorkingCard({ worked, onEdit, onBellows, onChoose }) {
       ))}
       <FilmRow film={worked.film} time={timeText(worked.correctedS)} onChoose={onChoose} />
       {warning && (
-        <View className="pb-2.5 pt-1">
+        <View className="gap-2 pb-2.5 pt-1">
           <Notice tone="warning" title={warning}>
             {advice}
           </Notice>
+          {worked.reciprocity?.unknown && <UncorrectedTimerButton seconds={worked.lightS} title={worked.film.name} />}
         </View>
       )}
     </Card>
