@@ -1,11 +1,15 @@
 import { screen } from "@testing-library/react-native";
-import { control, result, tap, type } from "../support/driveApp";
+import { control, pick, result, tap, type } from "../support/driveApp";
 import { gesture, hold, labels, layOut, openCamera, pinch, storedSets, styleOf } from "../support/driveCamera";
 
 const FIELD = { field: ["4x5", [90, 150]] };
 const TWO_KITS = storedSets({ ...FIELD, pentax: ["6x7", [105, 55], { cameraId: "pentax-67" }] });
 const nextLens = () => tap(/^Lens:/);
 const nextFormat = () => tap(/^Format:/);
+
+async function tapAll(...names) {
+  for (const name of names) await tap(name);
+}
 
 async function pickFormat(query, row) {
   await hold(/^Format:/);
@@ -167,9 +171,9 @@ test("the mask is one setting, changed in either place", async () => {
   expect(control("Dim")).toBeChecked();
 });
 
-async function reopen({ storage }, address = "/viewfinder") {
+async function reopen({ storage }) {
   screen.unmount();
-  return openCamera(address, { storage });
+  return openCamera("/viewfinder", { storage });
 }
 
 test("an address is resumed like any other choice, and changes no setting, even when a length is typed", async () => {
@@ -183,6 +187,43 @@ test("an address is resumed like any other choice, and changes no setting, even 
   await type("Focal length", "200");
   await tap("Show it");
   expect(devices.storage.read("settings").lastLensSetId).toBe("field");
+});
+
+test("a set made through Add lenses is still in view after leaving, and after a restart", async () => {
+  const devices = await openCamera("/viewfinder");
+  await tapAll(/^Lens:/, "Add lenses", "New lens set");
+  await pick(/^Format or camera/, "pentax 67", /^Pentax 67/);
+  await tap("Create set");
+  await pick("Add lenses", "105", /^105 mm/);
+  await tapAll("Add 1 lens", "Back", "Back", "Back", /^Viewfinder/);
+  expect(labels()).toEqual(["6×7", "105 mm"]);
+  await reopen(devices);
+  expect(control("Format: 6×7, Pentax 67 kit")).toBeOnTheScreen();
+  expect(screen.queryByText("Add lenses")).toBeNull();
+});
+
+test("Add lenses makes a set for the format in view", async () => {
+  const { storage } = await openCamera("/viewfinder?format=6x6");
+  await tapAll(/^Format:/, "Add lenses", "New lens set", "Create set");
+  expect(storage.read("lensSets")).toMatchObject([{ name: "6×7 kit", formatId: "6x7" }]);
+});
+
+test.each([
+  ["untouched", [], "90 mm"],
+  ["on another format", [/^Lens:/, /^Format:/], "150 mm"],
+])("left %s, it follows a change of its set's format", async (_, taps, focal) => {
+  await openCamera("/viewfinder", { stored: storedSets(FIELD) });
+  await tapAll(...taps, "Lens sets", "Edit lens sets", /^field/);
+  await pick(/^Format or camera/, "6x9", /^6×9$/);
+  await tapAll("Back", "Back");
+  expect(labels()).toEqual(["6×9", focal]);
+});
+
+test("a set's Viewfinder button shows that set, with a lens in inches as it is engraved", async () => {
+  const stored = storedSets({ ...FIELD, brass: ["5x7", [{ focalMm: 184.15, unit: "in" }]] });
+  await openCamera("/viewfinder?set=brass", { stored });
+  await tapAll("Lens sets", /^field/, "Lens sets", "Edit lens sets", /^brass/, "Viewfinder");
+  expect(labels()).toEqual(["5×7 in", "7¼ in"]);
 });
 
 describe("a set with backs", () => {
@@ -219,9 +260,8 @@ describe("a set with backs", () => {
   });
 
   test("is followed when another tool changes the back", async () => {
-    const devices = await openCamera("/viewfinder?set=field&focal=150", { stored });
-    await devices.storage.setItem("left.gear", JSON.stringify({ backsInUse: { field: "6x7" } }));
-    await reopen(devices);
+    await openCamera("/viewfinder?set=field&focal=150", { stored });
+    await tapAll("Back", /^Lens Sets/i, /^field/, "6×7", "Back", "Back", /^Viewfinder/);
     expect(labels()).toEqual(["6×7", "150 mm"]);
   });
 });

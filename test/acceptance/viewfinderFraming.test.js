@@ -43,6 +43,29 @@ test("held sideways, a landscape frame stays landscape and the labels turn with 
 });
 
 test.each([
+  ["upright", 0, [0.5 + 0.0668, 0.5 - 0.1001]],
+  ["on its left side", 1, [0.5 + 0.1335, 0.5 + 0.0501]],
+  ["on its right side", 3, [0.5 - 0.1335, 0.5 - 0.0501]],
+])("held %s, 20 mm of rise and 10 of shift on 150 mm move the frame up and right", async (_, turns, centre) => {
+  const { kit } = await openCamera("/viewfinder?format=6x7&focal=150&rise=20&shift=10");
+  await act(async () => feed().onReport({ turns }));
+  if (turns) kit.pictureSize = { width: 4000, height: 3000 };
+  const { left, top, right, bottom } = styleOf("frame");
+  const { source } = feed().look;
+  expect([
+    0.5 + ((left - right) / 2 / STAGE.width) * source.width,
+    0.5 + ((top - bottom) / 2 / STAGE.height) * source.height,
+  ]).toEqual(centre.map((share) => expect.closeTo(share, 2.7)));
+
+  await pressShutter();
+  const { crop, picture } = kit.saved[0];
+  // A unit of the field is 5000 × 26 ÷ 43.27 pixels.
+  expect([crop.x + (crop.width - picture.width) / 2, crop.y + (crop.height - picture.height) / 2]).toEqual(
+    [200.3, -400.6].map((pixels) => expect.closeTo(pixels, -0.4)),
+  );
+});
+
+test.each([
   ["single", ["main", "main", "main", "main"], 2],
   ["dual", ["ultraWide", "ultraWide", "main", "main"], 1],
   ["triple", ["ultraWide", "ultraWide", "main", "telephoto"], 1],

@@ -10,6 +10,23 @@ const LONG_KIT = {
   lenses: [{ id: "fish", setId: "long", focalMm: 37.5, kind: "fisheye", label: LONG_NAMES[2], order: 0 }],
 };
 
+const VIEW_KIT = {
+  lensSets: [{ id: "field", name: "Field kit", formatId: "4x5", order: 0 }],
+  lenses: [
+    [90, 235],
+    [135, 200],
+    [150, 214],
+    [210, 301],
+    [300, 325],
+  ].map(([focalMm, circleMm], order) => ({ id: `view-${order}`, setId: "field", focalMm, circleMm, order })),
+};
+const CALIBRATED = { ...VIEW_KIT, settings: { calibrations: { main: 26 } } };
+
+async function switchAllOn(page, lean) {
+  for (const name of ["All lenses", "Mono", "Filter", "Red", "Red filter preview"]) await tap(page, name);
+  await page.evaluate((angles) => dispatchEvent(new DeviceOrientationEvent("deviceorientation", angles)), lean);
+}
+
 const hold = (page, name) => control(page, name).click({ delay: 800 });
 
 const live = (name, address, stored, act) => ({
@@ -38,6 +55,13 @@ module.exports = [
   live("empty", "/viewfinder"),
   live("mono", FIELD_LENS, { ...SAMPLE_KIT, settings: { monoView: true, calibrations: { main: 26 } } }),
   live("portrait-hidden", FIELD_LENS, { ...SAMPLE_KIT, settings: { maskStyle: "hide", portraitFrame: true } }),
+  live("all-lenses", "/viewfinder?focal=210", CALIBRATED, (page) => switchAllOn(page, { beta: 90, gamma: 0 })),
+  live("all-at-once", "/viewfinder?rise=30&shift=-10", VIEW_KIT, (page) => switchAllOn(page, { beta: 95, gamma: 40 })),
+  live("rise", "/viewfinder?focal=150&rise=48", CALIBRATED),
+  live("rise-typed", "/viewfinder?focal=150&rise=20", VIEW_KIT, (page) => tap(page, /^Rise 20 mm/)),
+  live("filters", "/viewfinder?focal=150", CALIBRATED, async (page) => {
+    for (const name of ["Mono", "Filter", "Orange"]) await tap(page, name);
+  }),
   live("too-wide", "/viewfinder?format=6x17&focal=150"),
   live("long-names", "/viewfinder?set=long", LONG_KIT),
   live("bad-link", "/viewfinder?format=6x6&focal=wide", SAMPLE_KIT),

@@ -8,13 +8,19 @@ import { joinClasses } from "#utils/joinClasses";
 const TONES = { warning: "text-night-warning", accent: "text-night-accent", ink: "text-white" };
 
 /** A short note over the picture. With `onPress` it is a button. */
-export default function CameraHint({ title, detail, icon = "warning", tone = "warning", onPress, ...button }) {
+export default function CameraHint({ title, detail, icon = "warning", tone = "warning", testID, onPress, ...button }) {
   useAnnouncement(onPress ? null : title);
   const pill = (
     <View className="max-w-full flex-row items-center gap-1.5 rounded-card border border-white/20 bg-black/85 px-3 py-1.5">
-      <GlyphIcon name={icon} tone={tone} size={16} />
+      {icon ? <GlyphIcon name={icon} tone={tone} size={16} /> : null}
       <View className="shrink">
-        <ThemedText variant="caption" maxFontSizeMultiplier={1.3} className={joinClasses("font-bold", TONES[tone])}>
+        <ThemedText
+          tabular
+          testID={testID}
+          variant="caption"
+          maxFontSizeMultiplier={1.3}
+          className={joinClasses("font-bold", TONES[tone])}
+        >
           {title}
         </ThemedText>
         {detail ? (

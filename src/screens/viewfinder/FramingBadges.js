@@ -1,7 +1,7 @@
 import { useState } from "react";
 import CornerBadge from "#components/camera/CornerBadge";
 import GatePickerModal from "#components/GatePickerModal";
-import { areaText, mmText } from "#photography/gear/words";
+import { areaText, focalText } from "#photography/gear/words";
 import { equivalentText } from "#photography/optics/conversion";
 import FocalPickerModal from "./FocalPickerModal";
 
@@ -26,9 +26,9 @@ function lensText({ gate, lenses, lens, focalMm }) {
 }
 
 /** The format and the focal length. A tap moves to the next, and a hold opens the picker. */
-export default function FramingBadges({ framing }) {
+export default function FramingBadges({ framing, onTypeMovement }) {
   const [picking, setPicking] = useState(null);
-  const { gate, focalMm } = framing;
+  const { gate, focalMm, lens } = framing;
   const close = () => setPicking(null);
   return (
     <>
@@ -44,13 +44,13 @@ export default function FramingBadges({ framing }) {
         end
         name="Lens"
         testID="focal-label"
-        title={mmText(focalMm)}
+        title={focalText({ focalMm, unit: lens?.unit })}
         subtitle={lensText(framing)}
         onPress={framing.nextLens}
         {...holdTo("Choose a lens", () => setPicking("lens"))}
       />
       {picking === "format" && <GatePickerModal chosen={gate} onPick={framing.chooseGate} onClose={close} />}
-      {picking === "lens" && <FocalPickerModal framing={framing} onClose={close} />}
+      {picking === "lens" && <FocalPickerModal framing={framing} onTypeMovement={onTypeMovement} onClose={close} />}
     </>
   );
 }

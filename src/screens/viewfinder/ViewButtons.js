@@ -4,26 +4,47 @@ import { useSetting } from "#hooks/useSaved";
 
 export default function ViewButtons({ turns, square }) {
   const [mono, setMono] = useResumedField("viewfinder", "mono");
+  const [filter] = useResumedField("viewfinder", "filter");
   const [maskStyle, setMaskStyle] = useSetting("maskStyle");
+  const [allLenses, setAllLenses] = useResumedField("viewfinder", "allLenses");
   const [portrait, setPortrait] = useResumedField("viewfinder", "portrait");
   const dimmed = maskStyle === "dim";
   return (
     <>
-      <DockButton turns={turns} icon="contrast" title="Mono" on={mono} onPress={() => setMono(!mono)} />
+      <DockButton
+        turns={turns}
+        icon="contrast"
+        title={mono && filter ? `Mono · ${filter}` : "Mono"}
+        brief="Mono"
+        label="Mono"
+        className="flex-[1.5]"
+        on={mono}
+        onPress={() => setMono(!mono)}
+      />
       <DockButton
         repeats
         turns={turns}
         icon="scan"
-        title={`Mask: ${maskStyle}`}
-        brief={dimmed ? "Dim" : "Hide"}
+        title="Mask"
+        label={`Mask: ${maskStyle}`}
+        lit={!dimmed}
         onPress={() => setMaskStyle(dimmed ? "hide" : "dim")}
+      />
+      <DockButton
+        turns={turns}
+        icon="copy-outline"
+        title="All lenses"
+        brief="All"
+        className="flex-[1.5]"
+        on={allLenses}
+        onPress={() => setAllLenses(!allLenses)}
       />
       <DockButton
         repeats
         turns={turns}
         icon="sync"
-        title="Turn frame"
-        brief="Turn"
+        title="Turn"
+        label="Turn frame"
         accessibilityHint={portrait ? "To landscape" : "To portrait"}
         disabled={square}
         onPress={() => setPortrait(!portrait)}
