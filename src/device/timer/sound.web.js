@@ -7,8 +7,9 @@ const GESTURES = ["click", "touchend", "keydown"];
 const PATIENCE_MS = 300;
 
 const watchers = new Set();
+const buffers = new Map();
 let context;
-let buffers;
+let loading;
 let heldBack = false;
 
 function holdBack(held) {
@@ -22,16 +23,16 @@ function wake({ isTrusted }) {
   holdBack(false);
 }
 
-async function decode(file) {
+async function load([name, file]) {
   const response = await fetch(Asset.fromModule(file).uri);
-  return context.decodeAudioData(await response.arrayBuffer());
+  buffers.set(name, await context.decodeAudioData(await response.arrayBuffer()));
 }
 
 async function playSoon(name) {
   const asked = performance.now();
-  const [buffer] = await Promise.all([buffers.get(name), context.state === "running" || context.resume()]);
+  if (context.state !== "running" || !buffers.has(name)) await Promise.all([loading, context.resume()]);
   if (performance.now() - asked > PATIENCE_MS) return;
-  const source = new AudioBufferSourceNode(context, { buffer });
+  const source = new AudioBufferSourceNode(context, { buffer: buffers.get(name) });
   source.connect(context.destination);
   source.start();
 }
@@ -43,7 +44,7 @@ export const sound = {
     context.onstatechange();
     // Safari's way to sound with the silent switch on.
     if (navigator.audioSession) navigator.audioSession.type = "playback";
-    buffers = new Map(Object.entries(SOUND_FILES).map(([name, file]) => [name, decode(file).catch(() => null)]));
+    loading = Promise.allSettled(Object.entries(SOUND_FILES).map(load));
     GESTURES.forEach((gesture) => addEventListener(gesture, wake, true));
     return () => {
       GESTURES.forEach((gesture) => removeEventListener(gesture, wake, true));

@@ -1,13 +1,13 @@
 import { countText } from "#utils/numbers";
 import { clockText, exposureText, spelledTime } from "#utils/timeText";
-import { COUNT_IN_MS, isProcess, lengthOf } from "./countdown";
+import { atTheStart, COUNT_IN_MS, isProcess, lengthOf, totalLeftMs } from "./countdown";
 import { agitationsAfter, warningMs } from "./cues";
 
 const HOUR_S = 3600;
 const DAY_S = 24 * HOUR_S;
 
 // Rounded up, so that zero shows at the very end and not for a second before it.
-export const secondsIn = (ms) => Math.ceil(ms / 1000);
+const secondsIn = (ms) => Math.ceil(ms / 1000);
 
 export const titleOf = (timer) => timer.params.title ?? (isProcess(timer) ? "Process timer" : "Timer");
 
@@ -16,6 +16,8 @@ export function leftText(timer, { index, leftMs }) {
   const { seconds } = timer.steps[index];
   return (seconds < 60 && !isProcess(timer) ? exposureText : clockText)(Math.min(seconds, secondsIn(leftMs)));
 }
+
+export const totalText = (timer, standing) => clockText(secondsIn(totalLeftMs(timer, standing)));
 
 /** What the time left is of: "Develop · N · 23 °C". */
 export function stepCaption({ steps, mainStep, params }, { phase, index }) {
@@ -85,6 +87,11 @@ export function adviceOf(timer, standing, now) {
     urgent: true,
   };
 }
+
+/** What to expect of a plan. */
+export const readyAdvice = (plan) => ({
+  prompt: isProcess(plan) ? `${totalText(plan, atTheStart(plan))} in all` : "3-2-1, then open",
+});
 
 const heard = (sound, title, subtitle) => ({ sound, title, subtitle });
 

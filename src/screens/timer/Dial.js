@@ -57,7 +57,13 @@ export default function Dial({ timer, standing, advice: { prompt, urgent, since 
           colour={withOpacity(palette.teal, dim || standing.phase === "paused" ? 0.45 : 1)}
         />
         <View className="h-10 justify-end" style={{ width: diameter * 0.64 }}>
-          <ThemedText variant="label" numberOfLines={2} maxFontSizeMultiplier={1} className="text-center text-muted">
+          <ThemedText
+            variant="label"
+            aria-live="polite"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1}
+            className="text-center text-muted"
+          >
             {stepCaption(timer, standing)}
           </ThemedText>
         </View>

@@ -2,10 +2,11 @@ import { useState } from "react";
 import { View } from "react-native";
 import Button from "#components/Button";
 import Card from "#components/Card";
+import Chip from "#components/Chip";
+import ChipRow from "#components/ChipRow";
 import IconButton from "#components/IconButton";
 import ListRow from "#components/ListRow";
 import PickerModal from "#components/PickerModal";
-import Segments from "#components/Segments";
 import ThemedText from "#components/ThemedText";
 import { useSaved } from "#hooks/useSaved";
 import { READY_PROCESSES } from "#photography/timer/processes";
@@ -29,14 +30,21 @@ const timesWith = (own, usual) =>
   !own || usual.includes(own) ? usual : [...usual.slice(0, -1), own].sort((one, other) => one - other);
 
 function TimeChoice({ label, none, times, value, onChange }) {
-  const options = [null, ...times].map((seconds) => {
-    const title = seconds ? spelledTime(seconds) : none;
-    return { value: seconds, title, label: `${label}: ${title}` };
-  });
+  const titleOf = (seconds) => (seconds ? spelledTime(seconds) : none);
   return (
     <View className="gap-1.5">
       <ThemedText variant="strong">{label}</ThemedText>
-      <Segments label={label} options={options} value={value ?? null} onChange={onChange} />
+      <ChipRow label={label}>
+        {[null, ...times].map((seconds) => (
+          <Chip
+            key={titleOf(seconds)}
+            title={titleOf(seconds)}
+            label={`${label}: ${titleOf(seconds)}`}
+            chosen={seconds === (value ?? null)}
+            onPress={() => onChange(seconds)}
+          />
+        ))}
+      </ChipRow>
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { atTheStart, hasEnded, isProcess, started } from "#photography/timer/cou
 import { addressText, readExposureTime, readStepTime } from "#photography/timer/inputs";
 import { exposurePlan, processPlan, processWith } from "#photography/timer/processes";
 import { setTimer } from "#photography/timer/records";
-import { titleOf } from "#photography/timer/words";
+import { readyAdvice, titleOf } from "#photography/timer/words";
 import { spelledTime } from "#utils/timeText";
 import Dial from "./Dial";
 import GloveButton from "./GloveButton";
@@ -62,7 +62,7 @@ export default function ReadyView({ params, other }) {
     <TimerPage title={titleOf(plan)} actions={<GloveButton title="Start" disabled={!seconds} onPress={askOrStart} />}>
       {other && <RunningBar timer={other} palette={palette} onOpen={() => navigation.replace("Timer")} />}
       {timeNeeded && <Card>{field}</Card>}
-      <Dial timer={plan} standing={atTheStart(plan)} />
+      <Dial timer={plan} standing={atTheStart(plan)} advice={seconds && readyAdvice(plan)} />
       {seconds < 1 && (
         <ThemedText className="text-center text-muted">
           Under a second, a shutter’s own speeds are surer than a hand.

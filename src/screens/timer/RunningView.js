@@ -7,20 +7,11 @@ import ThemedText from "#components/ThemedText";
 import { useAnnouncement } from "#hooks/useAnnouncement";
 import { useApply } from "#hooks/useSaved";
 import { useServices } from "#hooks/useServices";
-import {
-  carriedOn,
-  cutShort,
-  isProcess,
-  needsTap,
-  neverPaused,
-  paused,
-  totalLeftMs,
-} from "#photography/timer/countdown";
+import { carriedOn, cutShort, isProcess, needsTap, neverPaused, paused } from "#photography/timer/countdown";
 import { addressOf } from "#photography/timer/processes";
 import { moveTimer, setTimer } from "#photography/timer/records";
-import { secondsIn, stepCaption, titleOf } from "#photography/timer/words";
+import { stepCaption, titleOf, totalText } from "#photography/timer/words";
 import { DOUBLE_TAP } from "#state/tapGuard";
-import { clockText } from "#utils/timeText";
 import Dial from "./Dial";
 import FinishedActions from "./FinishedActions";
 import GloveButton from "./GloveButton";
@@ -69,7 +60,7 @@ export default function RunningView({ timer, onDone }) {
     // In the dark no button can be found, so a touch that none of them takes sets a process going again.
     <View
       testID="timer-screen"
-      className="flex-1"
+      className="flex-1 web:select-none"
       onStartShouldSetResponder={() => stopped && isProcess(timer)}
       onResponderRelease={(event) => taps.getState().admits(event) && touch(carriedOn)}
     >
@@ -92,7 +83,7 @@ export default function RunningView({ timer, onDone }) {
         )}
         {isProcess(timer) && !ended && (
           <ThemedText tabular variant="caption" testID="time-to-go" className="text-center">
-            {`${clockText(secondsIn(totalLeftMs(timer, standing)))} to go`}
+            {`${totalText(timer, standing)} to go`}
           </ThemedText>
         )}
         {!ended && <ReachNotice />}

@@ -14,11 +14,16 @@ function StepRow({ step: { name, seconds, agitation }, number, done, inHand, det
       accessibilityHint={done ? "Done" : undefined}
       className={joinClasses("min-h-11 flex-row items-center gap-2.5 py-1.5", number > 1 && "border-t border-track")}
     >
-      <View className="min-w-5 items-center">
+      <View className={joinClasses("min-h-6 min-w-6 items-center justify-center rounded-full", inHand && "bg-teal")}>
         {done ? (
           <GlyphIcon name="checkmark" tone="muted" size={18} />
         ) : (
-          <ThemedText tabular variant="label" className={tone || "text-muted"}>
+          <ThemedText
+            tabular
+            variant="label"
+            maxFontSizeMultiplier={1.2}
+            className={inHand ? "text-on-accent" : "text-muted"}
+          >
             {number}
           </ThemedText>
         )}
