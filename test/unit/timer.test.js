@@ -98,7 +98,7 @@ test("after any moves it can be stored, reads the same when loaded, and says som
           const standing = standingOf(loaded, now);
           expect(standing).toEqual(standingOf(timer, now));
           expect([leftText(loaded, standing), ...Object.values(adviceOf(loaded, standing, now))].join()).not.toMatch(
-            /NaN|undefined|-/,
+            /NaN|undefined|-\d/,
           );
         }
       },

@@ -41,6 +41,6 @@ module.exports = [
   timed("process-step", PROCESS, "Edit the steps", "Edit step 3, Fix"),
   timed("bar-calculator", PROCESS, "Start", 187, "/time"),
   timed("bar-camera", EXPOSURE, "Start", 20, "/viewfinder"),
-  timed("bar-toast", EXPOSURE, "Start", 20, "/time?mode=adjust&base=600", "Add Conventional film"),
+  timed("bar-toast", EXPOSURE, "Start", 20, PROCESS, "Edit the steps", "Save", "Back"),
   timed("bar-ended", LONG, "Start", 45200, "/bellows?focal=150&extension=225&time=4"),
 ];

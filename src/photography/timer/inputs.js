@@ -54,4 +54,4 @@ export function fieldText(seconds) {
 }
 
 /** An address's time as a field's text. A plain number there is always seconds. */
-export const addressText = (text) => (/^\d+(\.\d+)?$/.test(text) && fieldText(Number(text))) || text;
+export const addressText = (text) => (/^\d+(\.\d+)?$/.test(text) && fieldText(roundTo(Number(text), 5))) || text;

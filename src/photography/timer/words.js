@@ -34,7 +34,7 @@ export function agoText(ms) {
 
 export function agitationText(agitation) {
   if (!agitation) return undefined;
-  if (agitation === "continuous") return "Agitate throughout";
+  if (agitation === "continuous") return "Agitate all the time";
   const { firstS, forS, everyS } = agitation;
   if (!everyS) return `Agitate for the first ${spelledTime(firstS)}`;
   const repeat = `${spelledTime(forS)} in every ${everyS === 60 ? "minute" : spelledTime(everyS)}`;

@@ -45,6 +45,8 @@ export default function ReadyView({ params, other }) {
   const start = () => apply(setTimer(started(plan, clock.now())));
   const askOrStart = () => (other && !hasEnded(other, clock.now()) ? setModal("replace") : start());
 
+  // Under both a field and the dial, it would be off a small screen.
+  const reach = <ReachNotice asks={!other} />;
   const field = (
     <Field
       label={developing ? "Development time" : "Exposure time"}
@@ -62,13 +64,14 @@ export default function ReadyView({ params, other }) {
     <TimerPage title={titleOf(plan)} actions={<GloveButton title="Start" disabled={!seconds} onPress={askOrStart} />}>
       {other && <RunningBar timer={other} palette={palette} onOpen={() => navigation.replace("Timer")} />}
       {timeNeeded && <Card>{field}</Card>}
+      {timeNeeded && reach}
       <Dial timer={plan} standing={atTheStart(plan)} advice={seconds && readyAdvice(plan)} />
       {seconds < 1 && (
         <ThemedText className="text-center text-muted">
           Under a second, a shutter’s own speeds are surer than a hand.
         </ThemedText>
       )}
-      <ReachNotice asks={!other} />
+      {!timeNeeded && reach}
       {developing && <ProcessCards process={process} plan={plan} choices={left.choices} onEdit={edit} />}
       <Card className="gap-1.5 py-2">
         {changing && field}
