@@ -1,4 +1,4 @@
-import { useDeferredValue } from "react";
+import { createContext, useContext, useDeferredValue } from "react";
 import PinnedAnswer from "#components/PinnedAnswer";
 import ScreenFrame from "#components/ScreenFrame";
 import LoadCard from "./LoadCard";
@@ -9,19 +9,40 @@ import RecipeList from "./RecipeList";
 import { useMix } from "./useMix";
 import VolumesResult from "./VolumesResult";
 
+// The inputs and the drawing lie inside the list of recipes. They get the mix this way, so that typing skips the list.
+const MixerContext = createContext(null);
+
+function Inputs() {
+  const mixer = useContext(MixerContext);
+  return (
+    <>
+      <PinnedAnswer inline>
+        <VolumesResult mixer={mixer} />
+      </PinnedAnswer>
+      <MixCard mixer={mixer} />
+      <LoadCard {...mixer.load} check={mixer.loadCheck} />
+    </>
+  );
+}
+
+function Measures() {
+  // The figures are painted first, and the drawing follows.
+  const mix = useDeferredValue(useContext(MixerContext).mix);
+  return <MeasuresCard {...mix} />;
+}
+
 export default function DeveloperScreen({ route: { params } }) {
   const mixer = useMix(params);
-  // The figures are painted first, and the drawing follows.
-  const drawnMix = useDeferredValue(mixer.mix);
-  const answer = <VolumesResult mixer={mixer} />;
   return (
     <ScreenFrame title="Developer">
-      <PinnedAnswer>{answer}</PinnedAnswer>
-      <RecipeList chosenId={mixer.recipe?.id} footer={<MeasuresCard mix={drawnMix} />}>
-        <PinnedAnswer inline>{answer}</PinnedAnswer>
-        <MixCard mixer={mixer} />
-        <LoadCard {...mixer.load} check={mixer.loadCheck} />
-      </RecipeList>
+      <PinnedAnswer>
+        <VolumesResult mixer={mixer} />
+      </PinnedAnswer>
+      <MixerContext value={mixer}>
+        <RecipeList chosenId={mixer.recipe?.id} footer={<Measures />}>
+          <Inputs />
+        </RecipeList>
+      </MixerContext>
       <RecipeActions mixer={mixer} />
     </ScreenFrame>
   );

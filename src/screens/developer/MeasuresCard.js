@@ -34,8 +34,9 @@ function strengthText(measures) {
  * One vessel would hide the concentrate of 1+500 in a hairline. So each part stands in the measure that suits it, with
  * that measure's scale, and the bar beneath has their true proportions.
  */
-export default function MeasuresCard({ mix }) {
+export default function MeasuresCard({ totalMl, partA, partB, water }) {
   const palette = usePalette();
+  const mix = totalMl ? { totalMl, partA, partB, water } : null;
   const volumes = splitMix(mix ?? USUAL_MIX).filter(({ ml }) => ml > 0);
   const measures = measuresOf(volumes);
   const colourOf = (part) => palette[mix ? PARTS[part].tone : "muted"];
