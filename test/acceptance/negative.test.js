@@ -3,14 +3,16 @@ import { GREYS, negative, withGreyCard } from "../../dev/film/negative";
 import { fakeCameraKit, feed, holdUp, PHONES } from "../fakes/fakeCameraKit";
 import { applyColour, averageAround, castOf } from "../support/applyColour";
 import { control, restartApp, result, tap } from "../support/driveApp";
-import { gesture, layOut, openCamera, pinch, pressShutter, STAGE } from "../support/driveCamera";
+import { gesture, layOut, openCamera, pinch, pressShutter, STAGE, styleOf } from "../support/driveCamera";
 import { readTags } from "../support/readTags";
 
-// At 1× this picture fills the 390 × 600 stage at one point for two pixels, and loses 30 points on each side.
+// At 1× this picture is 390 × 520, in the middle of the 390 × 600 stage.
+const POINTS_PER_PIXEL = 390 / 900;
 const CAMERA = { width: 900, height: 1200 };
 const stripOf = (more) => negative(CAMERA, { stock: "orange", surround: "table", picture: withGreyCard, ...more });
 const STRIP = stripOf();
-const GREY = averageAround(STRIP.seenAt, STRIP.placeOf(GREYS[2].u, GREYS[2].v));
+const ON_GREY = STRIP.placeOf(GREYS[2].u, GREYS[2].v);
+const GREY = averageAround(STRIP.seenAt, ON_GREY);
 const BETWEEN_FRAMES = STRIP.placeOf(0.9, -0.028);
 const MASK = "Orange mask compensation";
 
@@ -27,8 +29,15 @@ async function film(read = STRIP.sample) {
 }
 
 const shownGrey = async (read) => applyColour(await film(read), GREY);
-const tapPicture = ([x, y]) => gesture("Tap", "onEnd", { x: x / 2 - 30, y: y / 2 });
+const tapPicture = ([x, y]) => gesture("Tap", "onEnd", { x: x * POINTS_PER_PIXEL, y: y * POINTS_PER_PIXEL + 40 });
+const offers = () => screen.queryAllByText(/^Use as/).map(({ props }) => props.children);
 const report = (news) => act(async () => feed().onReport(news));
+
+async function pick(place, use, read) {
+  await tapPicture(place);
+  await film(read);
+  await tap(`Use as ${use}`);
+}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -94,7 +103,7 @@ test("locked levels ignore a new frame until they are unlocked", async () => {
   expect((await shownGrey(denser))[1]).toBeLessThan(before[1] - 20);
 });
 
-test("a tap on clear film makes it black, whatever the levels were, until that is undone", async () => {
+test("picking clear film makes it black, whatever the levels were, until that is undone", async () => {
   await openCamera("/negative");
   await film();
   await tap("Lock levels");
@@ -102,26 +111,77 @@ test("a tap on clear film makes it black, whatever the levels were, until that i
   const shownBase = async () => Math.max(...applyColour(await film(sample), averageAround(seenAt, BETWEEN_FRAMES)));
   const milky = await shownBase();
   expect(milky).toBeGreaterThan(15);
-  await tapPicture(BETWEEN_FRAMES);
+  await pick(BETWEEN_FRAMES, "film base", sample);
   expect(await shownBase()).toBeLessThan(2);
   await tap(/^Film base set/);
   expect(await shownBase()).toBe(milky);
 });
 
-test.each([
-  ["the sky", STRIP.placeOf(0.3, 0.3), /^That is not clear film/],
-  ["the light table", [100, 600], /^That is bare light/],
-])("a tap on %s is refused, and changes nothing", async (_, place, message) => {
+test("a picked grey is neutral, live and saved, until that is undone", async () => {
+  const { kit } = await openCamera("/negative");
+  const picture = (u, v) => withGreyCard(u, v).map((value, channel) => value * (v > 0.6 ? 1 - channel / 8 : 1));
+  const { sample, seenAt } = stripOf({ picture });
+  const card = averageAround(seenAt, ON_GREY);
+  const automatic = await film(sample);
+  expect(castOf(applyColour(automatic, card))).toBeGreaterThan(20);
+  await pick(ON_GREY, "grey", sample);
+  const colour = await film(sample);
+  expect(castOf(applyColour(colour, card))).toBeLessThan(4);
+  await pressShutter();
+  expect(kit.saved[0].colour).toEqual(colour);
+  await tap(/^Grey set/);
+  expect(await film(sample)).toEqual(automatic);
+});
+
+test("a tap alone changes nothing: it offers what the spot can be, or says why not, for a few seconds", async () => {
   await openCamera("/negative");
   const automatic = await film();
-  await tapPicture(place);
-  expect(await film()).toEqual(automatic);
-  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(screen.getByText("Clear film looks black here")).toBeOnTheScreen();
+  await tapPicture([100, 600]);
+  await film();
+  expect(screen.getByText(/^That is bare light/)).toBeOnTheScreen();
+  for (const [place, wanted] of [
+    [BETWEEN_FRAMES, ["Use as film base"]],
+    [[450, -40], []],
+    [ON_GREY, ["Use as grey"]],
+  ]) {
+    await tapPicture(place);
+    expect([await film(), offers()]).toEqual([automatic, wanted]);
+  }
+  await act(async () => jest.advanceTimersByTime(8000));
+  expect([await film(), offers(), screen.queryByTestId("tapped-spot")]).toEqual([automatic, [], null]);
+  expect(control("Reset")).toBeDisabled();
+});
+
+test("the second half of a double tap cannot pick", async () => {
+  await openCamera("/negative");
+  await tapPicture(BETWEEN_FRAMES);
+  await act(async () => void feed().look.colourFor(STRIP.sample));
+  expect(control("Use as film base")).toBeDisabled();
+});
+
+test("a change of film clears the base, the grey and the lock, and the very next frame is right", async () => {
+  await openCamera("/negative");
+  await pick(BETWEEN_FRAMES, "film base");
+  await pick(ON_GREY, "grey");
+  await tap("Lock levels");
+  await tapPicture(BETWEEN_FRAMES);
+  await film();
+  await tap(/^Film:/);
+  const { sample, seenAt } = stripOf({ stock: "silver" });
+  const [grey] = applyColour(feed().look.colourFor(sample), averageAround(seenAt, ON_GREY));
+  expect(Math.abs(grey - 130)).toBeLessThan(15);
+  expect(screen.queryByText(/^Use as| set$/)).toBeNull();
+  expect(control("Lock levels")).not.toBeChecked();
+  expect(control("Reset")).toBeDisabled();
+  await tapPicture(ON_GREY);
+  await film(sample);
+  expect(screen.getByText("That is not clear film")).toBeOnTheScreen();
 });
 
 test.each([
-  [0, { x: 0.5 + 100 / 900, y: 0.5 - 200 / 1200 }],
-  [1, { x: 0.5 - 100 / 900, y: 0.5 + 200 / 1200 }],
+  [0, { x: 0.5 + 100 / 780, y: 0.5 - 200 / 1040 }],
+  [1, { x: 0.5 - 100 / 780, y: 0.5 + 200 / 1040 }],
 ])("mirrored and at 2×, after %i turns, a tap reads the film under the finger", async (turns, { x, y }) => {
   await openCamera("/negative");
   await report({ turns });
@@ -130,6 +190,7 @@ test.each([
   const read = jest.fn(STRIP.sample);
   await film(read);
   expect(read.mock.calls).toMatchObject([[{ x: expect.closeTo(x, 5), y: expect.closeTo(y, 5) }]]);
+  expect(styleOf("tapped-spot")).toMatchObject({ left: expect.closeTo(95), top: expect.closeTo(60) });
 });
 
 test("brightness goes by thirds of a stop to two stops, and Reset undoes every adjustment", async () => {
@@ -146,12 +207,14 @@ test("brightness goes by thirds of a stop to two stops, and Reset undoes every a
   expect([await shownGrey(), result("zoom-label")]).toEqual([before, "1×"]);
 });
 
-test("the loupe steps by taps, and a pinch stops at the whole picture and at 8×", async () => {
-  await openCamera("/negative");
-  expect(feed().look.source).toEqual({ width: expect.closeTo(390 / 450), height: expect.closeTo(1) });
-  for (const label of ["2×", "4×", "0.9×", "1×"]) {
+test("at each step of the loupe the photo is what is shown, and a pinch stops at 1× and 8×", async () => {
+  const { kit } = await openCamera("/negative");
+  for (const zoom of [1, 2, 4, 1]) {
+    expect(result("zoom-label")).toBe(`${zoom}×`);
+    expect(feed().look.source).toEqual({ width: 1 / zoom, height: 1 / zoom });
+    await pressShutter();
+    expect(kit.saved.at(-1).crop).toMatchObject({ width: 3000 / zoom, height: 4000 / zoom });
     await tap(/^Zoom:/);
-    expect(result("zoom-label")).toBe(label);
   }
   await pinch(0.1);
   expect(feed().look.source.width).toBeCloseTo(1);

@@ -7,7 +7,7 @@ import { averageAround, castOf } from "../support/applyColour";
 import { bytesOf, largestGap, pixelsOf, test } from "./filmedTest";
 
 const CAMERA = { width: 960, height: 1280 };
-const SCREEN = { width: 390, height: 844 };
+const PANE = { width: 390, height: 520 };
 
 /** Where a pixel of the camera lies in an image that is centred on it and `scale` times its size. */
 const placeIn = ({ width, height }, [x, y], scale, mirror) => [
@@ -15,13 +15,26 @@ const placeIn = ({ width, height }, [x, y], scale, mirror) => [
   height / 2 + (y - CAMERA.height / 2) * scale,
 ];
 
+/** The live view, without what lies over it, and a new photo. */
+async function screenAndPhoto(page) {
+  const style = "[role=button], [aria-live] { visibility: hidden }";
+  const screen = await pixelsOf(page, await page.getByTestId("live-view").screenshot({ style }));
+  return { screen, photo: await pixelsOf(page, await bytesOf((await takePhotos(page))[0])) };
+}
+
+async function pick(page, place, use) {
+  const pane = await page.getByTestId("live-view").boundingBox();
+  const [x, y] = placeIn(pane, place, pane.height / CAMERA.height);
+  await page.touchscreen.tap(pane.x + x, pane.y + y);
+  await tap(page, `Use as ${use}`);
+}
+
 /** The colours at some pixels of the camera, on the screen and in a new photo. */
 async function liveAndSaved(page, places, { zoom = 1, mirror } = {}) {
-  const screen = await pixelsOf(page, await page.screenshot());
-  const photo = await pixelsOf(page, await bytesOf((await takePhotos(page))[0]));
+  const { screen, photo } = await screenAndPhoto(page);
   const coloursIn = (image, scale) =>
     places.map((place) => averageAround(image.at, placeIn(image, place, scale, mirror), 9 * scale));
-  return { live: coloursIn(screen, (zoom * SCREEN.height) / CAMERA.height), saved: coloursIn(photo, 1), photo };
+  return { live: coloursIn(screen, (zoom * PANE.height) / CAMERA.height), saved: coloursIn(photo, 1), photo };
 }
 
 function filming(stock, surround, tests) {
@@ -49,16 +62,15 @@ for (const [stock, surround] of [
   ["maskless", "grey holder"],
 ]) {
   filming(stock, surround, (greys, placeOf) => {
-    test("gives neutral greys, the same live and saved, and a black base once that is tapped", async ({ page }) => {
-      expect(await page.getByTestId("live-view").boundingBox()).toMatchObject(SCREEN);
+    test("gives neutral greys, the same live and saved, and a black base once that is picked", async ({ page }) => {
       const { live, saved, photo } = await liveAndSaved(page, greys);
       expect(photo).toMatchObject(CAMERA);
       expect(largestGap(live, saved)).toBeLessThanOrEqual(3);
       expect(largestGap(saved, TRUE_GREYS)).toBeLessThan(20);
-      expect(Math.max(...saved.map(castOf))).toBeLessThan(20);
+      expect(Math.max(...saved.map(castOf))).toBeLessThan(15);
 
       const clearFilm = placeOf(0.8, -0.028);
-      await page.touchscreen.tap(...placeIn(SCREEN, clearFilm, SCREEN.height / CAMERA.height));
+      await pick(page, clearFilm, "film base");
       await page.getByText("Film base set").waitFor();
       const base = await liveAndSaved(page, [clearFilm]);
       expect(Math.max(...base.live[0], ...base.saved[0])).toBeLessThan(2);
@@ -78,7 +90,46 @@ filming("stained", "holder", (greys) => {
   });
 });
 
-filming("pink", "table", (greys) => {
+/** The mean difference between two images, edge to edge, after the second is magnified by `scale`. */
+function misfit(first, second, scale) {
+  const shares = Array.from({ length: 60 }, (_, step) => (step - 29.5) / 62);
+  const greenAt = ({ at, width, height }, across, down) =>
+    averageAround(at, [width * (0.5 + across), height * (0.5 + down)], width / 130)[1];
+  const gaps = shares.flatMap((across) =>
+    shares.map((down) => Math.abs(greenAt(first, across, down) - greenAt(second, across / scale, down / scale))),
+  );
+  return gaps.reduce((sum, gap) => sum + gap) / gaps.length;
+}
+
+filming("pink", "table", (greys, placeOf) => {
+  test("is saved exactly as it is framed, at 1×, 2× and 4×, with none of it under the dock", async ({ page }) => {
+    const pane = await page.getByTestId("live-view").boundingBox();
+    expect(pane).toMatchObject({ x: 0, ...PANE });
+    expect(pane.y).toBeGreaterThanOrEqual(0);
+    expect(pane.y + pane.height).toBeLessThanOrEqual((await control(page, "Darker").boundingBox()).y);
+    await tap(page, "Lock levels");
+    for (const zoom of [1, 2, 4]) {
+      await expect(async () => {
+        const { screen, photo } = await screenAndPhoto(page);
+        expect([photo.width, photo.height]).toEqual([CAMERA.width / zoom, CAMERA.height / zoom]);
+        const [exact, ...onePercentOff] = [1, 0.99, 1.01].map((scale) => misfit(screen, photo, scale));
+        expect(exact).toBeLessThan(Math.min(3, ...onePercentOff));
+      }).toPass({ timeout: 20000 });
+      await tap(page, /^Zoom:/);
+    }
+  });
+
+  test("prints a picked grey neutral, live and saved", async ({ page }) => {
+    const paleSky = placeOf(0.2, 0.57);
+    expect(castOf((await liveAndSaved(page, [paleSky])).saved[0])).toBeGreaterThan(15);
+    await pick(page, paleSky, "grey");
+    await expect(async () => {
+      const { live, saved } = await liveAndSaved(page, [paleSky, ...greys]);
+      expect(largestGap(live, saved)).toBeLessThanOrEqual(3);
+      expect(castOf(saved[0])).toBeLessThan(5);
+    }).toPass({ timeout: 20000 });
+  });
+
   test("is saved mirrored, brightened and magnified as it was shown", async ({ page }) => {
     const before = await liveAndSaved(page, greys);
     for (const name of ["Lock levels", "Mirror", "Darker", "Darker", "Darker", /^Zoom:/]) await tap(page, name);
@@ -98,7 +149,7 @@ filming("pink", "table", (greys) => {
     await expect(page.getByTestId("zoom-label")).toHaveText(/^[2-5]/);
     await page.getByLabel("Brightness 0").dragTo(control(page, "Brighter"), { steps: 5 });
     await expect(page.getByLabel("Brightness +2")).toBeVisible();
-    expect(await page.getByText(/^That is|^Film base set/).count()).toBe(0);
+    expect(await page.getByText(/^That is|^Use as/).count()).toBe(0);
   });
 
   test("cannot be saved from a plain preview, and comes back on a retry", async ({ page }) => {

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { createLevelFollower } from "#photography/negative/levelFollower";
-import { measureLevels, PLAIN_INVERSION, printColour, readBase } from "#photography/negative/levels";
+import { measureLevels, PLAIN_INVERSION } from "#photography/negative/levels";
+import { printColour, readSpot } from "#photography/negative/printing";
 import { CELLS } from "#photography/negative/sampleGrid";
 import { lighthouse } from "../../dev/film/lighthouse";
 import { GREYS, negative, STOCKS, SURROUNDS, withGreyCard } from "../../dev/film/negative";
@@ -80,26 +81,68 @@ test.each(Object.keys(STOCKS))("a base taken from %s film prints black at any br
   const strip = stripOf(stock, "holder");
   const levels = measureLevels(strip.sample());
   const clearFilm = seenAt(strip, 0.5, 1.028).map(Math.round);
-  const { value: base } = readBase(
+  const { colour: base, uses } = readSpot(
     sampleOf(() => clearFilm),
     levels,
   );
+  expect(uses).toEqual(["base"]);
   for (const stops of [-2, 0, 2]) expect(Math.max(...printerOf(levels, { base, stops })(clearFilm))).toBeCloseTo(0);
   expect(Math.min(...printerOf(levels, { base })(clearFilm.map((value) => value - 2)))).toBeGreaterThan(0);
 });
 
-test("whatever the camera sees, the colour is finite and denser film prints lighter", () => {
+const greyCasts = (strip, print) => GREYS.map(({ u, v }) => castOf(print(seenAt(strip, u, v))));
+const raisedTo = (powers) => (u, v) => withGreyCard(u, v).map((value, at) => 255 * (value / 255) ** powers[at]);
+
+// Black and white stay neutral under a power, so the two ends show none of this.
+test.each([
+  ["violet", [0.9, 1, 0.8]],
+  ["green", [1, 0.8, 1]],
+  ["cyan", [1.25, 1, 1]],
+])("film whose mid-tones alone lean %s loses over a third of that cast", (_, powers) => {
+  const picture = raisedTo(powers);
+  const strip = stripOf("orange", "holder", { picture });
+  const [, , middle] = greyCasts(strip, printerOf(measureLevels(strip.sample())));
+  expect(middle).toBeLessThan((2 / 3) * castOf(picture(GREYS[2].u, GREYS[2].v)));
+});
+
+test.each([
+  ["yellow", [250, 200, 20]],
+  ["red", [220, 30, 30]],
+  ["green", [50, 150, 40]],
+  ["blue", [50, 120, 250]],
+])("with no base in view and half the scene %s, that colour stays and greys are grey", (_, paint) => {
+  const picture = (u, v) => (v > 0.15 && v < 0.6 ? paint.map((value) => value * (1 - u / 2)) : withGreyCard(u, v));
+  const strip = stripOf("orange", "none", { picture });
+  const print = printerOf(measureLevels(strip.sample()));
+  expect(Math.max(...greyCasts(strip, print))).toBeLessThanOrEqual(14);
+  expect(castOf(print(seenAt(strip, 0.5, 0.4)))).toBeGreaterThan(0.8 * castOf(picture(0.5, 0.4)));
+});
+
+test.each(GREYS)("in warm light, a picked grey of $value prints neutral and as light as before", ({ u, v }) => {
+  const picture = (...at) => withGreyCard(...at).map((value, channel) => value * (at[1] > 0.6 ? 1 - channel / 6 : 1));
+  const strip = stripOf("orange", "holder", { picture });
+  const levels = measureLevels(strip.sample());
+  const grey = seenAt(strip, u, v);
+  const [red, green, blue] = printerOf(levels)(grey);
+  expect(red - blue).toBeGreaterThan(5);
+  for (const stops of [-2, 0, 1]) expect(castOf(printerOf(levels, { grey, stops })(grey))).toBeCloseTo(0);
+  expect(printerOf(levels, { grey })(grey)[1]).toBeCloseTo(0.2126 * red + 0.7152 * green + 0.0722 * blue);
+  expect(Math.max(...printerOf(levels, { grey })(levels.clear))).toBeCloseTo(0);
+});
+
+test("whatever is seen and picked, the colour is plain data and denser film prints lighter", () => {
   const colour = fc.tuple(fc.nat(255), fc.nat(255), fc.nat(255));
   fc.assert(
     fc.property(
       fc.array(colour, { minLength: 1 }),
       fc.integer({ min: 1, max: 900 }),
-      fc.option(colour),
-      (colours, run, base) => {
-        const levels = measureLevels(sampleOf((cell) => colours[Math.floor(cell / run) % colours.length]));
-        const { matrix, bends } = printColour(levels ?? PLAIN_INVERSION, { base, stops: 0 });
+      fc.record({ base: fc.option(colour), grey: fc.option(colour), stops: fc.integer({ min: -2, max: 2 }) }),
+      (colours, run, choices) => {
+        const sample = sampleOf((cell) => colours[Math.floor(cell / run) % colours.length]);
+        const { matrix, bends } = printColour(measureLevels(sample, choices.base) ?? PLAIN_INVERSION, choices);
         expect([...matrix, ...bends].every(Number.isFinite)).toBe(true);
         expect(Math.max(matrix[0], matrix[6], matrix[12])).toBeLessThan(0);
+        expect(Math.max(...bends)).toBeLessThan(1);
       },
     ),
   );

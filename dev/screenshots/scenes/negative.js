@@ -1,39 +1,50 @@
 const { control, tap } = require("../../browser/drive");
 const { cameraReady, loseCamera, loseGraphics } = require("../../browser/driveCamera");
 const { negativeVideo } = require("../../browser/videos");
+const { negative } = require("../../film/negative");
 
+const CAMERA = { width: 960, height: 1280 };
 const COLOUR = { stock: "orange", surround: "table", shiftMm: 6.5, tilt: 0.012 };
 const SILVER = { ...COLOUR, stock: "silver", surround: "holder" };
 
 const live = (name, address, strip, act) => ({
   name: `negative-${name}`,
   address,
-  video: () => negativeVideo(strip),
+  video: () => negativeVideo(strip, CAMERA),
   async act(page) {
     await cameraReady(page);
     await act?.(page);
   },
 });
 
-/** Taps the picture to the right of its middle, by a share of its height. */
-function tapPicture(page, across) {
-  const { width, height } = page.viewportSize();
-  return page.mouse.click(width / 2 + across * height, height / 3);
+const { placeOf } = negative(CAMERA, COLOUR);
+
+/** Taps a point of the middle frame, in shares across and down it. */
+async function tapFrame(page, u, v) {
+  const { x, y, height } = await page.getByTestId("live-view").boundingBox();
+  const [across, down] = placeOf(u, v).map((pixels) => (pixels * height) / CAMERA.height);
+  await page.mouse.click(x + across, y + down);
 }
 
 module.exports = [
   live("colour", "/negative", COLOUR),
   live("bw", "/negative?film=bw", SILVER),
   live("adjusted", "/negative", COLOUR, async (page) => {
-    await tapPicture(page, 0.147);
-    await page.getByText("Film base set").waitFor();
+    await tapFrame(page, 0.5, -0.028);
+    await tap(page, "Use as film base");
+    await tapFrame(page, 0.78, 0.58);
+    await tap(page, "Use as grey");
     for (const name of ["Mirror", "Lock levels", /^Zoom:/, "Brighter"]) await tap(page, name);
   }),
   live("uncompensated", "/negative", COLOUR, async (page) => {
-    for (const name of [/^Orange mask/, ...Array(3).fill(/^Zoom:/), ...Array(4).fill("Darker")]) await tap(page, name);
+    for (const name of [/^Orange mask/, ...Array(4).fill("Darker")]) await tap(page, name);
   }),
-  live("not-clear-film", "/negative", COLOUR, async (page) => {
-    await tapPicture(page, -0.08);
+  live("picking", "/negative", COLOUR, async (page) => {
+    await tapFrame(page, 0.78, 0.58);
+    await control(page, "Use as grey").click({ trial: true });
+  }),
+  live("not-clear-film", "/negative?film=bw", SILVER, async (page) => {
+    await tapFrame(page, 0.3, 0.4);
     await page.getByText(/^That is not clear/).waitFor();
   }),
   live("bad-link", "/negative?film=slide", COLOUR),

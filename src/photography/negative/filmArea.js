@@ -1,4 +1,4 @@
-import { CELLS, cellsOf, colourAt, FACING_EDGES, flooded, GRID_SIDE, grown, ranked, without } from "./sampleGrid";
+import { CELLS, cellsOf, covers, FACING_EDGES, flooded, GRID_SIDE, grown, ranked, without } from "./sampleGrid";
 
 // Shares of the brightness of clear film, as the camera encodes it. A fifth is a density of 1.5, more than paper holds.
 const OPAQUE = 0.2;
@@ -14,6 +14,9 @@ const DIMMEST_LIGHT = 0.7;
 const EVEN = 6;
 const WHITE = 235;
 
+// With no JIT, looking these up for every cell is slow.
+const { max, min } = Math;
+
 const EDGES = FACING_EDGES.flat();
 const MIDDLE = (CELLS + GRID_SIDE) / 2;
 const NOTHING = new Uint8Array(CELLS);
@@ -27,7 +30,8 @@ const CENTRE_WEIGHTED = NOTHING.map((_, cell) => {
 });
 
 export const isOrange = ([red, , blue]) => blue < MASKED * red;
-const isBroad = (mask) => cellsOf(mask).length > CELLS / 16;
+const redAndBlueAt = (share, [red, , blue], mask) => [ranked(red, mask)(share), null, ranked(blue, mask)(share)];
+const isBroad = (mask) => mask !== NOTHING && covers(mask, CELLS / 16);
 
 /** The brightest even tone, if it ends at a step and is white, runs off the edge, or is bordered by clear film. */
 function bareLight(channels) {
@@ -39,7 +43,7 @@ function bareLight(channels) {
     seeds,
     (from, to) => Math.abs(green[from] - green[to]) <= EVEN && green[to] > top * DIMMEST_LIGHT,
   );
-  if (isOrange(colourAt(0.5, channels, light))) return NOTHING;
+  if (isOrange(redAndBlueAt(0.5, channels, light))) return NOTHING;
 
   const blurred = grown(light);
   const border = ranked(green, without(grown(blurred), blurred));
@@ -57,12 +61,12 @@ function glints(channels, area) {
   const [red, green, blue] = channels;
   const broad = new Uint8Array(CELLS);
   for (let cell = GRID_SIDE; cell < CELLS - GRID_SIDE; cell++) {
-    const across = Math.min(green[cell - 1], green[cell + 1], green[cell + 2]);
-    const down = Math.min(green[cell - GRID_SIDE], green[cell + GRID_SIDE]);
-    broad[cell] = Math.min(green[cell], Math.max(across, down));
+    const across = min(green[cell - 1], green[cell + 1], green[cell + 2]);
+    const down = min(green[cell - GRID_SIDE], green[cell + GRID_SIDE]);
+    broad[cell] = min(green[cell], max(across, down));
   }
   const limit = ranked(broad, area)(0.997) / CLEAREST_BASE;
-  const thin = colourAt(0.9, channels, area);
+  const thin = redAndBlueAt(0.9, channels, area);
   const palest = isOrange(thin) ? 1 - (1 - thin[2] / thin[0]) * (1 - MASK_SPREAD) : Infinity;
   const found = new Uint8Array(CELLS);
   for (let cell = 0; cell < CELLS; cell++) {
@@ -75,7 +79,7 @@ function glints(channels, area) {
 function holder(channels, area, light) {
   const [red, green, blue] = channels;
   const tone = new Uint8Array(CELLS);
-  for (let cell = 0; cell < CELLS; cell++) tone[cell] = Math.max(red[cell], green[cell], blue[cell]);
+  for (let cell = 0; cell < CELLS; cell++) tone[cell] = max(red[cell], green[cell], blue[cell]);
   const percentile = ranked(tone, area);
   const [opaque, dark] = [OPAQUE, PALEST_HOLDER].map((share) => share * percentile(0.99));
   const under = (limit, cells) => cells.filter((cell) => tone[cell] <= limit);
@@ -88,12 +92,12 @@ function holder(channels, area, light) {
     const even = (from, to) => tone[to] <= dark && Math.abs(tone[from] - tone[to]) <= EVEN / 2;
     const pale = flooded(under(opaque, outskirts).concat(...sides), (from, to) => tone[to] <= opaque || even(from, to));
     // Sky, snow and fog are even and dark too, but they are orange, or reach the middle.
-    if (!pale[MIDDLE] && !isOrange(colourAt(0.5, channels, pale))) return pale;
+    if (!pale[MIDDLE] && !isOrange(redAndBlueAt(0.5, channels, pale))) return pale;
   }
   const darkerThan = (limit) => flooded(under(limit, outskirts), (_, to) => tone[to] <= limit);
   const black = darkerThan(opaque);
   // The same goes for a very dense negative, of which only the darkest tone can be spared.
-  return black[MIDDLE] ? darkerThan(Math.min(opaque, percentile(0.005) + EVEN)) : black;
+  return black[MIDDLE] ? darkerThan(min(opaque, percentile(0.005) + EVEN)) : black;
 }
 
 /** How much each cell of a sample says about the film: nothing where it shows a holder, a hole or the light table. */

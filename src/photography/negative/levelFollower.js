@@ -11,8 +11,8 @@ const EASING_MS = 220;
 // After a pause in the frames, the levels still ease and do not jump.
 const LONGEST_STEP_MS = 100;
 
-const numbersOf = ({ clear, dense, bend }) => [...clear, ...dense, bend];
-const levelsOf = (numbers) => ({ clear: numbers.slice(0, 3), dense: numbers.slice(3, 6), bend: numbers[6] });
+const numbersOf = ({ clear, mid, dense }) => [...clear, ...mid, ...dense];
+const levelsOf = (numbers) => ({ clear: numbers.slice(0, 3), mid: numbers.slice(3, 6), dense: numbers.slice(6) });
 
 const towards = (from, to, share) => from.map((value, at) => value + (to[at] - value) * share);
 
@@ -25,25 +25,35 @@ function steadied(before, reading) {
   return towards(before, reading, clamp((Math.max(...changes) / NEW_FRAME_CHANGE) ** 2, LEAST_READING_SHARE, 1));
 }
 
-/** Keeps `levels()` easing after the film. Call follow(takeSample, now) for every frame; it samples only a few. */
+/**
+ * Keeps `levels()` easing after the film. Call follow(takeSample, now, base) for every frame; it samples only a few.
+ * After restart(), the next film in view is taken at once.
+ */
 export function createLevelFollower() {
   let lastThree, goal, shown, followedAt;
   let readAt = -Infinity;
 
   function take(reading) {
-    lastThree = lastThree ? [...lastThree.slice(1), reading] : [reading, reading, reading];
+    lastThree = goal ? [...lastThree.slice(1), reading] : [reading, reading, reading];
+    shown = goal ? shown : reading;
     goal = goal ? steadied(goal, medianOf(lastThree)) : reading;
   }
 
-  function follow(takeSample, now) {
+  function follow(takeSample, now, base) {
     if (now - readAt >= READING_GAP_MS) {
       readAt = now;
-      const levels = measureLevels(takeSample());
+      const levels = measureLevels(takeSample(), base);
       if (levels) take(numbersOf(levels));
     }
-    shown = shown ? towards(shown, goal, 1 - Math.exp(-Math.min(now - followedAt, LONGEST_STEP_MS) / EASING_MS)) : goal;
+    const stepMs = Math.min(now - (followedAt ?? now), LONGEST_STEP_MS);
+    if (goal) shown = towards(shown, goal, 1 - Math.exp(-stepMs / EASING_MS));
     followedAt = now;
   }
 
-  return { follow, levels: () => (shown ? levelsOf(shown) : PLAIN_INVERSION) };
+  function restart() {
+    goal = undefined;
+    readAt = -Infinity;
+  }
+
+  return { follow, restart, levels: () => (shown ? levelsOf(shown) : PLAIN_INVERSION) };
 }

@@ -1,12 +1,14 @@
-import { bent, channelMatrix, lumaOf } from "#utils/colourMatrix";
+import { bent, lumaOf } from "#utils/colourMatrix";
 import { clamp } from "#utils/numbers";
+import { balanced } from "./balance";
 import { filmArea, isOrange } from "./filmArea";
-import { cellsOf, channelsOf, colourAt, ranked } from "./sampleGrid";
+import { averageAt, channelsOf, covers, ranked } from "./sampleGrid";
 
-// Levels are { clear, dense, bend }: the red, green and blue (0 to 255) that print as black, those that print as white,
-// and how far the tones between are bent, since film crowds its highlights together.
+// Levels are { clear, mid, dense }: the camera's red, green and blue (0 to 255) that print as black, as middle grey and
+// as white.
 
-export const PLAIN_INVERSION = { clear: [255, 255, 255], dense: [0, 0, 0], bend: 0 };
+export const PLAIN_INVERSION = { clear: [255, 255, 255], mid: [127.5, 127.5, 127.5], dense: [0, 0, 0] };
+export const FEWEST_STEPS = 8;
 
 // Each end is the average of a few percentiles, which shake moves less than it does one.
 const END_SHARES = [
@@ -18,74 +20,50 @@ const FEWEST_CELLS = 40;
 const NARROWEST_RANGE = 0.3;
 // Flatter still, with no mask, it is the light table or the holder.
 const BLANK_RANGE = 0.1;
-const FEWEST_STEPS = 8;
 // Beyond this, one step of the camera's 255 would show as a band in the highlights.
-const MOST_BEND = 0.96;
+const MOST_BEND = 0.97;
 // A dense end under this share of the clear one always needs some bend, however dark the scene: up to this much.
 const LONG_RANGE = { from: 0.42, bend: 0.8 };
 const MID_GREY = 0.47;
 // Tones under this are the film's edge or empty shadow, which say nothing of how light a picture is.
 const EMPTY_TONE = 0.08;
 const TONE_SHARES = Array.from({ length: 40 }, (_, step) => (step + 0.5) / 40);
-// A tapped base lies at least this far from the dense end to the clear, and is not bare light.
-const DARKEST_BASE = 0.6;
-const BRIGHTEST_MASK = 1.2;
-const BURNT_OUT = 250;
-const DISPLAY_GAMMA = 2.2;
 
-const toneOf = (value, clear, dense, bend) =>
-  (bent(clear / 255, bend) - bent(value / 255, bend)) / (bent(clear / 255, bend) - bent(dense / 255, bend));
+/** The value that this bend turns into the given one. */
+export const unbent = (value, bend) => bent(value, bend / (bend - 1));
 
-/** The least bend that brings the average tone down to middle grey. */
-function bendFor(percentile, clear, dense) {
+/**
+ * The value that prints half way from black to white. Film crowds its highlights together, so values are bent, by the
+ * least that brings the average tone down to middle grey.
+ */
+function midValue(percentile, clear, dense) {
   const values = TONE_SHARES.map(percentile);
+  const endsAt = (bend) => [bent(clear / 255, bend), bent(dense / 255, bend)];
+  function tonesAt(bend) {
+    const [black, white] = endsAt(bend);
+    return values.map((value) => (black - bent(value / 255, bend)) / (black - white));
+  }
   // Fading in, so that the answer does not jump as the film's edge crosses the line.
-  const weights = values.map((value) => clamp(toneOf(value, clear, dense, 0) / EMPTY_TONE - 1, 0, 1));
-  const excess = (bend) =>
-    values.reduce((sum, value, at) => sum + weights[at] * (toneOf(value, clear, dense, bend) - MID_GREY), 0);
+  const weights = tonesAt(0).map((tone) => clamp(tone / EMPTY_TONE - 1, 0, 1));
+  const excess = (bend) => tonesAt(bend).reduce((sum, tone, at) => sum + weights[at] * (tone - MID_GREY), 0);
   let bend = LONG_RANGE.bend * Math.max(0, 1 - dense / clear / LONG_RANGE.from);
   for (let step = (MOST_BEND - bend) / 2; step > 0.002; step /= 2) if (excess(bend + step) > 0) bend += step;
-  return bend;
+  const [black, white] = endsAt(bend);
+  return 255 * unbent((black + white) / 2, bend);
 }
 
-/** The levels of the film in a sample (see sampleGrid.js), or null if it shows none. */
-export function measureLevels(sample) {
+/** The levels of the film in a sample (see sampleGrid.js), or null if it shows none. A `base` is its clear end. */
+export function measureLevels(sample, base) {
   const channels = channelsOf(sample);
   const area = filmArea(channels);
-  if (cellsOf(area).length < FEWEST_CELLS) return null;
+  if (!covers(area, FEWEST_CELLS)) return null;
   const percentiles = channels.map((values) => ranked(values, area));
-  const [lows, highs] = END_SHARES.map((shares) =>
-    percentiles.map((percentile) => shares.reduce((sum, share) => sum + percentile(share), 0) / shares.length),
-  );
+  const [lows, highs] = END_SHARES.map((shares) => averageAt(shares, percentiles));
   const blank = lumaOf(highs) - lumaOf(lows) < Math.max(FEWEST_STEPS, BLANK_RANGE * lumaOf(highs));
   if (blank && !isOrange(highs)) return null;
 
   const margins = highs.map((high, channel) => Math.max(0, NARROWEST_RANGE * high - (high - lows[channel])) / 2);
-  const dense = lows.map((low, channel) => low - margins[channel]);
-  const clear = highs.map((high, channel) => Math.max(high + margins[channel], dense[channel] + FEWEST_STEPS));
-  return { clear, dense, bend: bendFor(percentiles[1], clear[1], dense[1]) };
-}
-
-/** The colour of a sample of clear film as `value`, or an `error` if it is too dense or too bright to be that. */
-export function readBase(sample, { clear, dense }) {
-  const value = colourAt(0.5, channelsOf(sample));
-  const [seen, clearest, densest] = [value, clear, dense].map(lumaOf);
-  const lacksMask = isOrange(clear) && !isOrange(value) && seen > BRIGHTEST_MASK * clearest;
-  if (seen > BURNT_OUT || lacksMask) return { error: "That is bare light, not film." };
-  if (seen < densest + DARKEST_BASE * (clearest - densest)) return { error: "That is not clear film." };
-  return { value };
-}
-
-/** The colour (see colourMatrix.js) that prints a negative. A `base` replaces the clear end; `stops` brighten it. */
-export function printColour({ clear, dense, bend }, { base, mono, stops }) {
-  const gain = 2 ** (stops / DISPLAY_GAMMA);
-  const curves = (base ?? clear).map((value, channel) => {
-    const black = Math.max(value, FEWEST_STEPS) / 255;
-    const white = Math.min(dense[channel] / 255, black - FEWEST_STEPS / 255);
-    const after = (bend * (white - black)) / (1 - bend + bend * white);
-    const slope = (gain - after) / (1 - after) / (white - black);
-    return { slope, offset: -slope * black, after: after / gain };
-  });
-  const [gains, offsets, bends] = ["slope", "offset", "after"].map((part) => curves.map((curve) => curve[part]));
-  return { matrix: channelMatrix({ gains, offsets, mono }), bends: mono ? bends.map(() => bends[1]) : bends };
+  const clear = highs.map((high, channel) => Math.max(base?.[channel] ?? high + margins[channel], FEWEST_STEPS));
+  const dense = lows.map((low, channel) => clamp(low - margins[channel], 0, clear[channel] - FEWEST_STEPS));
+  return balanced(channels, area, { clear, greenMid: midValue(percentiles[1], clear[1], dense[1]), dense });
 }

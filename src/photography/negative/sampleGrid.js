@@ -3,31 +3,46 @@
 
 export const GRID_SIDE = 64;
 export const CELLS = GRID_SIDE * GRID_SIDE;
+const EVERY_CELL = new Uint8Array(CELLS).fill(1);
 
 /** A sample's red, green and blue, each as one value for each cell. */
 export function channelsOf(sample) {
-  return [0, 1, 2].map((channel) => {
-    const values = new Uint8Array(CELLS);
-    for (let cell = 0; cell < CELLS; cell++) values[cell] = sample[4 * cell + channel];
-    return values;
-  });
+  const [red, green, blue] = [0, 1, 2].map(() => new Uint8Array(CELLS));
+  for (let cell = 0, at = 0; cell < CELLS; cell++, at += 4) {
+    red[cell] = sample[at];
+    green[cell] = sample[at + 1];
+    blue[cell] = sample[at + 2];
+  }
+  return [red, green, blue];
 }
 
 /** Returns percentile(share) of the values, each counted by its weight in `mask`. With no weight at all, it gives 0. */
-export function ranked(values, mask) {
+export function ranked(values, mask = EVERY_CELL) {
   const counts = new Uint32Array(256);
-  for (let cell = 0; cell < values.length; cell++) counts[values[cell]] += mask ? mask[cell] : 1;
+  for (let cell = values.length - 1; cell >= 0; cell--) counts[values[cell]] += mask[cell];
   for (let value = 1; value < 256; value++) counts[value] += counts[value - 1];
-  return (share) => counts.findIndex((count) => count >= share * counts[255]);
+  return (share) => {
+    let value = 0;
+    for (let step = 128; step; step >>= 1) if (counts[value + step - 1] < share * counts[255]) value += step;
+    return value;
+  };
 }
 
-/** The same percentile of red, green and blue. */
-export const colourAt = (share, channels, mask) => channels.map((values) => ranked(values, mask)(share));
+/** For each of some percentile functions, its average over these shares. That is steadier, and finer, than any one. */
+export const averageAt = (shares, percentiles) =>
+  percentiles.map((percentile) => shares.reduce((sum, share) => sum + percentile(share), 0) / shares.length);
 
 export function cellsOf(mask) {
   const cells = [];
   for (let cell = 0; cell < CELLS; cell++) if (mask[cell]) cells.push(cell);
   return cells;
+}
+
+/** Whether a mask has at least this many cells. */
+export function covers(mask, fewest) {
+  let count = 0;
+  for (let cell = 0; cell < CELLS && count < fewest; cell++) if (mask[cell]) count++;
+  return count === fewest;
 }
 
 const line = (first, step) => Array.from({ length: GRID_SIDE }, (_, at) => first + at * step);

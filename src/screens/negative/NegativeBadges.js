@@ -1,7 +1,7 @@
 import CornerBadge from "#components/camera/CornerBadge";
 import { trimmedText } from "#utils/numbers";
 
-export default function NegativeBadges({ film, loupe }) {
+export default function NegativeBadges({ film, loupe, onChangeFilm }) {
   return (
     <>
       <CornerBadge
@@ -9,14 +9,14 @@ export default function NegativeBadges({ film, loupe }) {
         testID="film-label"
         title={film.mono ? "B&W" : "Colour"}
         subtitle={film.mono ? "Tap for colour" : "Tap for B&W"}
-        onPress={film.toggle}
+        onPress={onChangeFilm}
       />
       <CornerBadge
         end
         name="Zoom"
         testID="zoom-label"
         title={`${trimmedText(loupe.zoom, 1)}×`}
-        subtitle={loupe.showsWhole ? "Whole view" : "Loupe"}
+        subtitle={loupe.zoom === 1 ? "Tap to zoom" : "Loupe"}
         accessibilityHint="Moves to the next one"
         onPress={loupe.next}
       />

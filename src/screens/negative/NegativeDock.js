@@ -1,5 +1,3 @@
-import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import CameraDock from "#components/camera/CameraDock";
 import DockButton from "#components/camera/DockButton";
 import DockIcon from "#components/camera/DockIcon";
@@ -8,7 +6,6 @@ import { useResumedField } from "#hooks/useResumed";
 import BrightnessBar from "./BrightnessBar";
 
 export default function NegativeDock({ camera, mono, loupe, printing }) {
-  const { bottom } = useSafeAreaInsets();
   const [mirrorOn, setMirrorOn] = useResumedField("negative", "mirror");
   const { turns } = camera;
   const { optic, share, mirror } = loupe;
@@ -21,53 +18,48 @@ export default function NegativeDock({ camera, mono, loupe, printing }) {
   }
 
   return (
-    <View
-      className="w-full max-w-[480px] self-center rounded-t-sheet bg-black/80"
-      style={{ marginBottom: -bottom, paddingBottom: bottom }}
+    <CameraDock
+      turns={turns}
+      above={<BrightnessBar thirds={thirds} turns={turns} onChange={(next) => choose({ thirds: next })} />}
+      shutter={<Shutter camera={camera} viewNow={viewNow} />}
+      action={
+        <DockIcon
+          icon="refresh"
+          label="Reset"
+          turns={turns}
+          haptic="light"
+          disabled={!printing.adjusted && loupe.zoom === 1}
+          onPress={reset}
+        />
+      }
     >
-      <CameraDock
+      {!mono && (
+        <DockButton
+          turns={turns}
+          icon="color-filter"
+          title="Orange mask"
+          brief="Mask"
+          label="Orange mask compensation"
+          on={compensating}
+          onPress={() => choose({ compensating: !compensating })}
+        />
+      )}
+      <DockButton
         turns={turns}
-        above={<BrightnessBar thirds={thirds} turns={turns} onChange={(next) => choose({ thirds: next })} />}
-        shutter={<Shutter camera={camera} viewNow={viewNow} />}
-        action={
-          <DockIcon
-            icon="refresh"
-            label="Reset"
-            turns={turns}
-            haptic="light"
-            disabled={!printing.adjusted && loupe.zoom === 1}
-            onPress={reset}
-          />
-        }
-      >
-        {!mono && (
-          <DockButton
-            turns={turns}
-            icon="color-filter"
-            title="Orange mask"
-            brief="Mask"
-            label="Orange mask compensation"
-            on={compensating}
-            onPress={() => choose({ compensating: !compensating })}
-          />
-        )}
-        <DockButton
-          turns={turns}
-          icon="swap-horizontal"
-          title="Mirror"
-          on={mirrorOn}
-          onPress={() => setMirrorOn(!mirrorOn)}
-        />
-        <DockButton
-          turns={turns}
-          icon={locked ? "lock-closed" : "lock-open"}
-          title="Lock levels"
-          brief="Lock"
-          on={locked}
-          disabled={!usesLevels || !camera.ready}
-          onPress={() => choose({ locked: !locked })}
-        />
-      </CameraDock>
-    </View>
+        icon="swap-horizontal"
+        title="Mirror"
+        on={mirrorOn}
+        onPress={() => setMirrorOn(!mirrorOn)}
+      />
+      <DockButton
+        turns={turns}
+        icon={locked ? "lock-closed" : "lock-open"}
+        title="Lock levels"
+        brief="Lock"
+        on={locked}
+        disabled={!usesLevels || !camera.ready}
+        onPress={() => choose({ locked: !locked })}
+      />
+    </CameraDock>
   );
 }

@@ -33,41 +33,59 @@ function NegativeCamera({ route }) {
     setAttempt(attempt + 1);
   }
 
+  function changeFilm() {
+    film.toggle();
+    printing.changeFilm();
+  }
+
   // A plain preview can be neither measured nor inverted, so it gets no shutter.
   const working = !camera.plain && !camera.failed;
-  const picksBase = working && camera.ready && printing.usesLevels;
+  const takesTaps = working && camera.ready && printing.usesLevels;
+  const { pane } = loupe;
+  const { region } = printing.prompt;
   const hints = camera.plain ? (
     <CameraHint {...PLAIN} label={`${PLAIN.title}. ${PLAIN.detail}`} onPress={tryAgain} />
   ) : (
-    <NegativeHints problem={film.problem} printing={printing} />
+    <NegativeHints film={film} printing={printing} />
   );
 
   return (
     <CameraPage title="Negative Camera">
-      <PinchArea
-        className="absolute inset-0"
-        onLayout={measureStage}
-        onPinch={loupe.pinch}
-        onPinchEnd={loupe.endPinch}
-        onTap={picksBase ? (spot) => printing.pickBase(loupe.regionAt(spot)) : undefined}
-      >
-        {stage && (
-          <LiveView
-            key={attempt}
-            label={camera.plain ? "The negative as it is" : "The negative as a positive"}
-            camera={camera}
-            optic={loupe.running}
-            size={stage}
-            source={loupe.source}
-            mirror={loupe.mirror}
-            colourFor={printing.colourFor}
-          />
-        )}
-      </PinchArea>
-      <View style={styles.overPicture}>
+      <View className="flex-1">
+        <PinchArea
+          className="flex-1 items-center justify-center"
+          onLayout={measureStage}
+          onPinch={loupe.pinch}
+          onPinchEnd={loupe.endPinch}
+          onTap={takesTaps ? (spot) => printing.point(loupe.regionAt(spot)) : undefined}
+        >
+          {/* Clear film and bare light print as black as the page, so the photo's edge is drawn. */}
+          {stage && camera.ready && (
+            <View
+              className="absolute border border-white/25"
+              style={{ width: pane.width + 2, height: pane.height + 2 }}
+            />
+          )}
+          {stage && (
+            <View className="absolute overflow-hidden" style={camera.failed ? stage : pane}>
+              <LiveView
+                key={attempt}
+                label={camera.plain ? "The negative as it is" : "The negative as a positive"}
+                camera={camera}
+                optic={loupe.running}
+                size={pane}
+                source={loupe.source}
+                mirror={loupe.mirror}
+                colourFor={printing.colourFor}
+              >
+                {region && <View testID="tapped-spot" style={[styles.ring, loupe.placeOf(region)]} />}
+              </LiveView>
+            </View>
+          )}
+        </PinchArea>
         <UprightLayer
           turns={camera.turns}
-          badges={working && <NegativeBadges film={film} loupe={loupe} />}
+          badges={working && <NegativeBadges film={film} loupe={loupe} onChangeFilm={changeFilm} />}
           hints={camera.ready && hints}
         />
       </View>
@@ -76,7 +94,19 @@ function NegativeCamera({ route }) {
   );
 }
 
-const styles = StyleSheet.create({ overPicture: { flex: 1, marginBottom: 4, pointerEvents: "box-none" } });
+const styles = StyleSheet.create({
+  ring: {
+    position: "absolute",
+    width: 28,
+    height: 28,
+    margin: -14,
+    borderRadius: 14,
+    borderWidth: 2,
+    borderColor: "white",
+    boxShadow: "0 0 0 1px black",
+    pointerEvents: "none",
+  },
+});
 
 export default function NegativeScreen(props) {
   return (
