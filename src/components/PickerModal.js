@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from "react";
+import { useDeferredValue, useLayoutEffect, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePageScrolling } from "#hooks/usePageScrolling";
@@ -41,6 +41,18 @@ const searchedText = ({ title, subtitle = "", keywords, aliases = [] }) => [
 // Rows are reused by position, so that a key press changes their text and mounts nothing.
 const positionOf = (_, index) => String(index);
 
+// About as many rows as show above a phone's keyboard. The rest follow a key press in a later frame.
+const URGENT_ROWS = 6;
+
+const partlyUpdated = (rows, earlier) =>
+  rows === earlier ? rows : [...rows.slice(0, URGENT_ROWS), ...earlier.slice(URGENT_ROWS, rows.length)];
+
+const listed = (first, recent, options) => [
+  ...first,
+  ...recent.map((option) => ({ ...option, section: "Recent" })),
+  ...options,
+];
+
 function OptionList({
   options,
   search,
@@ -59,9 +71,8 @@ function OptionList({
   const [query, setQuery] = useState("");
   const [typing, setTyping] = useState(false);
   const list = useRef(null);
-  const shown = query.trim()
-    ? search(query)
-    : [...first, ...recent.map((option) => ({ ...option, section: "Recent" })), ...options];
+  const found = query.trim() ? search(query) : listed(first, recent, options);
+  const shown = partlyUpdated(found, useDeferredValue(found));
   useLayoutEffect(() => {
     if (query) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [query]);

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import ActionBar from "#components/ActionBar";
 import Button from "#components/Button";
 import EmptyState from "#components/EmptyState";
@@ -21,6 +21,13 @@ import TypedLensRow from "./TypedLensRow";
 
 const TYPED_LENS_ROW = { id: "typed lens" };
 
+// The rows below these are off screen while the backs' switch is on it, so they can follow in a later frame.
+const FIRST_SCREENFUL = 7;
+
+function EditableRow({ lens, gate, onEdit }) {
+  return <LensRow editable lens={lens} gate={gate} icon={null} onPress={() => onEdit({ lens })} />;
+}
+
 function SetEditor({ set }) {
   const navigation = useNavigation();
   const apply = useApply();
@@ -28,10 +35,12 @@ function SetEditor({ set }) {
   const [adding, setAdding] = useState(false);
   const [form, setForm] = useState(null);
   const { lenses, gate } = set;
+  const laterGate = useDeferredValue(gate);
 
   function renderRow(lens, index) {
     if (lens === TYPED_LENS_ROW) return <TypedLensRow onPress={() => setForm({})} />;
-    if (!reordering) return <LensRow editable lens={lens} gate={gate} icon={null} onPress={() => setForm({ lens })} />;
+    if (!reordering)
+      return <EditableRow lens={lens} gate={index < FIRST_SCREENFUL ? gate : laterGate} onEdit={setForm} />;
     return (
       <LensRow lens={lens}>
         <ReorderButtons
