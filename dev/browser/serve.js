@@ -9,7 +9,9 @@ const serve = (folder = "dist", { port = 0, ...options } = {}) =>
       server.close();
       server.closeAllConnections();
     }
-    server.listen(port, "127.0.0.1", () => resolve({ url: `http://127.0.0.1:${server.address().port}`, close }));
+    server.listen(port, "127.0.0.1", () =>
+      resolve({ url: `http://127.0.0.1:${server.address().port}`, folder, server, close }),
+    );
   });
 
 if (require.main === module) {
