@@ -3,7 +3,8 @@ import { mergedFields, mergedRecords, withoutRemovals } from "./merging";
 const VERSION_KEY = "storageVersion";
 
 export const setAsideKey = (key, time) => `${key}.setAside.${time}`;
-export const isSetAsideKey = (key) => /^[\w.]+\.setAside\.\d+$/.test(key);
+// This phone's own stays on it even when damaged: a waiting photo may say where it was taken.
+export const isSetAsideKey = (key) => /^(?!phone\.)\w+\.setAside\.\d+$/.test(key);
 
 // The first release wrote its version only after its first record.
 const versionIn = (text) => (Number(text) > 1 ? Math.ceil(text) : 1);
