@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import Button from "#components/Button";
 import Card from "#components/Card";
@@ -62,12 +63,13 @@ function Working({ worked }) {
 
 export default function MeteringCard({ exposure, worked, onEdit, onHandOver }) {
   const carries = Boolean(worked.correctedS) && !worked.beyondFilm;
+  const working = useDeferredValue(carries && <Working worked={worked} />);
   return (
     <Card>
       <MeteredTimeField text={exposure.time} onEdit={onEdit} />
       <FilterField text={exposure.filter} unit={exposure.filterUnit} onEdit={onEdit} />
       <FilterChips filterIds={exposure.filterIds} onEdit={onEdit} />
-      {carries && <Working worked={worked} />}
+      {working}
       <Button
         variant="tinted"
         icon="arrow-forward"

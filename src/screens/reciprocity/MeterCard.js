@@ -27,11 +27,14 @@ function ReadingChips({ time, onEdit }) {
   );
 }
 
+// At large text sizes a word would crowd out the label.
+const UNIT_SIGNS = { factor: "×", stops: "EV" };
+
 function FilterField({ text, unit, onEdit }) {
   return (
     <Field
       label="Filter"
-      unit={unit}
+      unit={UNIT_SIGNS[unit]}
       keypad="symbols"
       className="w-[42%]"
       value={text}

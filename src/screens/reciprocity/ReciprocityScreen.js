@@ -74,8 +74,8 @@ export default function ReciprocityScreen({ route: { params } }) {
         {lostNotice}
         {revive && <LapseCard onRevive={revive} />}
         <MeterCard exposure={exposure} onEdit={edit} />
-        <WorkingCard worked={worked} onEdit={edit} onBellows={handOver} onChoose={chooseProfile} />
         <Later>
+          <WorkingCard worked={worked} onEdit={edit} onBellows={handOver} onChoose={chooseProfile} />
           {film && (
             <AdviceCard
               film={film}
