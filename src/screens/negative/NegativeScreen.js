@@ -60,12 +60,7 @@ function NegativeCamera({ route }) {
           onTap={takesTaps ? (spot) => printing.point(loupe.regionAt(spot)) : undefined}
         >
           {/* Clear film and bare light print as black as the page, so the photo's edge is drawn. */}
-          {stage && camera.ready && (
-            <View
-              className="absolute border border-white/25"
-              style={{ width: pane.width + 2, height: pane.height + 2 }}
-            />
-          )}
+          {stage && camera.ready && <View style={[styles.edge, pane]} />}
           {stage && (
             <View className="absolute overflow-hidden" style={camera.failed ? stage : pane}>
               <LiveView
@@ -95,6 +90,7 @@ function NegativeCamera({ route }) {
 }
 
 const styles = StyleSheet.create({
+  edge: { position: "absolute", boxShadow: "0 0 0 1px rgba(255, 255, 255, 0.25)" },
   ring: {
     position: "absolute",
     width: 28,
