@@ -64,6 +64,11 @@ for (const [query, testIDs, answers] of [
 test("typing in the middle of a sheet's field keeps the caret", async ({ page }) => {
   await openApp(page, "/lens-sets");
   await tap(page, "New lens set");
+  // The suggested name is selected a moment after the focus, which must not catch the typing half way.
+  await field(page, "Name").focus();
+  await expect
+    .poll(() => field(page, "Name").evaluate((input) => input.selectionEnd - input.selectionStart))
+    .toBeGreaterThan(0);
   await type(page, "Name", "kit");
   await page.keyboard.press("Home");
   await page.keyboard.type("Hill ");

@@ -30,7 +30,8 @@ export function useLensChoice(address) {
   const entry = owned
     ? { mm: owned.focalMm, unit }
     : (left.focal ?? { mm: standardFocalFor(gate ?? defaultGate), unit });
-  const onGate = gate ? { gate: gearChoiceOf(gate) } : {};
+  // A lens is remembered with its gate, which may so far be only the default.
+  const onGate = gate && !set ? { gate: gearChoiceOf(gate) } : null;
   const focal = lengthInput(readLens, entry, (next) =>
     edit({ ...onGate, focal: next, lensId: next.mm ? lensId : null }),
   );

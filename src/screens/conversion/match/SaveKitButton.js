@@ -29,6 +29,11 @@ export default function SaveKitButton({ kit: { sets, gate, ticked }, onSaved }) 
   }
 
   return (
-    <Button className="grow" title={titleOf(set, all.length, lenses.length)} disabled={!lenses.length} onPress={save} />
+    <Button
+      className="shrink grow"
+      title={titleOf(set, all.length, lenses.length)}
+      disabled={!lenses.length}
+      onPress={save}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useCatalogueLenses } from "#hooks/useCatalogueLenses";
 import { useLensSets } from "#hooks/useLensSets";
 import { useResumedField } from "#hooks/useResumed";
@@ -14,7 +15,8 @@ function useStock(gate, sets) {
 }
 
 function useMatches(asked, cameraKey) {
-  const sets = useLensSets();
+  // Switching a back changes the sets too, and the exact figures must not wait for the ranking.
+  const sets = useDeferredValue(useLensSets());
   const catalogue = useCatalogueLenses(asked.to);
   const cameras = catalogue ? camerasFor(asked.to, catalogue, sets) : [];
   const gate = cameras.find((each) => gearKey(each) === cameraKey) ?? bestCamera(cameras, catalogue, sets, asked);
