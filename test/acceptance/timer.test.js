@@ -129,6 +129,22 @@ describe("an exposure", () => {
     },
   );
 
+  test("sent again by its tool is shown while it runs, and loaded afresh once it has ended", async () => {
+    await open("/bellows?focal=150&extension=225&time=4");
+    await tap("Start timer");
+    await tap("Start");
+    await tap("Back");
+    await pass(5);
+    await tap("Start timer");
+    expect(result("time-left")).toBe("7 s");
+    await tap("Back");
+    await pass(10);
+    await tap("Start timer");
+    expect(result("time-left")).toBe("9 s");
+    await tap("Start");
+    expect(control("Pause")).toBeTruthy();
+  });
+
   test("asks before it takes another's place", async () => {
     const devices = await open(EXPOSURE);
     await tap("Start");

@@ -64,6 +64,18 @@ test("a page that has had no tap says that it is silent, and only the bar change
   expect(inTheBar).toEqual([true, true]);
 });
 
+test("a paused process is opened from its bar, and goes on", async ({ page }) => {
+  await page.goto("/timer?kind=process&seconds=472");
+  await tap(page, "Start");
+  await expect(page.getByText(/^Agitate · /)).toBeVisible();
+  await tap(page, "Pause");
+  await expect(page.getByTestId("time-since")).toHaveText(/ s ago$/);
+  await tap(page, "Back");
+  await tap(page, /^Open the timer: Develop, paused/);
+  await tap(page, "Start");
+  await expect(control(page, "Pause")).toBeVisible();
+});
+
 test.describe("with a finger", () => {
   test.use({ hasTouch: true });
 
