@@ -23,6 +23,7 @@ const SUBJECTS = {
   framing: ["gear", "optics"],
   darkroom: [],
   timer: [],
+  sheets: ["gear", "exposure", "darkroom", "timer"],
   negative: [],
 };
 const DEVICE_PACKAGES = [

@@ -60,6 +60,7 @@ function OptionList({
   recent = NONE,
   chosenId,
   tickedIds,
+  asTyped,
   placeholder,
   header,
   footer,
@@ -71,7 +72,7 @@ function OptionList({
   const [query, setQuery] = useState("");
   const [typing, setTyping] = useState(false);
   const list = useRef(null);
-  const found = query.trim() ? search(query) : listed(first, recent, options);
+  const found = query.trim() ? search(query).concat(asTyped?.(query) ?? []) : listed(first, recent, options);
   const shown = partlyUpdated(found, useDeferredValue(found));
   useLayoutEffect(() => {
     if (query) list.current.scrollToOffset({ offset: 0, animated: false });
@@ -125,7 +126,7 @@ function OptionList({
  * A searchable sheet, open while mounted, that closes on a choice. An option is { id, title }, with any of subtitle,
  * badges, value, detail, section, keywords (searched in place of its title and subtitle) and aliases. Above `options`
  * come the `header`, the `first` options, and those that are `recent`. With `tickedIds` it takes several choices and
- * stays open, over the `action` that finishes.
+ * stays open, over the `action` that finishes. `asTyped(query)` may give an option to follow what a search finds.
  */
 export default function PickerModal({ title, first = NONE, options, onPick, onClose, ...list }) {
   const staysOpen = Boolean(list.tickedIds);

@@ -1,9 +1,10 @@
 import { useRef } from "react";
 import { TextInput, View } from "react-native";
+import { joinClasses } from "#utils/joinClasses";
 import GlyphIcon from "./GlyphIcon";
 import IconButton from "./IconButton";
 
-export default function SearchField({ value, onChangeText, placeholder = "Search", ...input }) {
+export default function SearchField({ value, onChangeText, placeholder = "Search", className, ...input }) {
   const textInput = useRef(null);
 
   function clear() {
@@ -12,7 +13,7 @@ export default function SearchField({ value, onChangeText, placeholder = "Search
   }
 
   return (
-    <View className="mx-4 mb-1 flex-row items-center gap-2 rounded-field bg-well pl-3">
+    <View className={joinClasses("mx-4 mb-1 flex-row items-center gap-2 rounded-field bg-well pl-3", className)}>
       <GlyphIcon name="search" tone="muted" size={18} />
       <TextInput
         ref={textInput}

@@ -14,6 +14,8 @@ const OUTLINES = {
   time: `${ring(12, 13.5, 7.5)}M9.5 2.5h5M12 9.5v4l2.8 1.8`,
   negative: ring(12, 12, 8.5),
   lenses: ring(12, 12, 9) + ring(12, 12, 4.5),
+  sheets:
+    "M6 3h5.5l1.25 2L14 3l1.25 2 1.25-2H18a1.5 1.5 0 0 1 1.5 1.5v15A1.5 1.5 0 0 1 18 21H6a1.5 1.5 0 0 1-1.5-1.5v-15A1.5 1.5 0 0 1 6 3zM8 8.5h8v9H8z",
 };
 
 const SOLIDS = { negative: "M12 3.5a8.5 8.5 0 0 1 0 17z" };

@@ -33,6 +33,7 @@ export const ROUTES = [
   },
   lazyRoute("LensSets", "Lens Sets", () => import("#screens/lensSets/LensSetsScreen")),
   lazyRoute("LensSet", "Lens Set", () => import("#screens/lensSets/LensSetScreen")),
+  lazyRoute("Sheets", "Sheets", () => import("#screens/sheets/SheetsScreen")),
   lazyRoute("Settings", "Settings", () => import("#screens/settings/SettingsScreen")),
   cameraRoute("Viewfinder", "Viewfinder"),
   cameraRoute("Negative", "Negative Camera"),

@@ -4,10 +4,20 @@ import { FRAMING_DATA } from "./framing/records";
 import { GEAR_DATA } from "./gear/records";
 import { NEGATIVE_DATA } from "./negative/records";
 import { OPTICS_DATA } from "./optics/records";
+import { SHEETS_DATA } from "./sheets/records";
 import { TIMER_DATA } from "./timer/records";
 
 // Each subject says what it stores. docs/storage.md explains the parts.
-const SUBJECTS = [GEAR_DATA, OPTICS_DATA, EXPOSURE_DATA, FRAMING_DATA, DARKROOM_DATA, TIMER_DATA, NEGATIVE_DATA];
+const SUBJECTS = [
+  GEAR_DATA,
+  OPTICS_DATA,
+  EXPOSURE_DATA,
+  FRAMING_DATA,
+  DARKROOM_DATA,
+  TIMER_DATA,
+  SHEETS_DATA,
+  NEGATIVE_DATA,
+];
 
 const gathered = (part) => Object.assign({}, ...SUBJECTS.map((subject) => subject[part]));
 

@@ -1,5 +1,6 @@
+import { readFile } from "node:fs/promises";
 import { expect } from "@playwright/test";
-import { control, openApp, pick, tap, type } from "../../dev/browser/drive";
+import { control, doubleTap, openApp, pick, tap, type } from "../../dev/browser/drive";
 import { takePhotos } from "../../dev/browser/driveCamera";
 import { pressKeys } from "../../dev/browser/pressKeys";
 import { test } from "./guardedTest";
@@ -28,6 +29,10 @@ test("a day with a 4×5, from a fresh install to a restart, with nothing typed t
   await tap(page, "Correct for reciprocity");
   await tap(page, "HP5 Plus");
   await shown("corrected-time").toHaveText("1:49");
+  await tap(page, "Note this sheet");
+  await type(page, "Holder", "3a");
+  await tap(page, "N−1");
+  await doubleTap(page, "Save");
 
   await goHomeTo(/^Developer/, 2);
   await pick(page, /Rodinal/, "pyrocat standard", /^Pyrocat-HD/);
@@ -55,4 +60,22 @@ test("a day with a 4×5, from a fresh install to a restart, with nothing typed t
   await goHomeTo(/^Time Calculator/);
   await tap(page, "N adjust");
   await shown("adjusted-time").toHaveText("14:00");
+
+  await goHomeTo(/^Sheets.*1 to develop/);
+  await tap(page, "Develop");
+  await shown("adjusted-time").toHaveText("7:00");
+  await tap(page, "Mix the developer");
+  await tap(page, "Start timer");
+  await tap(page, "Between steps, wait for: 10 s");
+  await tap(page, "Start");
+  await expect(control(page, "Pause")).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 3600000);
+  await page.reload();
+  await tap(page, "Mark 1 sheet developed");
+  await tap(page, "Developed");
+  await expect(page.getByText(/Pyrocat-HD.*500 ml at 1\+1\+100 · 7:00/)).toBeVisible();
+  const [download] = await Promise.all([page.waitForEvent("download"), tap(page, "Export")]);
+  expect(await readFile(await download.path(), "utf8")).toMatch(
+    /^\ufeffNoted,.*\r\n.*,sheet,3A,HP5 Plus,4×5,.*,109,.*,420,$/,
+  );
 });

@@ -47,6 +47,16 @@ const ANY_DATA = fc.record({
     ),
     pauseS: fc.option(fc.integer({ min: 5, max: 600 })),
   }),
+  sheets: listOf({
+    notedAt: fc.nat(),
+    film: name,
+    size: fc.constantFrom("4x5", "120"),
+    holder: name,
+    note: name,
+    n: fc.option(fc.integer({ min: -2, max: 2 })),
+    exposedS: between(0.001, 36000),
+    developed: fc.option(fc.record({ at: fc.nat(), mix: name, seconds: between(1, 3600), celsius: between(14, 30) })),
+  }),
   settings: fc.record({
     geotag: fc.boolean(),
     defaultFormatId: fc.constantFrom("4x5", "8x10"),

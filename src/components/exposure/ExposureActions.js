@@ -1,22 +1,31 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import ActionBar from "#components/ActionBar";
 import Button from "#components/Button";
-import { exposureFacts } from "#photography/exposure/exposure";
+import NewSheetModal from "#components/sheets/NewSheetModal";
+import { sheetOfExposure, timerParamsOf } from "#photography/sheets/exposed";
 
 /** The next steps for what workOut gives. */
 export default function ExposureActions({ worked }) {
   const navigation = useNavigation();
-  const { correctedS, filmName, lensName } = exposureFacts(worked);
+  const [noting, setNoting] = useState(false);
+  const known = sheetOfExposure(worked);
   return (
     <ActionBar>
       <Button
         title="Start timer"
-        className="grow"
-        disabled={!correctedS}
-        onPress={() =>
-          navigation.navigate("Timer", { seconds: String(correctedS), title: filmName ?? lensName ?? "Exposure" })
-        }
+        className="grow px-2"
+        disabled={!known.exposedS}
+        onPress={() => navigation.navigate("Timer", timerParamsOf(worked))}
       />
+      <Button
+        variant="tinted"
+        title="Note this sheet"
+        className="grow px-2"
+        disabled={Boolean(worked.fault) || !(known.meteredS || known.bellowsFactor)}
+        onPress={() => setNoting(true)}
+      />
+      {noting && <NewSheetModal known={known} onClose={() => setNoting(false)} />}
     </ActionBar>
   );
 }

@@ -1,7 +1,7 @@
 import { roundTo } from "#utils/numbers";
 import { multiplierText, stepText } from "./words";
 
-const N_STEPS = [-2, -1, 0, 1, 2];
+export const N_STEPS = [-2, -1, 0, 1, 2];
 
 const startingProfile = (name, films, factors) => ({
   name,

@@ -1,7 +1,9 @@
 import { createContext, useContext, useDeferredValue } from "react";
 import PinnedAnswer from "#components/PinnedAnswer";
 import ScreenFrame from "#components/ScreenFrame";
-import LoadCard from "./LoadCard";
+import BatchCard from "#components/sheets/BatchCard";
+import BatchActions from "./BatchActions";
+import LoadCard, { LoadVerdict } from "./LoadCard";
 import MeasuresCard from "./MeasuresCard";
 import MixCard from "./MixCard";
 import RecipeActions from "./RecipeActions";
@@ -19,8 +21,11 @@ function Inputs() {
       <PinnedAnswer inline>
         <VolumesResult mixer={mixer} />
       </PinnedAnswer>
+      {mixer.batch && (
+        <BatchCard batch={mixer.batch}>{mixer.loadCheck && <LoadVerdict check={mixer.loadCheck} />}</BatchCard>
+      )}
       <MixCard mixer={mixer} />
-      <LoadCard {...mixer.load} check={mixer.loadCheck} />
+      {!mixer.batch && <LoadCard {...mixer.load} check={mixer.loadCheck} />}
     </>
   );
 }
@@ -43,7 +48,7 @@ export default function DeveloperScreen({ route: { params } }) {
           <Inputs />
         </RecipeList>
       </MixerContext>
-      <RecipeActions mixer={mixer} />
+      {mixer.batch ? <BatchActions mixer={mixer} params={params} /> : <RecipeActions mixer={mixer} />}
     </ScreenFrame>
   );
 }

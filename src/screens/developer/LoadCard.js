@@ -16,7 +16,7 @@ const SIZE_OPTIONS = LOAD_SIZES.map(({ id, name, kind }) => ({
   keywords: `${name} ${kind}s`,
 }));
 
-function Verdict({ check: { developer, has, wants, leastTotalMl, slower } }) {
+export function LoadVerdict({ check: { developer, has, wants, leastTotalMl, slower } }) {
   const { fillTotal } = useMixEdits();
   const barely = leastTotalMl && mlText(has) === mlText(wants) ? "just under " : "";
   const amounts = `This load gets ${barely}${mlText(has)} of ${developer} and wants ${mlText(wants)}.`.replace(
@@ -70,7 +70,7 @@ export default function LoadCard({ text, size, words, error, offers, check }) {
           />
         }
       />
-      {check && <Verdict check={check} />}
+      {check && <LoadVerdict check={check} />}
     </Disclosure>
   );
 }

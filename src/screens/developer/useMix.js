@@ -1,3 +1,4 @@
+import { useBatch } from "#hooks/useBatch";
 import { useResumed } from "#hooks/useResumed";
 import { useApply, useSaved } from "#hooks/useSaved";
 import { partTexts, sameDilution } from "#photography/darkroom/dilution";
@@ -25,7 +26,7 @@ function onOpening(left, { volume, a, b, water, load, size } = {}) {
   };
 }
 
-function mixerOf(left, recalled) {
+function mixerOf(left, recalled, batch) {
   const parts = readParts(left);
   const total = readTotal(left);
   const typed = Object.values(parts).every(({ valid }) => valid) && {
@@ -38,6 +39,7 @@ function mixerOf(left, recalled) {
   const recipe = ifUnchanged(recalled);
   const origin = DILUTIONS.find(({ id }) => id === (recalled?.catalogueId ?? left.sourceId));
   const dilution = ifUnchanged(origin);
+  const chemical = recipe || dilution ? origin : undefined;
   const load = readLoad(left.load, left.size);
   return {
     parts,
@@ -46,7 +48,9 @@ function mixerOf(left, recalled) {
     recipe,
     dilution,
     load,
-    loadCheck: checkLoad(mix, (recipe || dilution) && origin?.developer, load.area),
+    batch,
+    isLaterBath: Boolean(chemical?.afterDeveloper),
+    loadCheck: checkLoad(mix, chemical?.developer, (batch ?? load).area),
     outdated: mix && recalled && (!recipe || roundTo(mix.totalMl - recalled.lastVolumeMl, 6) !== 0) ? recalled : null,
   };
 }
@@ -54,11 +58,13 @@ function mixerOf(left, recalled) {
 /**
  * The mix being made: from the address, else the last visit. `mix` is null until its `parts` and `total` are valid.
  * `recipe` and `dilution` name it while it has their parts, and `outdated` is the recalled recipe once it differs.
+ * A `batch` from Sheets stands in for the typed `load`, which it leaves as it was.
  */
 export function useMix(params) {
   const [left] = useResumed("mix", (before) => onOpening(before, params));
   const recalled = useSaved((state) => state.recipes.find(({ id }) => id === left.sourceId));
-  return mixerOf(left, recalled);
+  const batch = useBatch(params);
+  return mixerOf(left, recalled, batch);
 }
 
 /** What the controls do to the mix. None of it changes a recipe. */

@@ -3,29 +3,19 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import IconButton from "#components/IconButton";
 import StorageNotice from "#components/StorageNotice";
 import ThemedText from "#components/ThemedText";
-import { useLensSets } from "#hooks/useLensSets";
 import { usePageScrolling } from "#hooks/usePageScrolling";
-import { lensCountText } from "#photography/gear/words";
-import { countText } from "#utils/numbers";
 import ConversionTile from "./ConversionTile";
+import OwnThings from "./OwnThings";
 import { TOOLS } from "./tools";
 import ToolTile from "./ToolTile";
 
 // Below this width for the text size, a title no longer fits half a row.
 const TWO_COLUMN_WIDTH = 280;
 
-function LensSetsTile() {
-  const sets = useLensSets();
-  const lensCount = sets.reduce((count, { lenses }) => count + lenses.length, 0);
-  const subtitle = sets.length
-    ? `${countText(sets.length, "set")}, ${lensCountText(lensCount)}`
-    : "Add the lenses you carry";
-  return <ToolTile wide route="LensSets" title="Lens Sets" subtitle={subtitle} icon="lenses" tone="muted" />;
-}
-
 export default function HomeScreen({ navigation }) {
   const { top } = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
+  const wide = width / fontScale < TWO_COLUMN_WIDTH;
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
       <ScrollView {...usePageScrolling()}>
@@ -47,9 +37,9 @@ export default function HomeScreen({ navigation }) {
           <StorageNotice />
           <ConversionTile />
           {TOOLS.map((tool) => (
-            <ToolTile key={tool.route} {...tool} wide={width / fontScale < TWO_COLUMN_WIDTH} />
+            <ToolTile key={tool.route} {...tool} wide={wide} />
           ))}
-          <LensSetsTile />
+          <OwnThings wide={wide} />
         </View>
       </ScrollView>
     </View>

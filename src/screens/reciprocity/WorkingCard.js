@@ -11,6 +11,7 @@ import { withoutStep } from "#photography/exposure/changes";
 import { shownSeconds } from "#photography/exposure/exposure";
 import { figuresEndOf } from "#photography/exposure/reciprocity";
 import { factorText, filmSummary, stopsText } from "#photography/exposure/words";
+import { timerParamsOf } from "#photography/sheets/exposed";
 import { exposureText, isPastTheClock, spelledTime } from "#utils/timeText";
 import FilmPickerModal from "./FilmPickerModal";
 
@@ -84,13 +85,13 @@ function warningOf({ film, beyondFilm, reciprocity }) {
     : [`The figures end at a reading of ${spelledTime(figuresEndOf(film))}`, advice];
 }
 
-function UncorrectedTimerButton({ seconds, title }) {
+function UncorrectedTimerButton({ worked }) {
   const navigation = useNavigation();
   return (
     <Button
       variant="tinted"
-      title={`Time ${spelledTime(seconds)}, uncorrected`}
-      onPress={() => navigation.navigate("Timer", { seconds: String(shownSeconds(seconds)), title })}
+      title={`Time ${spelledTime(worked.lightS)}, uncorrected`}
+      onPress={() => navigation.navigate("Timer", timerParamsOf(worked, shownSeconds(worked.lightS)))}
     />
   );
 }
@@ -120,7 +121,7 @@ export default function WorkingCard({ worked, onEdit, onBellows, onChoose }) {
           <Notice tone="warning" title={warning}>
             {advice}
           </Notice>
-          {worked.reciprocity?.unknown && <UncorrectedTimerButton seconds={worked.lightS} title={worked.film.name} />}
+          {worked.reciprocity?.unknown && <UncorrectedTimerButton worked={worked} />}
         </View>
       )}
     </Card>

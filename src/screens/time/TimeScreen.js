@@ -2,6 +2,7 @@ import { useState } from "react";
 import PageColumn from "#components/PageColumn";
 import ScreenFrame from "#components/ScreenFrame";
 import Segments from "#components/Segments";
+import { useBatch } from "#hooks/useBatch";
 import { useResumed } from "#hooks/useResumed";
 import { answerOf, pressFirstKey, pressKey } from "#photography/darkroom/timeKeys";
 import AdjustView from "./adjust/AdjustView";
@@ -19,6 +20,7 @@ export default function TimeScreen({ route: { params } }) {
   // Until a key is pressed, the sum on show is an earlier visit's.
   const [keyed, setKeyed] = useState(false);
   const adjustment = useAdjustment(params);
+  const batch = useBatch(params);
   const answerS = answerOf(calculator);
 
   function press(key) {
@@ -37,7 +39,7 @@ export default function TimeScreen({ route: { params } }) {
         <Segments tabs label="View" options={MODES} value={mode} onChange={show} />
       </PageColumn>
       {mode === "adjust" ? (
-        <AdjustView {...adjustment} answerS={keyed ? answerS : null} />
+        <AdjustView {...adjustment} batch={batch} answerS={keyed ? answerS : null} />
       ) : (
         <CalculatorView calculator={calculator} earlier={!keyed} onKey={press} />
       )}

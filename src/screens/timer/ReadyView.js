@@ -9,10 +9,10 @@ import { usePalette } from "#hooks/usePalette";
 import { useResumed } from "#hooks/useResumed";
 import { useApply, useSaved } from "#hooks/useSaved";
 import { useDevices } from "#hooks/useServices";
+import { replaceTimer } from "#photography/sheets/batches";
 import { atTheStart, hasEnded, isProcess, started } from "#photography/timer/countdown";
 import { addressText, readExposureTime, readStepTime } from "#photography/timer/inputs";
 import { exposurePlan, processPlan, processWith } from "#photography/timer/processes";
-import { setTimer } from "#photography/timer/records";
 import { readyAdvice, titleOf } from "#photography/timer/words";
 import { spelledTime } from "#utils/timeText";
 import Dial from "./Dial";
@@ -42,7 +42,7 @@ export default function ReadyView({ params, other }) {
   const [changing, setChanging] = useState(false);
   const [modal, setModal] = useState(null);
   const close = () => setModal(null);
-  const start = () => apply(setTimer(started(plan, clock.now())));
+  const start = () => apply(replaceTimer(started(plan, clock.now()), clock.now()));
   const askOrStart = () => (other && !hasEnded(other, clock.now()) ? setModal("replace") : start());
 
   // Under both a field and the dial, it would be off a small screen.

@@ -4,8 +4,9 @@ import IconButton from "#components/IconButton";
 import ThemedText from "#components/ThemedText";
 import Touchable from "#components/Touchable";
 import { useApply } from "#hooks/useSaved";
+import { useDevices } from "#hooks/useServices";
+import { replaceTimer } from "#photography/sheets/batches";
 import { isProcess } from "#photography/timer/countdown";
-import { setTimer } from "#photography/timer/records";
 import { leftText, titleOf } from "#photography/timer/words";
 import { PALETTES } from "#theme/tokens";
 import { useSoundHeldBack, useStanding } from "./useTimer";
@@ -14,6 +15,7 @@ const ONE_LINE = { variant: "label", numberOfLines: 1, maxFontSizeMultiplier: 1.
 
 /** A timer in one line, dark in either appearance. Once it has ended it can be put away. */
 export default function RunningBar({ timer, palette = PALETTES.dark, onOpen }) {
+  const { clock } = useDevices();
   const apply = useApply();
   const { standing, advice } = useStanding(timer);
   const ended = standing.phase === "ended";
@@ -49,7 +51,7 @@ export default function RunningBar({ timer, palette = PALETTES.dark, onOpen }) {
           icon="close"
           label="Put the timer away"
           colour={palette.muted}
-          onPress={() => apply(setTimer(null))}
+          onPress={() => apply(replaceTimer(null, clock.now()))}
         />
       )}
     </View>

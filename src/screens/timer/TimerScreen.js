@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { useApply, useSaved } from "#hooks/useSaved";
 import { useDevices } from "#hooks/useServices";
+import { replaceTimer } from "#photography/sheets/batches";
 import { hasEnded } from "#photography/timer/countdown";
-import { setTimer, storedTimer } from "#photography/timer/records";
+import { storedTimer } from "#photography/timer/records";
 import { paramText } from "#utils/addressParams";
 import { sameData } from "#utils/changes";
 import ReadyView from "./ReadyView";
@@ -19,7 +20,7 @@ const textsOf = (params = {}) =>
   );
 
 /** With no parameters, or with those that started it, this shows the stored timer. Any others load a new one. */
-export default function TimerScreen({ route, navigation }) {
+export default function TimerScreen({ route }) {
   const { clock } = useDevices();
   const apply = useApply();
   const params = textsOf(route.params);
@@ -31,10 +32,10 @@ export default function TimerScreen({ route, navigation }) {
   // A tool that sends the same time after it has ended wants another go. A reload, which has a path, does not.
   const asked = sameData(params, {}) || sameData(params, (route.path ? timer : current)?.params);
 
-  function finish() {
+  function finish(leave) {
     setPutAway(timer);
-    apply(setTimer(null));
-    navigation.goBack();
+    apply(replaceTimer(null, clock.now()));
+    leave();
   }
 
   return (

@@ -4,6 +4,7 @@ import Button from "#components/Button";
 import Card from "#components/Card";
 import Notice from "#components/Notice";
 import ScrollPage from "#components/ScrollPage";
+import BatchCard from "#components/sheets/BatchCard";
 import ThemedText from "#components/ThemedText";
 import { adjustmentOf, temperatureOf } from "#photography/darkroom/adjustment";
 import ProfileModal from "#screens/time/profiles/ProfileModal";
@@ -22,8 +23,8 @@ function useTemperature({ temperature, temperatureUnit, temperatureDay }) {
   return { ...temperatureOf(temperature, temperatureUnit, temperatureDay === today), today };
 }
 
-/** `answerS` is the calculator's answer, if it was worked out in this visit. */
-export default function AdjustView({ left, stepError, choices, answerS }) {
+/** `answerS` is the calculator's answer, if it was worked out in this visit. `batch` is what came from Sheets. */
+export default function AdjustView({ left, stepError, choices, answerS, batch }) {
   const navigation = useNavigation();
   const { chooseStep, chooseProfile, startProfile } = choices;
   const { profiles, chosen: profile } = useDevProfiles();
@@ -57,6 +58,7 @@ export default function AdjustView({ left, stepError, choices, answerS }) {
           />
         }
       >
+        {batch && <BatchCard batch={batch} />}
         <Card>
           <BaseTimeField base={base} answerS={answerS} normalS={profile?.normalS} choices={choices} />
         </Card>
@@ -86,7 +88,9 @@ export default function AdjustView({ left, stepError, choices, answerS }) {
           onPress={() => navigation.navigate("DevProfiles")}
         />
       </ScrollPage>
-      {step && <TimerBar step={step} profileName={profile?.name} temperatureWords={temperature.words} />}
+      {step && (
+        <TimerBar step={step} profile={profile} temperature={temperature} baseS={base.value} batchId={batch?.id} />
+      )}
       {form && <ProfileModal {...form} onClose={() => setForm(null)} />}
     </>
   );

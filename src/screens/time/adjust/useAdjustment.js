@@ -16,12 +16,14 @@ const stepInAddress = ({ n } = {}) => readStep(paramText(n ?? ""));
 function onOpening(params = {}, state, now) {
   const { base, temperature } = params;
   const { value: n } = stepInAddress(params);
+  const isBatch = state.phone.batches.some(({ id }) => id === params.batch);
   return {
     // With no profile there are no steps on show, so an old choice could not be changed.
     ...(!recordInUse(state) && { step: null }),
     ...(n !== undefined && { step: stepChoice({ n }) }),
     ...(base != null && { base: { text: paramText(base) } }),
-    ...(hasAdjustment(params) && { temperature: "" }),
+    // One group of sheets follows another at the same sink.
+    ...(hasAdjustment(params) && !isBatch && { temperature: "" }),
     ...(temperature && { temperature: paramText(temperature), temperatureUnit: "°C", temperatureDay: dayStamp(now) }),
   };
 }

@@ -1,0 +1,40 @@
+import { useState } from "react";
+import Card from "#components/Card";
+import ListRow from "#components/ListRow";
+import ToolIcon from "#components/ToolIcon";
+import { useApply } from "#hooks/useSaved";
+import { editBatch } from "#photography/sheets/batches";
+import { amountText, groupTitle } from "#photography/sheets/words";
+import { missingFrom } from "#state/merging";
+import SheetTicksModal from "./SheetTicksModal";
+
+const developTitle = (sheets) => `Develop ${amountText(sheets)}`;
+
+/** Says what is being developed, and lets some of it be left out. `batch` is useBatch's. */
+export default function BatchCard({ batch: { id, all, chosen }, children }) {
+  const apply = useApply();
+  const [choosing, setChoosing] = useState(false);
+  const several = all.length > 1;
+  return (
+    <Card className="py-3">
+      <ListRow
+        title={groupTitle(chosen[0])}
+        subtitle={`Developing ${amountText(chosen)}`}
+        leading={<ToolIcon name="sheets" tone="teal" />}
+        accessibilityHint="Chooses the sheets"
+        onPress={several ? () => setChoosing(true) : undefined}
+      />
+      {children}
+      {choosing && (
+        <SheetTicksModal
+          title="What goes in?"
+          sheets={all}
+          ticked={chosen}
+          actionTitle={developTitle}
+          onChoose={(sheets) => apply(editBatch(id, { leftOut: missingFrom(sheets, all).map((sheet) => sheet.id) }))}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,133 @@
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
+import { FlatList } from "react-native";
+import Button from "#components/Button";
+import EmptyState from "#components/EmptyState";
+import PageColumn from "#components/PageColumn";
+import SearchField from "#components/SearchField";
+import Segments from "#components/Segments";
+import SheetFormModal from "#components/sheets/SheetFormModal";
+import ThemedText from "#components/ThemedText";
+import { usePageScrolling } from "#hooks/usePageScrolling";
+import { useSaved } from "#hooks/useSaved";
+import { groupsOf } from "#photography/sheets/notebook";
+import { isWaiting } from "#photography/sheets/records";
+import { createSheetSearch } from "#photography/sheets/sheetSearch";
+import GroupHeading from "./GroupHeading";
+import SheetRow from "./SheetRow";
+import UnmarkedBatches from "./UnmarkedBatches";
+
+const TABS = [
+  {
+    value: true,
+    title: "To develop",
+    empty: { title: "Nothing to develop", message: "Every sheet that you noted is developed." },
+  },
+  {
+    value: false,
+    title: "Developed",
+    empty: { title: "Nothing developed yet", message: "Tap Develop on a group that waits." },
+  },
+];
+
+const INDEXING_GAP_MS = 16;
+
+/** The index is made between frames, so that neither the opening nor the first key waits for it. */
+function useSheetSearch(sheets) {
+  const search = createSheetSearch(sheets);
+  useEffect(() => {
+    const timer = setInterval(() => search.prepare() || clearInterval(timer), INDEXING_GAP_MS);
+    return () => clearInterval(timer);
+  }, [search]);
+  return search;
+}
+
+function rowsOf(sheets, waiting) {
+  const rows = [];
+  for (const group of groupsOf(sheets.filter((sheet) => isWaiting(sheet) === waiting)))
+    for (const sheet of group) rows.push({ sheet, group });
+  return rows;
+}
+
+// Rows are reused by position, so that a key press changes their text and mounts little.
+const positionOf = (_, index) => String(index);
+
+export default function Notebook() {
+  const sheets = useSaved((state) => state.sheets);
+  const scrolling = usePageScrolling({ paddingBottom: 4 });
+  const [waiting, setWaiting] = useState(true);
+  const [query, setQuery] = useState("");
+  const [typing, setTyping] = useState(false);
+  const [editing, setEditing] = useState(null);
+  const [count, setCount] = useState(sheets.length);
+  const list = useRef(null);
+  const search = useSheetSearch(sheets);
+  useLayoutEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [query, waiting]);
+
+  // A sheet that has just been noted must not be hidden by the tab or the search.
+  if (count !== sheets.length) {
+    setCount(sheets.length);
+    if (count < sheets.length) {
+      setWaiting(true);
+      setQuery("");
+    }
+  }
+
+  const found = search.find(query);
+  const rows = rowsOf(found, waiting);
+  const searching = query.trim() !== "";
+  const elsewhere = searching ? found.length - rows.length : 0;
+  const [tab, otherTab] = waiting ? TABS : [TABS[1], TABS[0]];
+
+  return (
+    <>
+      <PageColumn className="gap-2 pb-2.5">
+        <Segments tabs label="View" options={TABS} value={waiting} onChange={setWaiting} />
+        <SearchField
+          value={query}
+          placeholder="Holder, note, film, lens…"
+          className="mx-0 mb-0 bg-card"
+          onChangeText={setQuery}
+          onFocus={() => setTyping(true)}
+          onBlur={() => setTyping(false)}
+        />
+      </PageColumn>
+      <FlatList
+        {...scrolling}
+        ref={list}
+        data={rows}
+        keyExtractor={positionOf}
+        initialNumToRender={9}
+        windowSize={typing ? 1.5 : 3}
+        renderItem={({ item: { sheet, group } }) => (
+          <>
+            {sheet === group[0] && <GroupHeading sheets={group} />}
+            <SheetRow sheet={sheet} last={sheet === group.at(-1)} onEdit={setEditing} />
+          </>
+        )}
+        ListHeaderComponent={
+          <>
+            {waiting && <UnmarkedBatches />}
+            {elsewhere > 0 && (
+              <Button
+                variant="tinted"
+                title={`${elsewhere} ${rows.length ? "more " : ""}in ${otherTab.title}`}
+                className="mb-3"
+                onPress={() => setWaiting(!waiting)}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          searching ? (
+            <ThemedText className="py-6 text-center text-muted">
+              {elsewhere ? "Nothing matches here." : "Nothing matches. Try fewer words."}
+            </ThemedText>
+          ) : (
+            <EmptyState icon="sheets" tone="teal" {...tab.empty} />
+          )
+        }
+      />
+      {editing && <SheetFormModal sheet={editing} onClose={() => setEditing(null)} />}
+    </>
+  );
+}
