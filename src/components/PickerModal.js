@@ -1,7 +1,8 @@
-import { useDeferredValue, useLayoutEffect, useRef, useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePageScrolling } from "#hooks/usePageScrolling";
+import { useTopRowsFirst } from "#hooks/useTopRowsFirst";
 import { createSearch } from "#utils/search";
 import GateIcon from "./GateIcon";
 import ListRow from "./ListRow";
@@ -41,11 +42,8 @@ const searchedText = ({ title, subtitle = "", keywords, aliases = [] }) => [
 // Rows are reused by position, so that a key press changes their text and mounts nothing.
 const positionOf = (_, index) => String(index);
 
-// About as many rows as show above a phone's keyboard. The rest follow a key press in a later frame.
+// About as many rows as show above a phone's keyboard.
 const URGENT_ROWS = 6;
-
-const partlyUpdated = (rows, earlier) =>
-  rows === earlier ? rows : [...rows.slice(0, URGENT_ROWS), ...earlier.slice(URGENT_ROWS, rows.length)];
 
 const listed = (first, recent, options) => [
   ...first,
@@ -73,7 +71,7 @@ function OptionList({
   const [typing, setTyping] = useState(false);
   const list = useRef(null);
   const found = query.trim() ? search(query).concat(asTyped?.(query) ?? []) : listed(first, recent, options);
-  const shown = partlyUpdated(found, useDeferredValue(found));
+  const shown = useTopRowsFirst(found, URGENT_ROWS);
   useLayoutEffect(() => {
     if (query) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [query]);

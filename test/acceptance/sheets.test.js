@@ -146,6 +146,19 @@ describe("noting", () => {
     ]);
   });
 
+  test("the same reading on another film is another exposure, and leaves the first sheet's time alone", async () => {
+    const devices = await openApp(EXPOSURE);
+    await tapAll("Note this sheet", "Save");
+    await restartApp("/reciprocity?film=tri-x-320&time=10", devices);
+    await tapAll("Start timer", "Start");
+    await lockFor(devices, 60);
+    await tapAll("Note this sheet", "Save", "Done", "Back", /^Sheets/);
+    // Kodak's table: 10 s becomes 50 s, with 20% less development.
+    expect(sheetsIn(devices).map(({ exposedS }) => exposedS)).toEqual([20, 50]);
+    await develop(1);
+    shows("Not in this time: develop 20% less");
+  });
+
   test("from scratch, a roll takes a typed film and has no holder", async () => {
     const devices = await openApp("/sheets", { stored: NOTEBOOK });
     await tapAll("Developed", "Note a sheet");
@@ -279,6 +292,19 @@ test("sheets are searched, edited, exported and deleted", async () => {
   expect(sheetsIn(devices)).toHaveLength(5);
   await tap("Delete");
   expect(sheetsIn(devices).map(({ holder }) => holder)).toEqual(["1A", "3A", "3B", "5A"]);
+});
+
+test("a sheet keeps its words when its lens and its film are gone", async () => {
+  const devices = await openApp("/bellows", { stored: SAMPLE_KIT });
+  await tapAll(/^Choose a lens/, /^90 mm/);
+  await type("Bellows extension", "90");
+  await type("Metered time", "10");
+  await tapAll("Correct for reciprocity", "HP5 Plus", "Note this sheet", "Save");
+  for (const key of ["lenses", "lensSets", "filmProfiles"]) await devices.storage.setItem(key, "[]");
+  await restartApp("/sheets", devices);
+  shows("HP5 Plus · N not given");
+  await tap("90 mm · 20 s");
+  expect(field("Lens").props.value).toBe("90 mm Nikkor-SW f/8");
 });
 
 test("5,000 sheets draw no more rows than 50", async () => {

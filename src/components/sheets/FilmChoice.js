@@ -7,11 +7,8 @@ import { filmKeywords } from "#photography/exposure/filmChoice";
 import { FILMS } from "#photography/exposure/films";
 import { filmKey } from "#photography/sheets/notebook";
 import { ROLL_SIZES, sheetSizes } from "#photography/sheets/sizes";
-import { kindOf, sizeText } from "#photography/sheets/words";
+import { KIND_TITLES, kindOf, sizeText } from "#photography/sheets/words";
 import { readName } from "#utils/names";
-
-const SECTIONS = { roll: "Rolls", sheet: "Sheets" };
-const KINDS = { roll: "Roll", sheet: "Sheet" };
 
 /** The user's profiles, the other films that they have noted, and then the published ones, each name once. */
 function filmOptions(profiles, sheets) {
@@ -57,7 +54,7 @@ const sizeOptions = (customFormats) =>
   [...ROLL_SIZES.map((size) => ({ size, format: undefined })), ...sheetSizes(customFormats)].map((choice) => ({
     id: choice.size,
     title: sizeText(choice),
-    section: SECTIONS[kindOf(choice)],
+    section: `${KIND_TITLES[kindOf(choice)]}s`,
     keywords: `${sizeText(choice)} ${kindOf(choice)}s${choice.size === "135" ? " 35 mm" : ""}`,
     choice,
   }));
@@ -95,7 +92,7 @@ export default function FilmChoice({ film, size, format, onChoose }) {
       <ListRow
         inset
         title={sizeName}
-        subtitle={size ? KINDS[kindOf({ size })] : "Size"}
+        subtitle={size ? KIND_TITLES[kindOf({ size })] : "Size"}
         label={`Sheet or roll: ${sizeName}`}
         className="grow basis-2/5"
         onPress={() => setPicking("size")}

@@ -16,8 +16,8 @@ import { nextHolder, occupantOf, openRollOf, storeSheet } from "#photography/she
 import { pieceOf } from "#photography/sheets/records";
 import { sheetFields } from "#photography/sheets/sheetFields";
 import { isRoll } from "#photography/sheets/sizes";
-import { kindOf, lineOf, shutterText, workingLine } from "#photography/sheets/words";
-import { removeRecord } from "#utils/changes";
+import { KIND_TITLES, kindOf, lineOf, shutterText, workingLine } from "#photography/sheets/words";
+import { newId, removeRecord } from "#utils/changes";
 import { dayText } from "#utils/timeText";
 import FilmChoice from "./FilmChoice";
 
@@ -62,9 +62,10 @@ export default function SheetFormModal({ sheet, isNew, remark, onClose }) {
   const fromTool = Boolean(isNew && sheet.exposedS && sheet.meteredS);
   const { film, size, format } = { ...sheet, ...choices };
   const onRoll = isRoll({ size });
-  const kind = kindOf({ size });
   const openRoll = isNew ? openRollOf(sheets, film, size) : undefined;
   const sameRoll = Boolean(openRoll) && (choices.sameRoll ?? fromTool);
+  const sharesRoll = sheet.rollId && sheets.some(({ id, rollId }) => rollId === sheet.rollId && id !== sheet.id);
+  const kind = sameRoll || (onRoll && sharesRoll) ? "frame" : kindOf({ size });
   const { n } = { ...(sameRoll ? openRoll : sheet), ...choices };
   const isDeveloped = choices.isDeveloped ?? Boolean(sheet.developed);
   const fields = sheetFields(isNew ? { ...sheet, holder: nextHolder(sheets, size) } : sheet, unit);
@@ -72,8 +73,8 @@ export default function SheetFormModal({ sheet, isNew, remark, onClose }) {
 
   function store({ holder, mix, seconds, celsius, ...typed }) {
     const developed = isDeveloped ? { at: clock.now(), ...sheet.developed, mix, seconds, celsius } : undefined;
-    const rollId = onRoll ? pieceOf(sameRoll ? openRoll : sheet) : undefined;
-    const name = sameRoll ? "Frame" : onRoll ? "Roll" : ["Sheet", holder].filter(Boolean).join(" ");
+    const rollId = sameRoll ? pieceOf(openRoll) : onRoll ? (sheet.rollId ?? newId()) : undefined;
+    const name = [KIND_TITLES[kind], holder].filter(Boolean).join(" ");
     apply(
       storeSheet({ ...sheet, ...typed, film, size, format, holder, rollId, n, developed }),
       `${name} ${isNew ? "noted" : "saved"}`,

@@ -6,7 +6,7 @@ import { filtersOf, readFilter } from "./filters";
 import { readMeteredTime } from "./inputs";
 import { reciprocityOf } from "./reciprocity";
 import { METERED_LIMITS } from "./records";
-import { apertureText, developmentText, factorText } from "./words";
+import { developmentText, factorText } from "./words";
 
 // Dust in a product must not carry 32 s past the end of a table.
 const tidy = (seconds) => Number(seconds.toPrecision(12));
@@ -69,25 +69,18 @@ export function shownSeconds(seconds) {
   return unit ? Number(figure) : roundTo(seconds);
 }
 
-/** All that a worked-out exposure knows, as plain words and numbers. What it does not know is undefined. */
+/** What is worth noting of a worked-out exposure, as plain words and numbers. What it does not know is undefined. */
 export function exposureFacts({ meteredS, correctedS, filters, lens, bellows, film, reciprocity = {} }) {
-  const { aperture, filtration, development } = reciprocity;
+  const { development } = reciprocity;
   const counted = filters.filter(({ factor }) => factor);
   return {
     filmName: film?.name,
-    filmId: film?.catalogueId ?? film?.id,
     lensName: lens && lensNameText(lens),
-    focalMm: lens?.focalMm,
-    formatId: lens?.gate?.formatId,
-    formatName: lens?.gate?.formatName,
     meteredS,
     correctedS: shownSeconds(correctedS),
     filterNames: counted.map(({ name }) => name),
     filterFactor: counted.length ? productOf(counted) : undefined,
     bellowsFactor: bellows?.factor,
-    apertureCorrection: aperture && apertureText(aperture),
-    filtration: filtration?.value,
     developmentChange: development && developmentText(development.value),
-    developmentPercent: development?.value,
   };
 }

@@ -6,7 +6,6 @@ import { filmSizeOf } from "./sizes";
 
 const SAME_EXPOSURE_MS = 30 * 60 * 1000;
 
-// The form cannot change these, so they tell which exposure a sheet came from.
 const WORKING = ["meteredS", "filterFactor", "bellowsFactor"];
 
 /** All that a sheet can take from what workOut gives. */
@@ -38,13 +37,14 @@ export const sheetOfTimer = ({ params, steps, mainStep, endsAt }) => ({
   timedAt: endsAt,
 });
 
-/** The sheets that have been noted from the same working, since shortly before `time`. */
-export const notedAlike = (sheets, known, time) =>
-  WORKING.some((name) => known[name])
-    ? sheets.filter(
-        (sheet) => sheet.notedAt > time - SAME_EXPOSURE_MS && WORKING.every((name) => sheet[name] === known[name]),
-      )
-    : [];
+/** The sheets that have been noted from the same exposure, since shortly before `time`. */
+export function notedAlike(sheets, known, time) {
+  if (!WORKING.some((name) => known[name])) return [];
+  const compared = [...WORKING, ...["film", "lens"].filter((name) => known[name])];
+  return sheets.filter(
+    (sheet) => sheet.notedAt > time - SAME_EXPOSURE_MS && compared.every((name) => sheet[name] === known[name]),
+  );
+}
 
 /** The sheets that an ended timer is noted as: from its own screen, or else the first that was noted ahead of it. */
 export function notedFor(sheets, timer) {

@@ -8,6 +8,8 @@ import { isRoll, piecesOf } from "./sizes";
 
 export const lineOf = (...parts) => parts.filter(Boolean).join(" · ");
 
+export const KIND_TITLES = { sheet: "Sheet", roll: "Roll", frame: "Frame" };
+
 export const kindOf = (sheet) => (isRoll(sheet) ? "roll" : "sheet");
 
 export const sizeText = (sheet) => (isRoll(sheet) ? sheet.size : (sheet.format ?? sheet.size));

@@ -1,7 +1,9 @@
 import { createContext, useContext, useDeferredValue } from "react";
+import Card from "#components/Card";
 import PinnedAnswer from "#components/PinnedAnswer";
 import ScreenFrame from "#components/ScreenFrame";
 import BatchCard from "#components/sheets/BatchCard";
+import { paramText } from "#utils/addressParams";
 import BatchActions from "./BatchActions";
 import LoadCard, { LoadVerdict } from "./LoadCard";
 import MeasuresCard from "./MeasuresCard";
@@ -14,17 +16,20 @@ import VolumesResult from "./VolumesResult";
 // The inputs and the drawing lie inside the list of recipes. They get the mix this way, so that typing skips the list.
 const MixerContext = createContext(null);
 
-function Inputs() {
+function Inputs({ profileName }) {
   const mixer = useContext(MixerContext);
   return (
     <>
       <PinnedAnswer inline>
         <VolumesResult mixer={mixer} />
       </PinnedAnswer>
-      {mixer.batch && (
-        <BatchCard batch={mixer.batch}>{mixer.loadCheck && <LoadVerdict check={mixer.loadCheck} />}</BatchCard>
-      )}
+      {mixer.batch && <BatchCard batch={mixer.batch} profileName={profileName} />}
       <MixCard mixer={mixer} />
+      {mixer.batch && mixer.loadCheck && (
+        <Card>
+          <LoadVerdict check={mixer.loadCheck} />
+        </Card>
+      )}
       {!mixer.batch && <LoadCard {...mixer.load} check={mixer.loadCheck} />}
     </>
   );
@@ -45,7 +50,7 @@ export default function DeveloperScreen({ route: { params } }) {
       </PinnedAnswer>
       <MixerContext value={mixer}>
         <RecipeList chosenId={mixer.recipe?.id} footer={<Measures />}>
-          <Inputs />
+          <Inputs profileName={paramText(params?.profile)} />
         </RecipeList>
       </MixerContext>
       {mixer.batch ? <BatchActions mixer={mixer} params={params} /> : <RecipeActions mixer={mixer} />}

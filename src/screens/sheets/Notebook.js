@@ -9,6 +9,7 @@ import SheetFormModal from "#components/sheets/SheetFormModal";
 import ThemedText from "#components/ThemedText";
 import { usePageScrolling } from "#hooks/usePageScrolling";
 import { useSaved } from "#hooks/useSaved";
+import { useTopRowsFirst } from "#hooks/useTopRowsFirst";
 import { groupsOf } from "#photography/sheets/notebook";
 import { isWaiting } from "#photography/sheets/records";
 import { createSheetSearch } from "#photography/sheets/sheetSearch";
@@ -30,6 +31,8 @@ const TABS = [
 ];
 
 const INDEXING_GAP_MS = 16;
+// About as many as show above a phone's keyboard, under their heading.
+const URGENT_ROWS = 4;
 
 /** The index is made between frames, so that neither the opening nor the first key waits for it. */
 function useSheetSearch(sheets) {
@@ -48,6 +51,13 @@ function rowsOf(sheets, waiting) {
   return rows;
 }
 
+/** The `rows` that a search finds on this tab, and how many sheets it finds `elsewhere`. */
+function useFound(search, query, waiting) {
+  const sheets = search.find(query);
+  const rows = rowsOf(sheets, waiting);
+  return { rows: useTopRowsFirst(rows, URGENT_ROWS), elsewhere: sheets.length - rows.length };
+}
+
 // Rows are reused by position, so that a key press changes their text and mounts little.
 const positionOf = (_, index) => String(index);
 
@@ -61,6 +71,7 @@ export default function Notebook() {
   const [count, setCount] = useState(sheets.length);
   const list = useRef(null);
   const search = useSheetSearch(sheets);
+  const { rows, elsewhere } = useFound(search, query, waiting);
   useLayoutEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [query, waiting]);
 
   // A sheet that has just been noted must not be hidden by the tab or the search.
@@ -72,10 +83,7 @@ export default function Notebook() {
     }
   }
 
-  const found = search.find(query);
-  const rows = rowsOf(found, waiting);
   const searching = query.trim() !== "";
-  const elsewhere = searching ? found.length - rows.length : 0;
   const [tab, otherTab] = waiting ? TABS : [TABS[1], TABS[0]];
 
   return (
@@ -107,7 +115,7 @@ export default function Notebook() {
         ListHeaderComponent={
           <>
             {waiting && <UnmarkedBatches />}
-            {elsewhere > 0 && (
+            {searching && elsewhere > 0 && (
               <Button
                 variant="tinted"
                 title={`${elsewhere} ${rows.length ? "more " : ""}in ${otherTab.title}`}

@@ -35,6 +35,8 @@ export default function AdjustView({ left, stepError, choices, answerS, batch })
   const { base, warmth, steps, step: stepInUse } = adjustmentOf(left, profile, temperature);
   const step = stepError ? undefined : stepInUse;
   const startingPoints = !profile && <StartingPoints profiles={profiles} onAdded={startProfile} />;
+  // A batch has brought its step, so the temperature is the next thing to give.
+  const temperatureCard = <TemperatureCard temperature={temperature} normalC={profile?.normalC} />;
 
   const addProfile = () => setForm({ onSaved: startProfile });
   const addFactor = (n) =>
@@ -62,6 +64,7 @@ export default function AdjustView({ left, stepError, choices, answerS, batch })
         <Card>
           <BaseTimeField base={base} answerS={answerS} normalS={profile?.normalS} choices={choices} />
         </Card>
+        {batch && temperatureCard}
         {profiles.length ? (
           <Card className="gap-2 py-3">
             <ProfilePickerRow profiles={profiles} chosen={profile} onPick={chooseProfile} onNew={addProfile} />
@@ -79,7 +82,7 @@ export default function AdjustView({ left, stepError, choices, answerS, batch })
           </Card>
         )}
         {!temperatureFirst && startingPoints}
-        <TemperatureCard temperature={temperature} normalC={profile?.normalC} />
+        {!batch && temperatureCard}
         {temperatureFirst && startingPoints}
         <Button
           variant="tinted"
