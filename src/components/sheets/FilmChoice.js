@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import ListRow from "#components/ListRow";
 import PickerModal from "#components/PickerModal";
 import { useSaved } from "#hooks/useSaved";
@@ -73,9 +73,13 @@ function FilmSizeModal({ size, onChoose, onClose }) {
   );
 }
 
+const LARGEST_SIDE_BY_SIDE = 1.3;
+
 /** A sheet's film and its size, side by side. `onChoose` gets the fields that change. */
 export default function FilmChoice({ film, size, format, onChoose }) {
   const [picking, setPicking] = useState(null);
+  const { fontScale } = useWindowDimensions();
+  const width = fontScale > LARGEST_SIDE_BY_SIDE ? "w-full" : "grow basis-2/5";
   const close = () => setPicking(null);
   const filmName = film || "Not given";
   const sizeName = sizeText({ size, format }) ?? "Not given";
@@ -86,7 +90,7 @@ export default function FilmChoice({ film, size, format, onChoose }) {
         title={filmName}
         subtitle="Film"
         label={`Film: ${filmName}`}
-        className="grow basis-2/5"
+        className={width}
         onPress={() => setPicking("film")}
       />
       <ListRow
@@ -94,7 +98,7 @@ export default function FilmChoice({ film, size, format, onChoose }) {
         title={sizeName}
         subtitle={size ? KIND_TITLES[kindOf({ size })] : "Size"}
         label={`Sheet or roll: ${sizeName}`}
-        className="grow basis-2/5"
+        className={width}
         onPress={() => setPicking("size")}
       />
       {picking === "film" && <FilmNameModal film={film} onChoose={onChoose} onClose={close} />}

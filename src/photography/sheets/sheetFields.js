@@ -29,10 +29,7 @@ export function sheetFields({ holder, aperture, note, lens, exposedS, developed 
       keypad: "symbols",
       autoCapitalize: "characters",
     }),
-    aperture: field("aperture", "Aperture", readAperture, aperture && plainNumberText(aperture), {
-      half: true,
-      unit: "f/",
-    }),
+    aperture: field("aperture", "Aperture", readAperture, aperture && plainNumberText(aperture), { half: true }),
     note: textField("note", "Note", note, MAX_NOTE_LENGTH, {
       multiline: true,
       returnKeyType: "default",

@@ -42,7 +42,7 @@ export function createSheetSearch(sheets) {
     while (prepare());
     const [, sign, steps] = STEP.exec(query) ?? [];
     const words = query.replace(STEP, " ").replace(SPACED_HOLDER, "$1$2");
-    const found = [].concat(...slices.map((search) => search(words)));
+    const found = slices.flatMap((search) => search(words));
     return sign ? found.filter(({ n }) => n === (sign === "+" ? 1 : -1) * steps) : found;
   }
 

@@ -39,7 +39,7 @@ export default function TimerBar({ step, profile, temperature, baseS, batchId })
         </ThemedText>
       )}
       {batchId ? (
-        <Button icon="flask-outline" title="Mix the developer" className="grow" {...start} onPress={goOnToMix} />
+        <Button icon="flask-outline" title="Mix the developer" className="w-full" {...start} onPress={goOnToMix} />
       ) : (
         <Button icon="timer-outline" title="Start timer" className="grow" {...start} />
       )}
