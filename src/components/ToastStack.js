@@ -5,13 +5,14 @@ import { useAnnouncement } from "#hooks/useAnnouncement";
 import { useServices, useSlice } from "#hooks/useServices";
 import ThemedText from "./ThemedText";
 
-const TOAST_MS = 3000;
+// Long enough to be read.
+const lifeMs = (message) => Math.max(3000, 70 * message.length);
 
 function Toast({ message, onExpire }) {
   const palette = useSlice(useServices().overlays, (state) => state.palette);
   useAnnouncement(message);
   useEffect(() => {
-    const timer = setTimeout(() => onExpire(message), TOAST_MS);
+    const timer = setTimeout(() => onExpire(message), lifeMs(message));
     return () => clearTimeout(timer);
   }, [message, onExpire]);
   return (

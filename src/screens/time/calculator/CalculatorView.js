@@ -4,8 +4,8 @@ import { usePageScrolling } from "#hooks/usePageScrolling";
 import Display from "./Display";
 import Keypad from "./Keypad";
 
-// The smallest phone has this much. Only a split or sideways screen has less, and scrolls.
-const LEAST_HEIGHT = 428;
+// The smallest phone has this much above a timer's bar. Only a split or sideways screen has less, and scrolls.
+const LEAST_HEIGHT = 396;
 
 export default function CalculatorView({ calculator, earlier, onKey }) {
   const { bottom } = useSafeAreaInsets();
@@ -13,7 +13,7 @@ export default function CalculatorView({ calculator, earlier, onKey }) {
     height: "100%",
     minHeight: LEAST_HEIGHT + bottom,
     gap: 10,
-    paddingBottom: bottom + 12,
+    paddingBottom: bottom + 6,
   });
   return (
     <ScrollView {...page} alwaysBounceVertical={false}>
