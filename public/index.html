@@ -26,6 +26,33 @@
         display: flex;
         flex: 1;
       }
+      /* Seen only when the app is slow to arrive. Laying it out also readies the fonts. */
+      #launch {
+        margin: auto;
+        color: #8e8e93;
+        font:
+          500 13px/2 -apple-system,
+          BlinkMacSystemFont,
+          "Segoe UI",
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: center;
+        animation: appear 0.3s 1s backwards;
+      }
+      #launch b {
+        display: block;
+        font-size: 32px;
+        font-weight: 900;
+        line-height: 1.2;
+      }
+      @keyframes appear {
+        from {
+          visibility: hidden;
+          opacity: 0;
+        }
+      }
       /* Two quick presses of a key are not a request to zoom. */
       * {
         touch-action: manipulation;
@@ -45,6 +72,8 @@
   </head>
   <body>
     <noscript>Swingback needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="launch"><b>Swingback</b>Opening…</p>
+    </div>
   </body>
 </html>

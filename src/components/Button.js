@@ -16,7 +16,7 @@ export default function Button({ title, icon, variant = "primary", className, ..
     <Touchable
       label={title}
       className={joinClasses(
-        "min-h-12 flex-row items-center justify-center gap-2 rounded-well px-4 py-2",
+        "min-h-12 max-w-full flex-row items-center justify-center gap-2 rounded-well px-4 py-2",
         box,
         className,
       )}

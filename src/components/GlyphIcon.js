@@ -1,6 +1,9 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { View } from "react-native";
 import { usePalette } from "#hooks/usePalette";
+import { onDemand } from "#utils/onDemand";
+import { deferred } from "./deferred";
+
+const Ionicons = deferred(onDemand(() => import("@expo/vector-icons/Ionicons")));
 
 /** An Ionicon in a palette colour (`tone`), or in a fixed `colour`. Its box holds its place while the font loads. */
 export default function GlyphIcon({ name, size = 20, tone = "ink", colour }) {

@@ -1,11 +1,12 @@
 import { useOnDemand } from "#hooks/useOnDemand";
-import { onDemand } from "#utils/onDemand";
 
-/** A component whose code loads when it is first shown. React.lazy would hold it back behind a 300 ms fallback. */
-export function deferred(importComponent) {
-  const source = onDemand(importComponent);
+/**
+ * The component that an onDemand() source exports under a name. Its code loads when it is first shown, if not before.
+ * React.lazy would hold it back behind a 300 ms fallback.
+ */
+export function deferred(source, name = "default") {
   return function Deferred(props) {
-    const loaded = useOnDemand(source);
-    return loaded && <loaded.default {...props} />;
+    const Loaded = useOnDemand(source)?.[name];
+    return Loaded && <Loaded {...props} />;
   };
 }

@@ -4,8 +4,9 @@ import { deferred } from "#components/deferred";
 import FaultBoundary from "#components/FaultBoundary";
 import { useSaved } from "#hooks/useSaved";
 import { storedTimer } from "#photography/timer/records";
+import { LATER_SCREENS } from "./routes";
 
-const TimerCompanion = deferred(async () => ({ default: (await import("./timerScreens")).TimerCompanion }));
+const TimerCompanion = deferred(LATER_SCREENS, "TimerCompanion");
 
 /** Keeps the screens above a timer's bar, which then clears the home bar for them. `ground` styles the strip under it. */
 export default function AboveTimerBar({ onTimerScreen, ground, onOpen, children }) {

@@ -11,6 +11,7 @@ import { openSavedStore } from "#state/savedStore";
 import { createTapGuard } from "#state/tapGuard";
 import { createToastStore } from "#state/toastStore";
 import { PALETTES } from "#theme/tokens";
+import { CAMERA_SCREENS } from "./routes";
 import ToolStack from "./ToolStack";
 
 // A right-to-left phone would reverse the scales and drawings. A web page is left to right already.
@@ -26,7 +27,9 @@ async function startServices(devices) {
 function finishLeftPhotos(services) {
   const { pendingPhotos, unsharedPhotos } = services.saved.getState().phone;
   if (!pendingPhotos.length && !unsharedPhotos.length) return;
-  import("./cameraScreens").then((camera) => camera.finishLeftPhotos(services)).catch(() => {});
+  CAMERA_SCREENS.load()
+    .then((camera) => camera.finishLeftPhotos(services))
+    .catch(() => {});
 }
 
 /** Follows other tabs, and makes sure of any unsaved change before the system can stop the app. */

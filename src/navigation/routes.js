@@ -2,39 +2,32 @@ import { getPathFromState, getStateFromPath } from "@react-navigation/native";
 import { deferred } from "#components/deferred";
 import ConversionScreen from "#screens/conversion/ConversionScreen";
 import HomeScreen from "#screens/home/HomeScreen";
+import { onDemand } from "#utils/onDemand";
 import PATHS from "./paths.json";
 
-const lazyRoute = (name, title, importScreen) => ({ name, title, component: deferred(importScreen) });
+export const LATER_SCREENS = onDemand(() => import("./laterScreens"));
+export const CAMERA_SCREENS = onDemand(() => import("./cameraScreens"));
 
 // From iOS 26 a swipe anywhere goes back, which would take a drag, or a wet finger's tap, away from a control.
 const DARK_SCREEN = { contentStyle: { backgroundColor: "black" }, fullScreenGestureEnabled: false };
 
-/** The route to the screen that cameraScreens.js exports under this name. */
-const cameraRoute = (name, title) => ({
-  ...lazyRoute(name, title, async () => ({ default: (await import("./cameraScreens"))[name] })),
-  options: DARK_SCREEN,
-});
-
-const exposureRoute = (name, title) =>
-  lazyRoute(name, title, async () => ({ default: (await import("./exposureScreens"))[name] }));
+const laterRoute = (name, title, options) => ({ name, title, options, component: deferred(LATER_SCREENS, name) });
+const cameraRoute = (name, title) => ({ name, title, options: DARK_SCREEN, component: deferred(CAMERA_SCREENS, name) });
 
 export const ROUTES = [
   { name: "Home", title: "Swingback", component: HomeScreen },
   { name: "Conversion", title: "35 mm Conversion", component: ConversionScreen },
-  exposureRoute("Bellows", "Bellows Extension"),
-  exposureRoute("Reciprocity", "Reciprocity"),
-  exposureRoute("FilmProfiles", "Film Profiles"),
-  lazyRoute("Developer", "Developer", () => import("#screens/developer/DeveloperScreen")),
-  lazyRoute("Time", "Time Calculator", () => import("#screens/time/TimeScreen")),
-  lazyRoute("DevProfiles", "Development Profiles", () => import("#screens/time/DevProfilesScreen")),
-  {
-    ...lazyRoute("Timer", "Timer", async () => ({ default: (await import("./timerScreens")).TimerScreen })),
-    options: DARK_SCREEN,
-  },
-  lazyRoute("LensSets", "Lens Sets", () => import("#screens/lensSets/LensSetsScreen")),
-  lazyRoute("LensSet", "Lens Set", () => import("#screens/lensSets/LensSetScreen")),
-  lazyRoute("Sheets", "Sheets", () => import("#screens/sheets/SheetsScreen")),
-  lazyRoute("Settings", "Settings", () => import("#screens/settings/SettingsScreen")),
+  laterRoute("Bellows", "Bellows Extension"),
+  laterRoute("Reciprocity", "Reciprocity"),
+  laterRoute("FilmProfiles", "Film Profiles"),
+  laterRoute("Developer", "Developer"),
+  laterRoute("Time", "Time Calculator"),
+  laterRoute("DevProfiles", "Development Profiles"),
+  laterRoute("Timer", "Timer", DARK_SCREEN),
+  laterRoute("LensSets", "Lens Sets"),
+  laterRoute("LensSet", "Lens Set"),
+  laterRoute("Sheets", "Sheets"),
+  laterRoute("Settings", "Settings"),
   cameraRoute("Viewfinder", "Viewfinder"),
   cameraRoute("Negative", "Negative Camera"),
   cameraRoute("Calibration", "Calibration"),

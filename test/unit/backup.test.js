@@ -128,7 +128,11 @@ test("another phone's profile of the same name is numbered, not merged", async (
 });
 
 test("a backup carries set-aside text, but not calibrations or where a tool was left", async () => {
-  const text = await backupOf({ recipes: "[{broken", settings: { calibrations: { main: 24.5 }, lastBaseTimeS: 451 } });
+  const text = await backupOf({
+    recipes: "[{broken",
+    phone: '{"place":451',
+    settings: { calibrations: { main: 24.5 }, lastBaseTimeS: 451 },
+  });
   expect(text).not.toMatch(/24\.5|451|7:31/);
   const storage = memoryStorage();
   await (await launch(storage)).restore(text);
