@@ -33,7 +33,7 @@ test("five lenses, a 4×5 with two backs and an 8×10 with a mask take at most 4
 
   await tapAll(/^Lens Sets/);
   await makeSet("45n-2", /^Chamonix 45N-2/);
-  await tapAll("6×12", "6×7", "Done", "Add lenses");
+  await tapAll("6×12", "6×7", "Save", "Add lenses");
   for (const [query, row] of [
     ["nikkor 90 f/8", /^90 mm Nikon/],
     ["sironar-s 150", /^150 mm Rodenstock/],
@@ -49,7 +49,7 @@ test("five lenses, a 4×5 with two backs and an 8×10 with a mask take at most 4
   await tapAll("Save", "Back");
   await makeSet("deardorff 8x10", /^Deardorff 8×10/);
   await fill("Search", "4x10");
-  await tapAll("4×10 in", "Done", "Add lenses", /^305 mm Kodak/, /^450 mm Fujinon/, "Add 2 lenses");
+  await tapAll("4×10 in", "Save", "Add lenses", /^305 mm Kodak/, /^450 mm Fujinon/, "Add 2 lenses");
 
   expect(taps).toBeLessThanOrEqual(40);
   const [small, large] = devices.storage.read("lensSets");
@@ -112,7 +112,7 @@ describe("a back", () => {
     for (const [label, text] of Object.entries({ Name: "Huge", Width: "200", Height: "60" })) await type(label, text);
     await tap("Save");
     shows("“Huge” is too large to be a back on this camera");
-    await tap("Done");
+    await tap("Save");
     expect(savedSet().backs).toEqual(["6x12", "mask"]);
     expect(control("4×5")).toBeChecked();
   });

@@ -1,14 +1,4 @@
-import {
-  addRecords,
-  editRecord,
-  editSettings,
-  leave,
-  leftIn,
-  newId,
-  removeRecord,
-  sameData,
-  together,
-} from "#utils/changes";
+import { addRecords, editRecord, editSettings, leave, newId, removeRecord, sameData, together } from "#utils/changes";
 import { fittedName, freeName } from "#utils/names";
 import { choiceOf, fittingBacks } from "./gates";
 import { lensFigures } from "./records";
@@ -84,16 +74,12 @@ export const removeLensSet = (id) =>
 export const chooseBack = (setId, formatId) =>
   leave("gear", ({ backsInUse }) => ({ backsInUse: { ...backsInUse, [setId]: formatId } }));
 
-/** Gives a set a back or mask of this format, or takes off the one that it has. */
-export const toggleBack = (setId, formatId) => (state) => {
-  const { backs, formatId: ownFormatId } = state.lensSets.find(({ id }) => id === setId);
-  const next = backs?.includes(formatId) ? backs.filter((id) => id !== formatId) : [...(backs ?? []), formatId];
-  const inUse = leftIn(state, "gear").backsInUse[setId] === formatId;
-  return together(
-    editRecord("lensSets", setId, { backs: next }),
-    inUse ? chooseBack(setId, ownFormatId) : together(),
-  )(state);
-};
+/** Taking off the back that is in use leaves the camera with its own format. */
+export const changeBacks = (set, backs) =>
+  together(
+    editRecord("lensSets", set.id, { backs }),
+    backs.includes(set.gate.formatId) ? together() : chooseBack(set.id, set.formatId),
+  );
 
 /** `camera` is { formatId, cameraId, ownCamera }. The set keeps its lenses, and the backs that still fit. */
 export const changeCamera = (set, camera) => (state) =>

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import Button from "#components/Button";
+import ConfirmModal from "#components/ConfirmModal";
 import CustomFormatModal from "#components/CustomFormatModal";
 import PickerModal from "#components/PickerModal";
 import ThemedText from "#components/ThemedText";
@@ -8,7 +9,7 @@ import { useApply, useSaved } from "#hooks/useSaved";
 import { useNotify, useServices } from "#hooks/useServices";
 import { gateOptionId } from "#photography/gear/gateOptions";
 import { fitsAsBack, gateOf } from "#photography/gear/gates";
-import { toggleBack } from "#photography/gear/lensChanges";
+import { changeBacks } from "#photography/gear/lensChanges";
 
 // The backs that the set came with go first, and stay there when unticked.
 function backOptions(options, formatId, heldIds, customFormats) {
@@ -20,22 +21,30 @@ function backOptions(options, formatId, heldIds, customFormats) {
   ];
 }
 
-/** Each tick puts a back or a mask on the set, or takes it off. */
 export default function BacksModal({ set, onClose }) {
   const { saved } = useServices();
   const apply = useApply();
   const notify = useNotify();
   const customFormats = useSaved((state) => state.customFormats);
-  const { id, formatId } = set;
-  const backs = set.backs ?? [];
-  const [heldIds] = useState(backs);
+  const { formatId } = set;
+  const heldIds = set.backs ?? [];
+  const [backs, setBacks] = useState(heldIds);
+  const [leaving, setLeaving] = useState(false);
   const [measuring, setMeasuring] = useState(false);
   const options = backOptions(useGateOptions(false), formatId, heldIds, customFormats);
+  const changed = backs.length !== heldIds.length || backs.some((id) => !heldIds.includes(id));
+  const toggle = (id) =>
+    setBacks((ticked) => (ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id]));
+
+  function save() {
+    onClose();
+    apply(changeBacks(set, backs));
+  }
 
   function addMeasured(addedId) {
     const formats = saved.getState().customFormats;
     const added = gateOf({ formatId: addedId }, formats);
-    if (fitsAsBack(added, formatId, formats)) apply(toggleBack(id, addedId));
+    if (fitsAsBack(added, formatId, formats)) toggle(addedId);
     else notify(`“${added.name}” is too large to be a back on this camera`);
   }
 
@@ -52,10 +61,21 @@ export default function BacksModal({ set, onClose }) {
             <Button variant="tinted" icon="add" title="Add a custom format" onPress={() => setMeasuring(true)} />
           </>
         }
-        action={<Button title="Done" onPress={onClose} />}
-        onPick={({ gate }) => apply(toggleBack(id, gate.formatId))}
-        onClose={onClose}
+        action={<Button title="Save" onPress={save} />}
+        onPick={({ gate }) => toggle(gate.formatId)}
+        onClose={changed ? () => setLeaving(true) : onClose}
       />
+      {leaving && (
+        <ConfirmModal
+          title="Discard changes?"
+          message="What you ticked has not been saved."
+          icon="checkmark-circle-outline"
+          confirmTitle="Discard"
+          cancelTitle="Keep choosing"
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        />
+      )}
       {measuring && <CustomFormatModal onAdded={addMeasured} onClose={() => setMeasuring(false)} />}
     </>
   );
