@@ -1,5 +1,6 @@
 import { failing, memoryStorage } from "../fakes/memoryStorage";
 import VERSION_1 from "../fixtures/storageVersion1.json";
+import VERSION_2 from "../fixtures/storageVersion2.json";
 import { launch } from "../support/driveStore";
 
 // The fixtures are what released versions wrote. Never edit a fixture: add one for the next format.
@@ -67,4 +68,12 @@ test("Restore migrates a file of format 1 in the same way, and takes no calibrat
   expect(state().filmProfiles[0].catalogueId).toBe("hp5-plus");
   expect(Object.keys(state().settings)).toHaveLength(4);
   expect(state().phone.calibrations).toEqual({});
+});
+
+test("format 2 opens whole, and as it is", async () => {
+  const storage = memoryStorage(VERSION_2);
+  const { state, said } = await launch(storage);
+  expect({ ...state(), storageVersion: 2 }).toMatchObject(VERSION_2);
+  expect(storage.texts).toEqual(memoryStorage(VERSION_2).texts);
+  expect(said()).toEqual([]);
 });
