@@ -8,6 +8,7 @@ const { drawLargeText, reportLargeText } = require("./largeText");
 const { SCENES, SIZES, stage } = require("./staging");
 
 const FOLDER = "build/screenshots";
+const AT_ONCE = 4;
 const SHEET = { width: 2040, height: 1250 };
 
 const { values: flags, positionals: prefixes } = parseArgs({
@@ -55,14 +56,14 @@ async function main() {
         deviceScaleFactor: 2,
         onContext: flags["large-text"] && reportLargeText,
       };
-      const shots = [];
-      for (const scene of scenes) {
-        const png = await stage(scene, options, async (page) => {
+      const shoot = (scene) =>
+        stage(scene, options, async (page) => {
           if (flags["large-text"]) await drawLargeText(page).then(() => page.waitForTimeout(200));
-          return page.screenshot({ path: `${FOLDER}/${scene.name}-${variant}.png` });
+          return { title: scene.name, png: await page.screenshot({ path: `${FOLDER}/${scene.name}-${variant}.png` }) };
         });
-        shots.push({ title: scene.name, png });
-      }
+      const shots = [];
+      while (shots.length < scenes.length)
+        shots.push(...(await Promise.all(scenes.slice(shots.length, shots.length + AT_ONCE).map(shoot))));
       await saveSheets(browser, variant, shots, SIZES[size]);
     }
   }

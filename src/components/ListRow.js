@@ -6,6 +6,9 @@ import GlyphIcon from "./GlyphIcon";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 
+// A number stays on one line with its unit.
+const unbroken = (text) => text.replace(/(\d) (?=(?:mm|cm|m|ft|ml|min|s)\b)/g, "$1\u00a0");
+
 /**
  * A title over a subtitle and any `badges`, with an optional `value` over its `detail` (a line, or several) at the
  * right. With `onPress` it is a button, ending in `icon`. `children` are controls of their own beside it. An `inset`
@@ -39,7 +42,7 @@ export default function ListRow({
         {leading}
         <View className="flex-1">
           <ThemedText variant="strong">{title}</ThemedText>
-          {subtitle ? <ThemedText variant="caption">{subtitle}</ThemedText> : null}
+          {subtitle ? <ThemedText variant="caption">{unbroken(subtitle)}</ThemedText> : null}
           {badges?.length ? <Badges badges={badges} /> : null}
         </View>
         {value ? (

@@ -30,7 +30,7 @@ function Toast({ message, onExpire }) {
 function Toasts({ overLayers }) {
   const { messages, floors, expire } = useSlice(useServices().toasts, (state) => state);
   const { bottom } = useSafeAreaInsets();
-  const floor = overLayers ? 0 : Math.max(0, ...Object.values(floors));
+  const floor = overLayers ? 0 : Object.values(floors).reduce((sum, height) => sum + height, 0);
   return (
     <View className="items-center gap-2 px-4" style={{ paddingBottom: bottom + floor + 12 }}>
       {messages.map((message) => (

@@ -39,7 +39,7 @@ test("check 2: short bellows give the message, a line on telephotos, and no resu
   await openApp("/bellows");
   await enter("210", "180", "1");
   expect(screen.getByText("Extension shorter than focal length")).toBeOnTheScreen();
-  expect(screen.getByText(/a true telephoto, choose Added/)).toBeOnTheScreen();
+  expect(screen.getByText(/a true telephoto, give the added length/)).toBeOnTheScreen();
   expect(answer()).toEqual(NO_ANSWER);
   expect(control("Correct for reciprocity")).toBeDisabled();
 });
@@ -223,6 +223,7 @@ test("an address takes nothing from a remembered lens, filter or switch", async 
 
 test("a subject's width is held against the film's, or against a width on the glass", async () => {
   await openApp("/bellows", { stored: KIT });
+  await tap("Tubes or a ratio?");
   await tap("Subject");
   await keyIn("Subject width", "24 cm");
   expect(result("exposure-factor")).toBe("×2.25");
@@ -245,6 +246,7 @@ test("a draw that the set's camera lacks is said, and still worked out", async (
 test("refused text and the measure come back as they were left", async () => {
   const devices = await openApp("/bellows");
   await enter("15o", "8 1/", "1:7", "ND");
+  await tap("Tubes or a ratio?");
   await tap("Ratio");
   await type("Magnification", "1:");
   await restartApp("/bellows", devices);

@@ -32,6 +32,7 @@ module.exports = [
     stored: { ...SAMPLE_KIT, lensSets: [{ ...SAMPLE_KIT.lensSets[0], cameraId: "wista-45dx" }] },
     async act(page) {
       await pick(page, /^Choose a lens/, "150", /^150 mm/);
+      await tap(page, "Tubes or a ratio?");
       await tap(page, "Subject");
       await type(page, "Subject width", "80");
     },

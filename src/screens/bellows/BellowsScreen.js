@@ -3,6 +3,7 @@ import LapseCard from "#components/exposure/LapseCard";
 import ScreenFrame from "#components/ScreenFrame";
 import ScrollPage from "#components/ScrollPage";
 import { useExposure, useExposureGear } from "#hooks/useExposure";
+import { isBlank } from "#photography/exposure/changes";
 import { workOut } from "#photography/exposure/exposure";
 import BellowsResult from "./BellowsResult";
 import DrawCard from "./DrawCard";
@@ -19,7 +20,7 @@ export default function BellowsScreen({ route }) {
         <DrawCard exposure={exposure} worked={worked} savedLens={gear.lens} gate={gear.gate} onEdit={edit} />
         <MeteringCard exposure={exposure} worked={worked} onEdit={edit} onHandOver={handOver} />
       </ScrollPage>
-      <ExposureActions worked={worked} />
+      {!isBlank(exposure) && <ExposureActions worked={worked} />}
     </ScreenFrame>
   );
 }

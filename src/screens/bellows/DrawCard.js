@@ -1,8 +1,10 @@
-import { useDeferredValue } from "react";
+import { useDeferredValue, useState } from "react";
 import Card from "#components/Card";
 import LengthField from "#components/LengthField";
 import Notice from "#components/Notice";
 import Segments from "#components/Segments";
+import ThemedText from "#components/ThemedText";
+import Touchable from "#components/Touchable";
 import { drawBeyondCamera } from "#photography/exposure/bellows";
 import { lengthInput, readFocal } from "#photography/gear/lengths";
 import BellowsDrawing from "./BellowsDrawing";
@@ -45,11 +47,19 @@ export default function DrawCard({ exposure, worked: { measure, bellows }, saved
   const drawing = useDeferredValue(
     <BellowsDrawing magnification={magnification} length={length} pupilRatio={savedLens?.pupilRatio} />,
   );
+  const [unfolded, setUnfolded] = useState(false);
+  const choosing = unfolded || measure !== "extension";
+
+  function chooseMeasure(next) {
+    setUnfolded(true);
+    onEdit({ measure: next });
+  }
+
   return (
     <Card className="py-3">
       <SavedLensRow lens={savedLens} onEdit={onEdit} />
       <FocalField entry={exposure.focal} onEdit={onEdit} />
-      <Segments label="Measure by" options={MEASURES} value={measure} onChange={(next) => onEdit({ measure: next })} />
+      {choosing && <Segments label="Measure by" options={MEASURES} value={measure} onChange={chooseMeasure} />}
       <MeasureField
         entry={exposure[measure]}
         image={exposure.image}
@@ -59,6 +69,13 @@ export default function DrawCard({ exposure, worked: { measure, bellows }, saved
         atInfinity={magnification === 0}
         onEdit={(fields) => onEdit({ ...fields, measure })}
       />
+      {!choosing && (
+        <Touchable className="-my-3 justify-center self-start" onPress={() => setUnfolded(true)}>
+          <ThemedText variant="label" className="text-accent">
+            Tubes or a ratio?
+          </ThemedText>
+        </Touchable>
+      )}
       {savedLens && magnification !== undefined && <ReachNotice lens={savedLens} magnification={magnification} />}
       {drawing}
     </Card>

@@ -15,11 +15,11 @@ export function ExtensionField({ entry, lens, error, atInfinity, onEdit }) {
         label="Bellows extension"
         input={input}
         error={error ?? input.error}
-        hint={atInfinity ? "That is infinity focus. For a tube of this length, choose Added." : extensionHint(lens)}
+        hint={atInfinity ? "That is infinity focus. A tube of this length counts as added." : extensionHint(lens)}
       />
       {error && (
         <ThemedText variant="caption" className="-mt-2">
-          For a tube or a true telephoto, choose Added.
+          For a tube or a true telephoto, give the added length.
         </ThemedText>
       )}
     </>

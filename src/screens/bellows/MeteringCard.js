@@ -8,6 +8,7 @@ import Field from "#components/Field";
 import ThemedText from "#components/ThemedText";
 import UnitSegments from "#components/UnitSegments";
 import { nearestShutterMark } from "#photography/exposure/bellows";
+import { isBlank } from "#photography/exposure/changes";
 import { readFilter } from "#photography/exposure/filters";
 import { factorText, stopsText, thirdsText } from "#photography/exposure/words";
 import { spelledTime } from "#utils/timeText";
@@ -17,6 +18,7 @@ function FilterField({ text, unit, onEdit }) {
   return (
     <Field
       label="Filter"
+      narrow
       // Stops come in thirds.
       keypad={unit === "stops" ? "symbols" : "decimal"}
       value={text}
@@ -68,7 +70,7 @@ export default function MeteringCard({ exposure, worked, onEdit, onHandOver }) {
     <Card>
       <MeteredTimeField text={exposure.time} onEdit={onEdit} />
       <FilterField text={exposure.filter} unit={exposure.filterUnit} onEdit={onEdit} />
-      <FilterChips filterIds={exposure.filterIds} onEdit={onEdit} />
+      {!isBlank(exposure) && <FilterChips filterIds={exposure.filterIds} onEdit={onEdit} />}
       {working}
       <Button
         variant="tinted"

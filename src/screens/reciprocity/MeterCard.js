@@ -72,7 +72,7 @@ export default function MeterCard({ exposure: { time, carried, filter, filterUni
       />
       <FilterDoubts text={filter} unit={filterUnit} onEdit={onEdit} />
       {(!time || READINGS.includes(time)) && <ReadingChips time={time} onEdit={onEdit} />}
-      <FilterChips filterIds={filterIds} onEdit={onEdit} />
+      {Boolean(time || filter || filterIds.length) && <FilterChips filterIds={filterIds} onEdit={onEdit} />}
     </Card>
   );
 }

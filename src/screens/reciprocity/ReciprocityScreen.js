@@ -27,12 +27,11 @@ function useChosenFilm(filmId, publishedId, isLost) {
   return (!isLost && chosenFilm(filmId, publishedId, profiles)) || null;
 }
 
-function NewButton({ disabled, onEdit }) {
+function NewButton({ onEdit }) {
   return (
     <HeaderButton
       title="New"
       accessibilityHint="Clears the time, the filters and the bellows"
-      disabled={disabled}
       onPress={() => onEdit((exposure) => newExposure("reciprocity", exposure))}
     />
   );
@@ -69,7 +68,7 @@ export default function ReciprocityScreen({ route: { params } }) {
     );
   }
   return (
-    <ScreenFrame title="Reciprocity" action={<NewButton disabled={isBlank(exposure)} onEdit={edit} />}>
+    <ScreenFrame title="Reciprocity" action={!isBlank(exposure) && <NewButton onEdit={edit} />}>
       <ScrollPage answer={<ReciprocityResult worked={worked} />}>
         {lostNotice}
         {revive && <LapseCard onRevive={revive} />}
@@ -87,7 +86,7 @@ export default function ReciprocityScreen({ route: { params } }) {
         </Later>
         <LinksCard onBellows={exposure.carried || worked.bellows ? undefined : handOver} />
       </ScrollPage>
-      <ExposureActions worked={worked} />
+      {!isBlank(exposure) && <ExposureActions worked={worked} />}
     </ScreenFrame>
   );
 }
