@@ -20,6 +20,13 @@ const control = (page, name) =>
 
 const tap = (page, name) => control(page, name).click();
 
+/** A scene's act that taps these controls. */
+const inTurn =
+  (...names) =>
+  async (page) => {
+    for (const name of names) await tap(page, name);
+  };
+
 /** Two raw clicks on the spot where a control is, whatever has come to lie there by the second. */
 async function doubleTap(page, name, gapMs = 150) {
   await control(page, name).click({ trial: true });
@@ -39,4 +46,4 @@ async function pick(page, opener, query, row) {
   await tap(page, row);
 }
 
-module.exports = { control, doubleTap, field, openApp, pick, tap, type };
+module.exports = { control, doubleTap, field, inTurn, openApp, pick, tap, type };

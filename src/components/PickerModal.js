@@ -7,6 +7,7 @@ import { createSearch } from "#utils/search";
 import GateIcon from "./GateIcon";
 import ListRow from "./ListRow";
 import SearchField from "./SearchField";
+import SectionHeading from "./SectionHeading";
 import SheetModal from "./SheetModal";
 import ThemedText from "./ThemedText";
 
@@ -16,11 +17,7 @@ function PickerRow({ option, heading, chosen, tickable, onPick }) {
   const { title, subtitle, badges, value, detail } = option;
   return (
     <>
-      {heading ? (
-        <ThemedText variant="caption" role="heading" aria-level={2} className="pb-1 pt-4 font-bold text-accent">
-          {heading}
-        </ThemedText>
-      ) : null}
+      <SectionHeading title={heading} />
       <ListRow
         {...{ title, subtitle, badges, value, detail }}
         leading={option.gate && <GateIcon gate={option.gate} />}

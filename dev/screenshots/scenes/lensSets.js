@@ -1,4 +1,4 @@
-const { pick, tap, type } = require("../../browser/drive");
+const { inTurn, pick, tap, type } = require("../../browser/drive");
 const { LONG_NAMES, SAMPLE_KIT } = require("../../sampleData");
 
 const FIELD_KIT = { address: "/lens-set?id=field", stored: SAMPLE_KIT };
@@ -37,12 +37,6 @@ const WORDY = {
     order,
   })),
 };
-
-const inTurn =
-  (...names) =>
-  async (page) => {
-    for (const name of names) await tap(page, name);
-  };
 
 module.exports = [
   { name: "sets-empty", address: "/lens-sets" },

@@ -1,4 +1,4 @@
-const { control, pick, tap } = require("../../browser/drive");
+const { inTurn, control, pick, tap } = require("../../browser/drive");
 const { LONG_NAMES, manyLenses, SAMPLE_KIT } = require("../../sampleData");
 const { SAMPLE_OUTFIT } = require("../../sampleOutfit");
 
@@ -18,12 +18,6 @@ const WORDY = {
     order,
   })),
 };
-
-const inTurn =
-  (...names) =>
-  async (page) => {
-    for (const name of names) await tap(page, name);
-  };
 
 module.exports = [
   { name: "match", address: MATCH },

@@ -6,7 +6,7 @@ import FormModal from "#components/FormModal";
 import IconButton from "#components/IconButton";
 import ListRow from "#components/ListRow";
 import SheetModal from "#components/SheetModal";
-import ThemedText from "#components/ThemedText";
+import SectionHeading from "#components/SectionHeading";
 import { usePageScrolling } from "#hooks/usePageScrolling";
 import { useApply, useSaved } from "#hooks/useSaved";
 import { removeFilter } from "#photography/exposure/changes";
@@ -52,11 +52,7 @@ function OwnFilterModal({ filter, ownFilters, onAdded, onClose }) {
 function FilterRow({ filter, heading, chosen, onPick, onChange }) {
   return (
     <>
-      {heading ? (
-        <ThemedText variant="caption" role="heading" aria-level={2} className="pb-1 pt-4 font-bold text-accent">
-          {heading}
-        </ThemedText>
-      ) : null}
+      <SectionHeading title={heading} />
       <ListRow
         role="checkbox"
         aria-checked={chosen}

@@ -19,7 +19,7 @@ export const turnedPoint = ({ x, y }, turns) =>
 
 export const turnedBox = (box, turns) => ({ ...(turns % 2 ? turned(box) : box), ...turnedPoint(box, turns) });
 
-export const scaledBox = (box, scale) => ({ ...box, ...scaled(box, scale), x: box.x * scale, y: box.y * scale });
+const scaledBox = (box, scale) => ({ ...box, ...scaled(box, scale), x: box.x * scale, y: box.y * scale });
 
 /** The film in the lens's image, in mm and the right way up. */
 export function filmOf({ widthMm, heightMm }, portrait, { riseMm, shiftMm }) {

@@ -2,7 +2,7 @@ import { trimmedText } from "#utils/numbers";
 import { plainTyping } from "#utils/numerals";
 import { readQuantity } from "#utils/readQuantity";
 
-export const APERTURE_LIMITS = { min: 0.7, max: 1024 };
+const APERTURE_LIMITS = { min: 0.7, max: 1024 };
 
 const APERTURE = {
   ...APERTURE_LIMITS,

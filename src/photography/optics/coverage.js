@@ -66,7 +66,7 @@ export function reachOf(lens, camera) {
 export const isMadeFor = (lens, gate) => Boolean(lens.system) || (!gate.takesViewLenses && !lens.circleMm);
 
 // Best first.
-export const FITS = ["fits", "unknown", "bellows", "uncovered"];
+const FITS = ["fits", "unknown", "bellows", "uncovered"];
 
 const REACH_FAULTS = {
   short: "Bellows too short",

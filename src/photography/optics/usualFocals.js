@@ -1,6 +1,6 @@
 import { extentOf } from "./conversion";
 
-export const USUAL_FOCALS = {
+const USUAL_FOCALS = {
   "35mm": [24, 28, 35, 50, 85, 135],
   xpan: [30, 45, 90],
   "6x4.5": [35, 45, 55, 80, 150, 210],
@@ -16,7 +16,7 @@ export const USUAL_FOCALS = {
 };
 
 // Focal lengths that makers return to, for formats without a list of their own.
-export const COMMON_FOCALS = [
+const COMMON_FOCALS = [
   6, 8, 10, 12, 15, 18, 21, 24, 28, 35, 40, 50, 60, 65, 75, 90, 105, 120, 135, 150, 180, 210, 240, 300, 360, 450, 600,
   800, 1000, 1200,
 ];

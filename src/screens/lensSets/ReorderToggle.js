@@ -1,12 +1,5 @@
-import ThemedText from "#components/ThemedText";
-import Touchable from "#components/Touchable";
+import HeaderButton from "#components/HeaderButton";
 
 export default function ReorderToggle({ active, onChange }) {
-  return (
-    <Touchable className="justify-center rounded-full bg-card px-4" onPress={() => onChange(!active)}>
-      <ThemedText variant="label" maxFontSizeMultiplier={1.4} className="text-accent">
-        {active ? "Done" : "Reorder"}
-      </ThemedText>
-    </Touchable>
-  );
+  return <HeaderButton title={active ? "Done" : "Reorder"} onPress={() => onChange(!active)} />;
 }
