@@ -6,6 +6,7 @@ import CardSlice from "./CardSlice";
 export default function ListPage({ items, renderRow, header, footer }) {
   return (
     <FlatList
+      strictMode
       {...usePageScrolling()}
       data={items}
       initialNumToRender={14}

@@ -6,8 +6,8 @@ import GlyphIcon from "./GlyphIcon";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 
-// A number stays on one line with its unit.
-const unbroken = (text) => text.replace(/(\d) (?=(?:mm|cm|m|ft|ml|min|s)\b)/g, "$1\u00a0");
+// A unit is never left alone on the last line.
+const unbroken = (text) => text.replace(/ (?=(?:mm|cm|m|ft)$)/, "\u00a0");
 
 /**
  * A title over a subtitle and any `badges`, with an optional `value` over its `detail` (a line, or several) at the

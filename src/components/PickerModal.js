@@ -83,6 +83,7 @@ function OptionList({
         onBlur={() => setTyping(false)}
       />
       <FlatList
+        strictMode
         {...scrolling}
         ref={list}
         automaticallyAdjustKeyboardInsets={false}

@@ -48,6 +48,7 @@ const calibration = (name, width, distance) => ({
     await type(page, "Width", width);
     await type(page, "Distance", distance);
     await page.waitForFunction(() => document.querySelector("video")?.currentTime > 0);
+    if (width) await tap(page, "Lines closer");
   },
 });
 
@@ -85,7 +86,6 @@ module.exports = [
     act: (page) => control(page, "Open settings").waitFor(),
   },
   calibration("empty", "", ""),
-  calibration("filled", "102", "200"),
   calibration("error", "102", "2"),
   {
     name: "viewfinder-settings",

@@ -65,9 +65,6 @@ export function reachOf(lens, camera) {
 /** A lens that was made for its camera covers, and needs no circle to say so. */
 export const isMadeFor = (lens, gate) => Boolean(lens.system) || (!gate.takesViewLenses && !lens.circleMm);
 
-// Best first.
-const FITS = ["fits", "unknown", "bellows", "uncovered"];
-
 const REACH_FAULTS = {
   short: "Bellows too short",
   infinity: "Focuses at infinity only",
@@ -76,7 +73,7 @@ const REACH_FAULTS = {
 
 const REACH_UNKNOWN = "Bellows reach unknown";
 
-/** How a lens suits a gate, as one of FITS. */
+/** How a lens suits a gate: "fits", "unknown", "bellows" or "uncovered". */
 export function fitOf(lens, gate) {
   if (lens.system) return "fits";
   const coverage = coverageOf(lens.circleMm, gate);

@@ -43,13 +43,14 @@ function Measures() {
 
 export default function DeveloperScreen({ route: { params } }) {
   const mixer = useMix(params);
+  const chosenId = useDeferredValue(mixer.recipe?.id);
   return (
     <ScreenFrame title="Developer">
       <PinnedAnswer>
         <VolumesResult mixer={mixer} />
       </PinnedAnswer>
       <MixerContext value={mixer}>
-        <RecipeList chosenId={mixer.recipe?.id} footer={<Measures />}>
+        <RecipeList chosenId={chosenId} footer={<Measures />}>
           <Inputs profileName={paramText(params?.profile)} />
         </RecipeList>
       </MixerContext>

@@ -100,6 +100,7 @@ export default function Notebook() {
         />
       </PageColumn>
       <FlatList
+        strictMode
         {...scrolling}
         ref={list}
         data={rows}

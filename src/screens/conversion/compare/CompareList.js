@@ -93,6 +93,7 @@ export default function CompareList({ sets, address, onConvert }) {
   const rows = allRows(sets, measure, width, onConvert);
   return (
     <FlatList
+      strictMode
       {...usePageScrolling()}
       testID="compare-list"
       data={rows}

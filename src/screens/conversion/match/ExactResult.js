@@ -1,9 +1,12 @@
 import { ScrollView, Text, View } from "react-native";
 import ResultCard from "#components/ResultCard";
 import ThemedText from "#components/ThemedText";
+import { useTopRowsFirst } from "#hooks/useTopRowsFirst";
 import { wholeFocalText } from "#photography/gear/words";
 import { matchingFocal } from "#photography/optics/conversion";
 import { trimmedText } from "#utils/numbers";
+
+const FIGURES_IN_SIGHT = 7;
 
 function ExactFigure({ likedMm, exactMm }) {
   return (
@@ -17,8 +20,11 @@ function ExactFigure({ likedMm, exactMm }) {
   );
 }
 
+const matchesOf = (liked, from, to, basis) =>
+  liked.map((likedMm) => ({ likedMm, exactMm: matchingFocal(likedMm, from, to, basis) }));
+
 export default function ExactResult({ from, liked, to, basis }) {
-  const matches = liked.map((likedMm) => ({ likedMm, exactMm: matchingFocal(likedMm, from, to, basis) }));
+  const matches = useTopRowsFirst(matchesOf(liked, from, to, basis), FIGURES_IN_SIGHT);
   if (!matches.length) {
     return (
       <ResultCard className="min-h-[74px] content-center">
@@ -39,8 +45,8 @@ export default function ExactResult({ from, liked, to, basis }) {
         className="w-full"
         contentContainerClassName="grow justify-around gap-2 p-3 min-[360px]:gap-4"
       >
-        {matches.map(({ likedMm, exactMm }) => (
-          <ExactFigure key={likedMm} likedMm={likedMm} exactMm={exactMm} />
+        {matches.map(({ likedMm, exactMm }, place) => (
+          <ExactFigure key={place} likedMm={likedMm} exactMm={exactMm} />
         ))}
       </ScrollView>
     </ResultCard>

@@ -26,6 +26,7 @@ export default function MatchView({ address, onMode }) {
     <>
       <PinnedAnswer>{answer}</PinnedAnswer>
       <FlatList
+        strictMode
         {...usePageScrolling()}
         data={matches}
         keyExtractor={({ likedMm }) => String(likedMm)}
