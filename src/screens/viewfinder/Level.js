@@ -11,6 +11,8 @@ import { joinClasses } from "#utils/joinClasses";
 // A phone glides between readings off the JavaScript thread. A browser cannot, so there the marks just move.
 const NATIVE = Platform.OS !== "web";
 const GLIDE = { duration: NATIVE ? 120 : 0, easing: Easing.linear, useNativeDriver: NATIVE, isInteraction: false };
+// Or a browser would repaint the frames beneath it at every reading.
+const OWN_LAYER = Platform.select({ web: { willChange: "transform" } });
 const ROLL = { inputRange: [0, 1], outputRange: ["0deg", "1deg"] };
 // The first few degrees get most of the travel, since they are the ones to get right.
 const PITCH = { inputRange: [-20, -4, 4, 20], outputRange: [-28, -16, 16, 28], extrapolate: "clamp" };
@@ -48,8 +50,13 @@ function Mark({ level, className }) {
 export default function Level({ captioned }) {
   const [angles] = useState(() => ({ roll: new Animated.Value(0), pitch: new Animated.Value(0) }));
   const attitude = useAttitude(angles);
-  const rolled = { flexDirection: "row", gap: 28, transform: [{ rotate: angles.roll.interpolate(ROLL) }] };
-  const pitched = { position: "absolute", transform: [{ translateY: angles.pitch.interpolate(PITCH) }] };
+  const rolled = {
+    ...OWN_LAYER,
+    flexDirection: "row",
+    gap: 28,
+    transform: [{ rotate: angles.roll.interpolate(ROLL) }],
+  };
+  const pitched = { ...OWN_LAYER, position: "absolute", transform: [{ translateY: angles.pitch.interpolate(PITCH) }] };
   if (!attitude) return null;
   const lean = leanText(attitude);
   return (
@@ -70,7 +77,7 @@ export default function Level({ captioned }) {
           <Mark level={!attitude.pitch} className="h-[11px] w-[11px]" />
         </Animated.View>
         {captioned && lean ? (
-          <View className="absolute bottom-0 rounded-full bg-black/85 px-2 py-0.5">
+          <View className="absolute bottom-0 rounded-full bg-black/85 px-2 py-0.5" style={OWN_LAYER}>
             <ThemedText tabular maxFontSizeMultiplier={1.15} className="select-none text-2xs font-bold text-white">
               {lean}
             </ThemedText>
