@@ -22,7 +22,7 @@ export default function RestoreModal({ backup, onRestore, onClose }) {
             accessible
             className="flex-row items-center justify-between gap-3 border-b border-track py-2.5"
           >
-            <ThemedText variant="strong" className="shrink">
+            <ThemedText variant="strong" className="flex-1">
               {text}
             </ThemedText>
             <ThemedText variant="label" className={added ? "text-accent" : "text-muted"}>

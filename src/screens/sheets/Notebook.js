@@ -51,10 +51,18 @@ function rowsOf(sheets, waiting) {
   return rows;
 }
 
+// Each tab's rows are made when first shown, and kept for as long as the same sheets are found.
+const MADE_ROWS = new WeakMap();
+
+function keptRowsOf(sheets, waiting) {
+  if (!MADE_ROWS.has(sheets)) MADE_ROWS.set(sheets, {});
+  return (MADE_ROWS.get(sheets)[waiting] ??= rowsOf(sheets, waiting));
+}
+
 /** The `rows` that a search finds on this tab, and how many sheets it finds `elsewhere`. */
 function useFound(search, query, waiting) {
   const sheets = search.find(query);
-  const rows = rowsOf(sheets, waiting);
+  const rows = keptRowsOf(sheets, waiting);
   return { rows: useTopRowsFirst(rows, URGENT_ROWS), elsewhere: sheets.length - rows.length };
 }
 
