@@ -27,6 +27,8 @@ const phone = (platform) => ({
 module.exports = {
   // The first test of a file pays for compiling the screens that it opens.
   testTimeout: 120000,
+  // A worker that has grown to gigabytes takes longer to exit than Jest waits.
+  workerIdleMemoryLimit: "600MB",
   globalSetup: "<rootDir>/test/support/compilePhoneStyles.js",
   projects: [
     {
