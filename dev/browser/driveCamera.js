@@ -24,6 +24,7 @@ async function takePhotos(page, count = 1, meanwhile) {
 
 /** Puts two fingers on the live view. They can then be moved to a `spread` in points, and lifted. */
 async function twoFingers(page, startingSpread) {
+  await cameraReady(page);
   const session = await page.context().newCDPSession(page);
   const { x, y, width, height } = await page.getByTestId("live-view").boundingBox();
   const touch = (type, spread) =>

@@ -251,6 +251,8 @@ test("a camera calibrated by dragging the lines frames by its measured angle", a
   await page.mouse.up();
   await tap(page, "Save calibration");
   await tap(page, "Back");
+  // Its white letters would be measured as part of the square.
+  await expect(page.getByText("Main camera calibrated")).toBeHidden();
   // The square is a third of the width and 0.4 of its distance, so the width takes in 1.2.
   await expectShare(page, UPRIGHT, [0.7 / 1.2, 0.7 / 1.6]);
 });

@@ -31,7 +31,12 @@ module.exports = [
   { name: "reciprocity-aperture", address: "/reciprocity?film=velvia-50&time=8&filter=4" },
   { name: "reciprocity-rival", address: "/reciprocity?film=tri-x-400&time=10" },
   { name: "reciprocity-unknown", address: "/reciprocity?film=ektachrome-e100&time=2min" },
-  { name: "reciprocity-filters", address: "/reciprocity", stored: LONG_FILMS, act: (page) => tap(page, "Other") },
+  {
+    name: "reciprocity-filters",
+    address: "/reciprocity?time=4",
+    stored: LONG_FILMS,
+    act: (page) => tap(page, "Other"),
+  },
   withFilms("reciprocity-short", "/reciprocity?time=2"),
   withFilms("reciprocity-too-long", "/reciprocity?time=10h"),
   withFilms("reciprocity-errors", "/reciprocity?profile=gone&time=1:75&filter=3.0"),
