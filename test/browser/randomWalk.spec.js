@@ -31,9 +31,10 @@ const TEXTS = [
   "針",
 ];
 // The controls that say that they save, update or delete.
-const CHANGES_RECORDS = /^(Save|Update|Delete|Rename|Create|Add|Move|Mark|Remove|Restore)\b/;
+const CHANGES_RECORDS = /^(Save|Update|Change camera|Delete|Rename|Create|Add|Move|Mark|Remove|Restore)\b/;
 // Where the choice is itself the save: a set's new camera, a published film, or the answer to a form's question.
-const SAVING_LISTS = /^(lens-set: Format or camera|[\w-]+: (Add the |Move its sets|Film$|Published films|Which ))/;
+const SAVING_LISTS =
+  /^(lens-set: Format or camera|[\w-]+: (Add the |Move its sets|Film$|Published films|Start from published|Which |Is |Are these))/;
 const RECORD_KEYS = Object.keys(STORED).filter((key) => Array.isArray(STORED[key]));
 
 // Runs in the page: uses one of the controls that a finger could reach, and says what came of it.
@@ -47,7 +48,8 @@ async function step({ choice, text, recordKeys }) {
   ].filter((node) => node.checkVisibility() && !node.closest("[aria-hidden=true], [aria-disabled=true]"));
   const control = controls[choice % controls.length];
   const name = control?.ariaLabel ?? control?.textContent;
-  const place = `${location.pathname.slice(1)}: ${layer?.ariaLabel ?? ""}`;
+  const list = layer?.ariaLabel ?? /Start from published/.exec(document.body.innerText) ?? "";
+  const place = `${location.pathname.slice(1)}: ${list}`;
   const before = records();
   if (control instanceof HTMLInputElement) {
     control.focus();
