@@ -27,6 +27,20 @@ const LONG_NAMES = [
   "عدسات التصوير الكبير ",
 ].map((words) => words.repeat(6).slice(0, 60));
 
+const WORDY_KIT = {
+  customFormats: [
+    { id: "own", name: LONG_NAMES[0], widthMm: 130, heightMm: 80, group: "large", createdAt: "2027-01-01T12:00:00Z" },
+  ],
+  lensSets: LONG_NAMES.map((name, order) => ({ id: `set${order}`, name, formatId: order ? "6x7" : "own", order })),
+  lenses: LONG_NAMES.map((label, order) => ({
+    id: `lens${order}`,
+    setId: `set${order % 2}`,
+    focalMm: 65 * (order + 1),
+    label,
+    order,
+  })),
+};
+
 /** Any number of lenses, spread evenly over sets of several formats. */
 function manyLenses(lensCount, setCount) {
   const formats = ["4x5", "6x7", "8x10", "6x6", "5x7"];
@@ -44,4 +58,4 @@ function manyLenses(lensCount, setCount) {
   return { lensSets, lenses: lensSets.flatMap(({ id, order }) => lensesOf(id, focals(order))) };
 }
 
-module.exports = { LONG_NAMES, manyLenses, SAMPLE_KIT };
+module.exports = { LONG_NAMES, manyLenses, SAMPLE_KIT, WORDY_KIT };

@@ -1,7 +1,5 @@
-import { sameData } from "#utils/changes";
+import { sameData, byId } from "#utils/changes";
 import { foldedName, nameClaims } from "#utils/names";
-
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
 /** Those of `records` that `others` lack. */
 export function missingFrom(others, records) {

@@ -2,6 +2,8 @@
 
 export const newId = () => `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
 
+export const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
 /** Whether two values would be stored alike. A missing value counts as null. */
 export const sameData = (one, other) => one === other || JSON.stringify(one ?? null) === JSON.stringify(other ?? null);
 

@@ -13,3 +13,6 @@ export const countText = (count, one, many = `${one}s`) => `${count} ${count ===
 
 /** A number for a field or an address: six figures, and no trailing zero that could be read as thousands (1.500). */
 export const plainNumberText = (value) => String(Number(value.toPrecision(6)));
+
+/** Drops float dust, so that 12 in is 304.8 mm and a value on a limit is inside it. */
+export const tidy = (value) => Number(value.toPrecision(12));

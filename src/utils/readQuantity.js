@@ -1,3 +1,4 @@
+import { tidy } from "./numbers";
 import { plainTyping, readingsOf } from "./numerals";
 import { SUBDIVISIONS, TIME_UNITS } from "./units";
 
@@ -8,9 +9,6 @@ const TERM = /([\d.,](?:[\d.,/ -]*[\d.,])?)(?: |-(?=[a-z]))?([a-z]+|["'%])?(?:\.
 const JOINER = /([a-z"']\.?)(?:, and|,| and) ?(?=\d)/g;
 // 1/125th of a second
 const ORDINAL = /(\/\d+)(?:st|nd|rd|th)\b(?: of a)?/i;
-
-// Drops float dust, so that 12 in is 304.8 mm and a value on a limit is inside it.
-const tidy = (value) => Number(value.toPrecision(12));
 
 /** In 7'30 or 5 ft 6 the last number is in the next unit down, and less than one of the unit before. */
 function impliedSize(numeral, previousSize, units) {

@@ -1,5 +1,5 @@
 const { inTurn, pick, tap, type } = require("../../browser/drive");
-const { LONG_NAMES, SAMPLE_KIT } = require("../../sampleData");
+const { SAMPLE_KIT, WORDY_KIT } = require("../../sampleData");
 
 const FIELD_KIT = { address: "/lens-set?id=field", stored: SAMPLE_KIT };
 
@@ -19,23 +19,8 @@ const OUTFIT = {
 const WITH_BACKS = { address: "/lens-set?id=field", stored: OUTFIT };
 
 const WORDY = {
-  customFormats: [
-    { id: "own", name: LONG_NAMES[0], widthMm: 130, heightMm: 80, group: "large", createdAt: "2027-01-01T12:00:00Z" },
-  ],
-  lensSets: LONG_NAMES.map((name, order) => ({
-    id: `set${order}`,
-    name,
-    formatId: order ? "6x7" : "own",
-    backs: ["6x6", "instax-square", "horseman-6x7", "toyo-6x7"],
-    order,
-  })),
-  lenses: LONG_NAMES.map((label, order) => ({
-    id: `lens${order}`,
-    setId: `set${order % 2}`,
-    focalMm: 65 * (order + 1),
-    label,
-    order,
-  })),
+  ...WORDY_KIT,
+  lensSets: WORDY_KIT.lensSets.map((set) => ({ ...set, backs: ["6x6", "instax-square", "horseman-6x7", "toyo-6x7"] })),
 };
 
 module.exports = [

@@ -1,23 +1,9 @@
 const { inTurn, control, pick, tap } = require("../../browser/drive");
-const { LONG_NAMES, manyLenses, SAMPLE_KIT } = require("../../sampleData");
+const { manyLenses, SAMPLE_KIT, WORDY_KIT } = require("../../sampleData");
 const { SAMPLE_OUTFIT } = require("../../sampleOutfit");
 
 const MATCH = "/conversion?mode=match&format=4x5&like=24,35,50,85";
 const COMPARE = "/conversion?mode=compare";
-
-const WORDY = {
-  customFormats: [
-    { id: "own", name: LONG_NAMES[0], widthMm: 130, heightMm: 80, group: "large", createdAt: "2027-01-01T12:00:00Z" },
-  ],
-  lensSets: LONG_NAMES.map((name, order) => ({ id: `set${order}`, name, formatId: order ? "6x7" : "own", order })),
-  lenses: LONG_NAMES.map((label, order) => ({
-    id: `lens${order}`,
-    setId: `set${order % 2}`,
-    focalMm: 65 * (order + 1),
-    label,
-    order,
-  })),
-};
 
 module.exports = [
   { name: "match", address: MATCH },
@@ -31,7 +17,11 @@ module.exports = [
   { name: "match-all-near", address: MATCH, act: inTurn(/near 177 mm/) },
   { name: "match-other", address: MATCH, act: inTurn("Other", "Match it") },
   { name: "match-error", address: "/conversion?mode=match&format=4x5&like=24,wide" },
-  { name: "match-long-names", address: "/conversion?mode=match&format=own&like=20,24,28,35,50,85,135", stored: WORDY },
+  {
+    name: "match-long-names",
+    address: "/conversion?mode=match&format=own&like=20,24,28,35,50,85,135",
+    stored: WORDY_KIT,
+  },
   {
     name: "match-to-set",
     address: MATCH,
@@ -51,8 +41,8 @@ module.exports = [
   { name: "compare", address: COMPARE, stored: SAMPLE_KIT },
   { name: "compare-empty", address: COMPARE },
   { name: "compare-crowded", address: COMPARE, stored: manyLenses(50, 2) },
-  { name: "compare-long-names", address: COMPARE, stored: WORDY },
-  { name: "convert-long-names", address: "/conversion?format=own", stored: WORDY },
+  { name: "compare-long-names", address: COMPARE, stored: WORDY_KIT },
+  { name: "convert-long-names", address: "/conversion?format=own", stored: WORDY_KIT },
   {
     name: "convert-add-to-set",
     address: "/conversion?format=4x5&focal=210",

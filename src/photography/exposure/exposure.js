@@ -1,5 +1,5 @@
 import { lensNameText } from "#photography/gear/words";
-import { roundTo } from "#utils/numbers";
+import { roundTo, tidy } from "#utils/numbers";
 import { exposureText, isPastTheClock } from "#utils/timeText";
 import { closeUpOf } from "./bellows";
 import { filtersOf, readFilter } from "./filters";
@@ -7,9 +7,6 @@ import { readMeteredTime } from "./inputs";
 import { reciprocityOf } from "./reciprocity";
 import { METERED_LIMITS } from "./records";
 import { developmentText, factorText } from "./words";
-
-// Dust in a product must not carry 32 s past the end of a table.
-const tidy = (seconds) => Number(seconds.toPrecision(12));
 
 const productOf = (steps) => steps.reduce((product, { factor }) => product * factor, 1);
 

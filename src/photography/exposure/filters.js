@@ -1,3 +1,4 @@
+import { tidy } from "#utils/numbers";
 import { plainTyping } from "#utils/numerals";
 import { readQuantity } from "#utils/readQuantity";
 import { unitTable } from "#utils/units";
@@ -58,7 +59,7 @@ const RULES = {
   density: { name: "A density", min: 0, max: 6, range: "0 and 6.0", example },
 };
 
-const stopsOfDensity = (density) => Number((density / DENSITY_PER_STOP).toPrecision(12));
+const stopsOfDensity = (density) => tidy(density / DENSITY_PER_STOP);
 const FACTOR_OF = {
   factor: (factor) => factor,
   stops: (stops) => 2 ** stops,

@@ -1,8 +1,8 @@
 import { paramText } from "#utils/addressParams";
+import { byId } from "#utils/changes";
 import { CAMERAS } from "./cameras";
 import { FORMATS } from "./formats";
 
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
 const FORMATS_BY_ID = byId(FORMATS);
 const CAMERAS_BY_ID = byId(CAMERAS);
 
