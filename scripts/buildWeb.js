@@ -5,6 +5,7 @@ const { join } = require("node:path");
 const { generateSW } = require("workbox-build");
 const appConfig = require("../app.config");
 const PATHS = require("../src/navigation/paths.json");
+const { quickenStart } = require("./quickenStart");
 
 // A static host knows nothing of the app's addresses, so each gets a copy of the page.
 function addPages(folder) {
@@ -39,7 +40,10 @@ async function addServiceWorker(folder) {
 
 async function buildWeb(folder = "dist") {
   const command = [require.resolve("expo/bin/cli"), "export", "--platform", "web", "--output-dir", folder];
-  execFileSync(process.execPath, command, { stdio: "inherit" });
+  // Exports become plain values, and default imports lazy. Phones keep Expo's default: no test runs their bundles.
+  const env = { ...process.env, EXPO_UNSTABLE_LIVE_BINDINGS: "false" };
+  execFileSync(process.execPath, command, { stdio: "inherit", env });
+  quickenStart(folder);
   addPages(folder);
   await addServiceWorker(folder);
 }
