@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { PixelRatio, Platform } from "react-native";
+import { Dimensions, PixelRatio, Platform } from "react-native";
 import * as kit from "#device/cameraKit";
 import { phone, resetPhone } from "../fakes/expoPhone";
 import { memoryStorage } from "../fakes/memoryStorage";
@@ -219,6 +219,41 @@ test("the phone's turn is followed, and kept while it points at the ground", asy
     expect(turnOf(screen.getByText("Mono"))).toBe(rotation);
   }
 });
+
+if (!IOS) {
+  // Turned anticlockwise by 90°, a device has its natural right edge, the sensor's x, at the top.
+  test.each([
+    [90, { x: 1, y: 0, z: 0 }, 1],
+    [180, { x: 0, y: -1, z: 0 }, 0],
+    [-90, { x: -1, y: 0, z: 0 }, 1],
+  ])(
+    "a tablet whose screen is upright at %d° has level labels and a turned picture",
+    async (degrees, reading, sideways) => {
+      await openViewfinder();
+      await act(async () => {
+        phone.turnScreen(degrees);
+        phone.tilt(reading);
+      });
+      await wait(100);
+      expect([screen.getByText("Mono"), screen.getByTestId("level")].map(turnOf)).toEqual(["0deg", "0deg"]);
+      expect(phone.gl.uniform1f).toHaveBeenLastCalledWith("sideways", sideways);
+      await tap("Back");
+      expect(phone.motionListeners.size).toBe(0);
+    },
+  );
+
+  test("a tablet that ignores the portrait lock crops its wide picture to the same frame", async () => {
+    const upright = { window: Dimensions.get("window"), screen: Dimensions.get("screen") };
+    await openViewfinder();
+    await act(async () => Dimensions.set({ ...upright, screen: { ...upright.screen, width: 1280, height: 800 } }));
+    await wait(500);
+    phone.shoot.mockResolvedValue({ ...(await phone.shoot()), width: 4000, height: 3000 });
+    await pressShutter();
+    await act(async () => Dimensions.set(upright));
+    // 120 × 95 mm at 150 mm, of a picture that is 7.988 ÷ 6 wide.
+    expect(phone.edits[0]).toMatchObject({ width: 2404, height: 1903 });
+  });
+}
 
 test("when no frame reaches the texture, the plain preview takes over and still takes pictures", async () => {
   phone.framesArrive = false;

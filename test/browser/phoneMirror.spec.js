@@ -7,7 +7,7 @@ import { test } from "./guardedTest";
 const sourceAt = (url) => readFileSync(`.${new URL(url).pathname}.js`, "utf8").replaceAll('from "#', 'from "/src/');
 
 // Runs in the page. The scene is four greys, 0 to 3 in reading order; each answer is their order as the user sees them.
-async function throughPhone({ turns, mirror }) {
+async function throughPhone({ turns, screenTurns, mirror }) {
   const load = (path) => window.eval(`import("/src/${path}")`);
   const [{ createPainter }, { printPlan }, { photos }] = await Promise.all(
     ["device/camera/painter", "capture/printPlan", "device/photos.web"].map(load),
@@ -44,11 +44,11 @@ async function throughPhone({ turns, mirror }) {
   const gl = new OffscreenCanvas(60, 80).getContext("webgl");
   const texture = gl.createTexture();
   gl.bindTexture(gl.TEXTURE_2D, texture);
-  gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA, gl.RGBA, gl.UNSIGNED_BYTE, turn(scene, turns, -1));
+  gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA, gl.RGBA, gl.UNSIGNED_BYTE, turn(scene, turns + screenTurns, -1));
   const whole = { width: 1, height: 1 };
   let readTopLeft;
   const colourFor = (read) => void (readTopLeft = read({ x: 0.25, y: 0.25, width: 0.1, height: 0.1 })[0] / 80);
-  createPainter(gl, { arrivesMirrored: true })(texture, { source: whole, mirror, colourFor }, gl.canvas);
+  createPainter(gl, { arrivesMirrored: true })(texture, { source: whole, mirror, colourFor }, gl.canvas, screenTurns);
   const live = orderIn(turn(gl.canvas, -turns));
 
   const shot = { width: scene.width, height: scene.height, blob: await scene.convertToBlob() };
@@ -67,7 +67,10 @@ for (const [held, turns, mirror, readTopLeft] of [
     );
     await page.goto("/");
     const seen = (order) => ({ live: order, saved: order, readTopLeft });
-    expect(await page.evaluate(throughPhone, { turns })).toEqual(seen([0, 1, 2, 3]));
-    expect(await page.evaluate(throughPhone, { turns, mirror })).toEqual(seen([1, 0, 3, 2]));
+    // A tablet's screen may be drawn for any of four positions.
+    for (const screenTurns of [0, 1, 2, 3]) {
+      expect(await page.evaluate(throughPhone, { turns, screenTurns })).toEqual(seen([0, 1, 2, 3]));
+      expect(await page.evaluate(throughPhone, { turns, screenTurns, mirror })).toEqual(seen([1, 0, 3, 2]));
+    }
   });
 }

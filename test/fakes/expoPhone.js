@@ -39,6 +39,8 @@ export const resetPhone = () =>
     textures: new Set(),
     leaving: [],
     tiltListeners: new Set(),
+    motionListeners: new Set(),
+    turnScreen: (orientation) => phone.motionListeners.forEach((listener) => listener({ orientation })),
     sensorSeconds: 0,
     tilt(reading, afterSeconds = 1) {
       const timestamp = (phone.sensorSeconds += afterSeconds);
@@ -122,6 +124,14 @@ class File extends Path {
   }
 }
 
+const sensor = (listeners) => ({
+  setUpdateInterval() {},
+  addListener(listener) {
+    phone[listeners].add(listener);
+    return { remove: () => phone[listeners].delete(listener) };
+  },
+});
+
 export const PACKAGES = {
   camera: {
     CameraView,
@@ -164,13 +174,5 @@ export const PACKAGES = {
     requestPermissionsAsync: (...scope) => phone.permissions.gallery.request(...scope),
     Asset: { create: async (uri) => phone.assets.push(phone.files.get(uri)) },
   },
-  sensors: {
-    Accelerometer: {
-      setUpdateInterval() {},
-      addListener(listener) {
-        phone.tiltListeners.add(listener);
-        return { remove: () => phone.tiltListeners.delete(listener) };
-      },
-    },
-  },
+  sensors: { Accelerometer: sensor("tiltListeners"), DeviceMotion: sensor("motionListeners") },
 };

@@ -31,6 +31,10 @@ test("iOS has a scene lifecycle, backs up saved data, and declares its build and
   });
 });
 
+test("an iPad's screen does not turn upside down, which its camera's frames would not follow", () => {
+  expect(native.ios.infoPlist["UISupportedInterfaceOrientations~ipad"]).toEqual(["UIInterfaceOrientationPortrait"]);
+});
+
 test("iOS has no push entitlement and nothing runs in the background", () => {
   expect(native.ios.entitlements).toEqual({});
   expect(native.ios.infoPlist.UIBackgroundModes).toBeUndefined();

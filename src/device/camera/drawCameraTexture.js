@@ -1,5 +1,6 @@
 import { AppState, PixelRatio, Platform } from "react-native";
 import { createPainter } from "./painter";
+import { watchScreenTurns } from "./screenTurns";
 
 // expo-gl does not say when a frame arrives. This gap gives the camera's 30 a second on 60, 90 and 120 Hz displays.
 const FRAME_GAP_MS = 28;
@@ -11,6 +12,8 @@ const mayUseGl = () => AppState.currentState === "active";
 export function drawCameraTexture({ gl, glView, cameraView, latest, onFlowing, onUndrawable }) {
   let texture, request, stopped;
   let paintedAt = -Infinity;
+  let screenTurns = 0;
+  const unwatchScreen = watchScreenTurns((turns) => (screenTurns = turns));
 
   function release() {
     // On iOS it would change the session while the camera is closing it. Ids repeat, so a later release could take the
@@ -31,7 +34,7 @@ export function drawCameraTexture({ gl, glView, cameraView, latest, onFlowing, o
       paintedAt = now;
       const { look, size } = latest.current;
       const [width, height] = [size.width, size.height].map((side) => PixelRatio.getPixelSizeForLayoutSize(side));
-      paint(texture, look, { width, height });
+      paint(texture, look, { width, height }, screenTurns);
       gl.endFrameEXP();
       if (first) onFlowing();
     });
@@ -47,6 +50,7 @@ export function drawCameraTexture({ gl, glView, cameraView, latest, onFlowing, o
   start().catch(() => stopped || onUndrawable());
   return () => {
     stopped = true;
+    unwatchScreen();
     cancelAnimationFrame(request);
     if (texture) release();
   };

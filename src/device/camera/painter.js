@@ -5,9 +5,10 @@ import { rowsOf, UNBENT, UNCHANGED } from "#utils/colourMatrix";
 const VERTEX_SHADER = `
 attribute vec2 corner;
 uniform vec2 centre, reach;
+uniform float sideways;
 varying vec2 spot;
 void main() {
-  spot = centre + 0.5 * corner * reach;
+  spot = centre + 0.5 * mix(corner, corner.yx, sideways) * reach;
   gl_Position = vec4(corner, 0.0, 1.0);
 }`;
 
@@ -25,6 +26,10 @@ void main() {
 }`;
 
 const GRID = { width: GRID_SIDE, height: GRID_SIDE };
+
+/** Where a region of the picture on screen lies in a frame that is `turns` clockwise from it. */
+const inFrame = ({ x, y, width, height }, turns) =>
+  turns ? inFrame({ x: 1 - y, y: x, width: -height, height: width }, turns - 1) : { x, y, width, height };
 
 function linkedProgram(gl) {
   const program = gl.createProgram();
@@ -53,10 +58,11 @@ function gridFramebuffer(gl) {
 }
 
 /**
- * Returns paint(texture, look, pixels), for a texture whose first row is the top of the picture. A look has `source`
- * (the centred share of the picture to show, black beyond 1), and may have `mirror` (along the screen's "x" or "y") and
- * `colourFor(read)`, which gives this frame's colour (see colourMatrix.js). read({ x, y, width, height }) samples the
- * camera's own pixels (see sampleGrid.js) around a centre, all in shares of its picture. It waits for the GPU.
+ * Returns paint(texture, look, pixels, screenTurns), for a texture whose first row is the top of the picture when the
+ * screen is not turned (see screenTurns.js). A look has `source` (the centred share of the picture to show, black
+ * beyond 1), and may have `mirror` (along the screen's "x" or "y") and `colourFor(read)`, which gives this frame's
+ * colour (see colourMatrix.js). read({ x, y, width, height }) samples the camera's own pixels (see sampleGrid.js)
+ * around a centre, all in shares of its picture. It waits for the GPU.
  */
 export function createPainter(gl, { arrivesMirrored }) {
   const program = linkedProgram(gl);
@@ -66,12 +72,12 @@ export function createPainter(gl, { arrivesMirrored }) {
   const corner = gl.getAttribLocation(program, "corner");
   gl.enableVertexAttribArray(corner);
   gl.vertexAttribPointer(corner, 2, gl.FLOAT, false, 0, 0);
-  const [centre, reach, bends, ...channels] = ["centre", "reach", "bends", "red", "green", "blue"].map((name) =>
-    gl.getUniformLocation(program, name),
-  );
+  const uniforms = ["centre", "reach", "sideways", "bends", "red", "green", "blue"];
+  const [centre, reach, sideways, bends, ...channels] = uniforms.map((name) => gl.getUniformLocation(program, name));
   let grid;
 
-  function draw(texture, region, colour, framebuffer, pixels) {
+  function draw({ texture, screenTurns }, shown, colour, framebuffer, pixels) {
+    const region = inFrame(shown, screenTurns);
     gl.bindTexture(gl.TEXTURE_2D, texture);
     // iOS hands over a new texture with each frame, and one without these samples as black.
     gl.texParameteri(gl.TEXTURE_2D, gl.TEXTURE_MIN_FILTER, gl.LINEAR);
@@ -82,23 +88,25 @@ export function createPainter(gl, { arrivesMirrored }) {
     gl.viewport(0, 0, pixels.width, pixels.height);
     gl.uniform2f(centre, arrivesMirrored ? 1 - region.x : region.x, region.y);
     gl.uniform2f(reach, arrivesMirrored ? -region.width : region.width, region.height);
+    gl.uniform1f(sideways, screenTurns % 2);
     gl.uniform3f(bends, ...(colour.bends ?? UNBENT));
     rowsOf(colour.matrix).forEach((row, channel) => gl.uniform4f(channels[channel], ...row));
     gl.drawArrays(gl.TRIANGLES, 0, 3);
   }
 
-  function read(texture, region) {
+  function read(frame, region) {
     grid ??= gridFramebuffer(gl);
-    draw(texture, region, UNCHANGED, grid, GRID);
+    draw(frame, region, UNCHANGED, grid, GRID);
     const sample = new Uint8Array(4 * CELLS);
     gl.readPixels(0, 0, GRID_SIDE, GRID_SIDE, gl.RGBA, gl.UNSIGNED_BYTE, sample);
     return sample;
   }
 
-  return (texture, { source, mirror, colourFor }, pixels) => {
-    const colour = colourFor?.((region) => read(texture, region)) ?? UNCHANGED;
+  return (texture, { source, mirror, colourFor }, pixels, screenTurns = 0) => {
+    const frame = { texture, screenTurns };
+    const colour = colourFor?.((region) => read(frame, region)) ?? UNCHANGED;
     const { width, height } = mirrored(source, mirror);
     // A screen shows GL's first row at the bottom.
-    draw(texture, { x: 0.5, y: 0.5, width, height: -height }, colour, null, pixels);
+    draw(frame, { x: 0.5, y: 0.5, width, height: -height }, colour, null, pixels);
   };
 }

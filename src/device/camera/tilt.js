@@ -1,5 +1,7 @@
 import { Accelerometer } from "expo-sensors";
 import { Platform } from "react-native";
+import { turnedPoint } from "#photography/framing/frames";
+import { watchScreenTurns } from "./screenTurns";
 
 // From Android 12 the system may keep to five a second.
 const READING_GAP_MS = 60;
@@ -15,13 +17,18 @@ const UP = Platform.OS === "ios" ? -1 : 1;
 export function watchTilt(onTilt) {
   let up = { x: 0, y: 0, z: 0 };
   let readAt = -Infinity;
+  let screenTurns = 0;
+  const unwatchScreen = watchScreenTurns((turns) => (screenTurns = turns));
   Accelerometer.setUpdateInterval(READING_GAP_MS);
   const subscription = Accelerometer.addListener((reading) => {
     const kept = Math.exp((readAt - reading.timestamp) / SETTLING_S);
     const [x, y, z] = ["x", "y", "z"].map((axis) => kept * up[axis] + (1 - kept) * UP * reading[axis]);
     up = { x, y, z };
     readAt = reading.timestamp;
-    onTilt(up);
+    onTilt({ ...turnedPoint(up, screenTurns), z });
   });
-  return () => subscription.remove();
+  return () => {
+    subscription.remove();
+    unwatchScreen();
+  };
 }
