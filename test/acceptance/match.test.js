@@ -137,6 +137,7 @@ test("the whole frame is the measure for a sensor, unless the address says other
 
 test("by the print, with each frame's crop drawn", async () => {
   await openApp(`${MATCH}&from=6x6&format=35mm&like=80`);
+  await tap("For a zoom or a print");
   await tap("Printed as");
   expect(exact()).toBe("43 mm");
   expect(screen.getByLabelText("The print uses 83% of the 35 mm frame")).toBeOnTheScreen();

@@ -40,7 +40,6 @@ test("checks 5 and 6: a new profile corrects 10 s, and leaves 0.5 s alone", asyn
   expect(await correct("10")).toBe("20 s");
   expect(result("added-stops")).toBe("+1");
   expect(screen.queryByText(/no correction/i)).toBeNull();
-  await tap("Film curve");
   expect(screen.getByLabelText("The curve of HP5: 10 s becomes 20 s")).toBeOnTheScreen();
   expect(await correct("0.5")).toBe("0.5 s");
   expect(screen.getByText(/no correction/i)).toBeOnTheScreen();
@@ -58,6 +57,16 @@ test.each([
   expect(result("corrected-time")).toBe("1:49");
   expect(screen.getByText("Corrected · 1 min 49 s")).toBeOnTheScreen();
   expect(screen.queryByText("Bellows or a filter?")).toBeNull();
+});
+
+test("the first page shows the usual films, and the rest on request", async () => {
+  await openApp("/reciprocity");
+  await screen.findByText("Velvia 50");
+  expect(screen.queryByText("SFX 200")).toBeNull();
+  await tap(/^All \d+ films/);
+  await tap("SFX 200");
+  // 10^1.43, by Ilford's exponent.
+  expect(await correct("10")).toBe("27 s");
 });
 
 test("the carried time is not the rounded one", async () => {

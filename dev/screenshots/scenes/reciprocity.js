@@ -15,10 +15,7 @@ const LONG_FILMS = {
 
 const withFilms = (name, address, act) => ({ name, address, stored: SAMPLE_FILMS, act });
 
-async function showCurve(page) {
-  await tap(page, "Film curve");
-  await page.getByRole("img", { name: /^The curve/ }).scrollIntoViewIfNeeded();
-}
+const showCurve = (page) => page.getByRole("img", { name: /^The curve/ }).scrollIntoViewIfNeeded();
 
 module.exports = [
   { name: "reciprocity-empty", address: "/reciprocity?time=36&from=bellows" },

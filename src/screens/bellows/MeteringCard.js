@@ -70,18 +70,24 @@ export default function MeteringCard({ exposure, worked, onEdit, onHandOver }) {
     <Card>
       <MeteredTimeField text={exposure.time} onEdit={onEdit} />
       <FilterField text={exposure.filter} unit={exposure.filterUnit} onEdit={onEdit} />
-      {!isBlank(exposure) && <FilterChips filterIds={exposure.filterIds} onEdit={onEdit} />}
-      {working}
-      <Button
-        variant="tinted"
-        icon="arrow-forward"
-        title="Correct for reciprocity"
-        disabled={!carries}
-        onPress={onHandOver}
-      />
-      <ThemedText variant="caption" className="-mt-1 text-center">
-        {worked.beyondFilm ? "Reciprocity takes times of up to 10 hours." : "It comes last, after bellows and filter."}
-      </ThemedText>
+      {!isBlank(exposure) && (
+        <>
+          <FilterChips filterIds={exposure.filterIds} onEdit={onEdit} />
+          {working}
+          <Button
+            variant="tinted"
+            icon="arrow-forward"
+            title="Correct for reciprocity"
+            disabled={!carries}
+            onPress={onHandOver}
+          />
+          <ThemedText variant="caption" className="-mt-1 text-center">
+            {worked.beyondFilm
+              ? "Reciprocity takes times of up to 10 hours."
+              : "It comes last, after bellows and filter."}
+          </ThemedText>
+        </>
+      )}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ export function useMeasure(address, matchedTo) {
   const [error, setError] = useState(() => measureInAddress(address, name).error);
   const chosen = left[name];
   return {
+    name,
     chosen,
     shape: left.shape,
     basis: chosen === "print" ? left.shape : chosen,

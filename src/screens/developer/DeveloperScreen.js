@@ -10,11 +10,29 @@ import MeasuresCard from "./MeasuresCard";
 import MixCard from "./MixCard";
 import RecipeActions from "./RecipeActions";
 import RecipeList from "./RecipeList";
+import UnitCard from "./UnitCard";
 import { useMix } from "./useMix";
 import VolumesResult from "./VolumesResult";
 
 // The inputs and the drawing lie inside the list of recipes. They get the mix this way, so that typing skips the list.
 const MixerContext = createContext(null);
+
+// The figures are painted first, and these two follow.
+function Measures() {
+  const { mix } = useDeferredValue(useContext(MixerContext));
+  return <MeasuresCard {...mix} />;
+}
+
+function Options() {
+  const { batch, load, loadCheck, total } = useContext(MixerContext);
+  const check = useDeferredValue(loadCheck);
+  return (
+    <>
+      {!batch && <LoadCard {...load} check={check} />}
+      <UnitCard unit={total.unit} />
+    </>
+  );
+}
 
 function Inputs({ profileName }) {
   const mixer = useContext(MixerContext);
@@ -30,15 +48,8 @@ function Inputs({ profileName }) {
           <LoadVerdict check={mixer.loadCheck} />
         </Card>
       )}
-      {!mixer.batch && <LoadCard {...mixer.load} check={mixer.loadCheck} />}
     </>
   );
-}
-
-function Measures() {
-  // The figures are painted first, and the drawing follows.
-  const mix = useDeferredValue(useContext(MixerContext).mix);
-  return <MeasuresCard {...mix} />;
 }
 
 export default function DeveloperScreen({ route: { params } }) {
@@ -50,7 +61,7 @@ export default function DeveloperScreen({ route: { params } }) {
         <VolumesResult mixer={mixer} />
       </PinnedAnswer>
       <MixerContext value={mixer}>
-        <RecipeList chosenId={chosenId} footer={<Measures />}>
+        <RecipeList chosenId={chosenId} options={<Options />} drawing={<Measures />}>
           <Inputs profileName={paramText(params?.profile)} />
         </RecipeList>
       </MixerContext>

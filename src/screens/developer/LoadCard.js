@@ -2,19 +2,10 @@ import Button from "#components/Button";
 import Disclosure from "#components/Disclosure";
 import Field from "#components/Field";
 import Notice from "#components/Notice";
-import { LOAD_SIZES } from "#photography/darkroom/filmLoad";
 import { VOLUME_LIMITS } from "#photography/darkroom/records";
 import { mlText } from "#photography/darkroom/words";
-import ChoiceButton from "./ChoiceButton";
+import SizeButton from "./SizeButton";
 import { useMixEdits } from "./useMix";
-
-const SECTIONS = { roll: "Rolls", sheet: "Sheets" };
-const SIZE_OPTIONS = LOAD_SIZES.map(({ id, name, kind }) => ({
-  id,
-  title: name,
-  section: SECTIONS[kind],
-  keywords: `${name} ${kind}s`,
-}));
 
 export function LoadVerdict({ check: { developer, has, wants, leastTotalMl, slower } }) {
   const { fillTotal } = useMixEdits();
@@ -45,7 +36,7 @@ export function LoadVerdict({ check: { developer, has, wants, leastTotalMl, slow
 }
 
 export default function LoadCard({ text, size, words, error, offers, check }) {
-  const { typeLoad, chooseSize } = useMixEdits();
+  const { typeLoad } = useMixEdits();
   return (
     <Disclosure
       title="Film load"
@@ -60,15 +51,7 @@ export default function LoadCard({ text, size, words, error, offers, check }) {
         offers={offers}
         hint={check ? undefined : "Checked when you choose Rodinal, HC-110, D-76 or Xtol."}
         onChangeText={typeLoad}
-        beside={
-          <ChoiceButton
-            purpose="Film size"
-            title={size?.name ?? "Choose"}
-            options={SIZE_OPTIONS}
-            chosenId={size?.id}
-            onPick={chooseSize}
-          />
-        }
+        beside={<SizeButton size={size} />}
       />
       {check && <LoadVerdict check={check} />}
     </Disclosure>

@@ -32,8 +32,8 @@ function RecipeRow({ recipe, chosen, onRecall, onEdit }) {
   );
 }
 
-/** The page: its `children`, then the recipes, newest first, and its `footer`. */
-export default function RecipeList({ chosenId, footer, children }) {
+/** The page: its `children`, its `options`, then the recipes, newest first. The `drawing` gives way to any recipes. */
+export default function RecipeList({ chosenId, options, drawing, children }) {
   const { fillFrom } = useMixEdits();
   const recipes = useSaved((state) => state.recipes);
   const [editing, setEditing] = useState(null);
@@ -47,11 +47,13 @@ export default function RecipeList({ chosenId, footer, children }) {
         header={
           <>
             {children}
-            <RecipesHeading count={recipes.length} onSearch={() => setSearching(true)} />
+            {whole && !recipes.length && drawing}
+            {whole && options}
+            <RecipesHeading count={shown.length} onSearch={() => setSearching(true)} />
           </>
         }
         items={shown}
-        footer={whole && footer}
+        footer={shown.length > 0 && drawing}
         renderRow={(recipe) => (
           <RecipeRow recipe={recipe} chosen={recipe.id === chosenId} onRecall={fillFrom} onEdit={setEditing} />
         )}

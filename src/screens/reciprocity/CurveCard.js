@@ -1,11 +1,11 @@
 import { View } from "react-native";
-import Disclosure from "#components/Disclosure";
+import Card from "#components/Card";
 import ThemedText from "#components/ThemedText";
 import { isPastTheClock } from "#utils/timeText";
 import CurveDrawing from "./CurveDrawing";
 
 const LEGEND = (
-  <View aria-hidden className="max-w-full flex-row flex-wrap justify-center gap-x-3">
+  <View aria-hidden className="max-w-full flex-row flex-wrap gap-x-3">
     <View className="flex-row items-center gap-1.5">
       <View className="h-1 w-3 rounded-full bg-red" />
       <ThemedText variant="caption">Corrected</ThemedText>
@@ -19,12 +19,11 @@ const LEGEND = (
 
 export default function CurveCard({ film, reciprocity }) {
   return (
-    <Disclosure title="Film curve">
+    <Card title="Film curve" aside={LEGEND} className="gap-2 pb-3">
       <CurveDrawing
         film={film}
         exposure={reciprocity && !isPastTheClock(reciprocity.correctedS) ? reciprocity : null}
       />
-      {LEGEND}
-    </Disclosure>
+    </Card>
   );
 }

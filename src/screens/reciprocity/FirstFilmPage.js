@@ -15,21 +15,34 @@ import FilmProfileModal from "./FilmProfileModal";
 import { useAddFilm } from "./useAddFilm";
 
 const MAKERS = [...new Set(FILMS.map(({ maker }) => maker))];
-const MAKERS_ON_SCREEN = MAKERS.slice(0, 2);
 // Each film once. A search finds any second figure for it too.
 const STOCKS = FILMS.filter(({ basis }) => basis !== "test");
+const USUAL_IDS = [
+  "hp5-plus",
+  "fp4-plus",
+  "delta-100",
+  "tri-x-400",
+  "tri-x-320",
+  "t-max-100",
+  "t-max-400",
+  "portra-160",
+  "portra-400",
+  "fomapan-100-classic",
+  "acros-ii",
+  "velvia-50",
+];
+const USUAL = STOCKS.filter(({ id }) => USUAL_IDS.includes(id));
 const search = createSearch(FILMS, filmKeywords);
 
-const shelvesOf = (makers, films) =>
-  makers.map((maker) => [maker, films.filter((film) => film.maker === maker)]).filter(([, own]) => own.length);
+const shelvesOf = (films) =>
+  MAKERS.map((maker) => [maker, films.filter((film) => film.maker === maker)]).filter(([, own]) => own.length);
 
 function FilmChip({ film, onPick }) {
   return <Chip role="button" title={film.name} className="min-w-24 max-w-full px-2.5" onPress={() => onPick(film)} />;
 }
 
-function Shelves({ query, onPick }) {
-  const makers = useDeferredValue(MAKERS, MAKERS_ON_SCREEN);
-  const shelves = shelvesOf(makers, query ? search(query) : STOCKS);
+function Shelves({ films, onPick }) {
+  const shelves = shelvesOf(films);
   if (!shelves.length)
     return <ThemedText className="py-2 text-center text-muted">Nothing matches. Try fewer words.</ThemedText>;
   return shelves.map(([maker, films]) => (
@@ -51,6 +64,7 @@ export default function FirstFilmPage({ notice, waitingS, onAdded }) {
   const add = useAddFilm(onAdded);
   const [entering, setEntering] = useState(false);
   const [typed, setTyped] = useState("");
+  const [all, setAll] = useState(false);
   const query = useDeferredValue(typed.trim());
   const ownButton = (
     <Button variant="tinted" icon="create-outline" title="Enter my own" onPress={() => setEntering(true)} />
@@ -74,8 +88,10 @@ export default function FirstFilmPage({ notice, waitingS, onAdded }) {
         <View className="-mx-4 -mb-1">
           <SearchField value={typed} placeholder={`Search ${STOCKS.length} films`} onChangeText={setTyped} />
         </View>
-        <Shelves query={query} onPick={add} />
-        {query ? ownButton : null}
+        <Shelves films={query ? search(query) : all ? STOCKS : USUAL} onPick={add} />
+        {query
+          ? ownButton
+          : !all && <Button variant="quiet" title={`All ${STOCKS.length} films`} onPress={() => setAll(true)} />}
       </Card>
       {entering && <FilmProfileModal onAdded={onAdded} onClose={() => setEntering(false)} />}
     </ScrollPage>

@@ -12,7 +12,7 @@ function ToolWell({ icon, tone }) {
   );
 }
 
-/** There is no `onBellows` where they are counted already. */
+/** There is no `onBellows` with no exposure to take there, or where they are counted already. */
 export default function LinksCard({ onBellows }) {
   const navigation = useNavigation();
   return (

@@ -84,7 +84,7 @@ export default function ReciprocityScreen({ route: { params } }) {
           )}
           {film && !film.silent && <CurveCard film={film} reciprocity={worked.reciprocity} />}
         </Later>
-        <LinksCard onBellows={exposure.carried || worked.bellows ? undefined : handOver} />
+        <LinksCard onBellows={isBlank(exposure) || exposure.carried || worked.bellows ? undefined : handOver} />
       </ScrollPage>
       {!isBlank(exposure) && <ExposureActions worked={worked} />}
     </ScreenFrame>

@@ -113,12 +113,9 @@ function Viewfinder({ route, navigation }) {
         turns={turns}
         shutter={<Shutter camera={plan.outOfSight ? { ...camera, ready: false } : camera} viewNow={viewNow} />}
         action={
-          <DockIcon
-            icon="disc-outline"
-            label="Lens sets"
-            turns={turns}
-            onPress={framing.hasSets ? () => setSheet("sets") : editSets}
-          />
+          framing.hasSets && (
+            <DockIcon icon="disc-outline" label="Lens sets" turns={turns} onPress={() => setSheet("sets")} />
+          )
         }
       >
         <ViewButtons turns={turns} square={gate.widthMm === gate.heightMm} />

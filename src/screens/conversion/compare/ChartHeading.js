@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import ThemedText from "#components/ThemedText";
 import { SMALL_FILM } from "#photography/optics/matchQuestion";
-import MeasureChoice from "#screens/conversion/MeasureChoice";
-import PrintCrops from "#screens/conversion/PrintCrops";
+import { PurposeChoice } from "#screens/conversion/PurposeChoice";
+import SideChoice from "#screens/conversion/SideChoice";
 
 export default function ChartHeading({ sets, measure }) {
   return (
@@ -10,10 +10,8 @@ export default function ChartHeading({ sets, measure }) {
       <ThemedText variant="heading" role="heading" aria-level={2}>
         Your lenses in 35 mm terms
       </ThemedText>
-      <MeasureChoice measure={measure} />
-      {measure.chosen === "print" && (
-        <PrintCrops gates={[SMALL_FILM, ...sets.map(({ gate }) => gate)]} shape={measure.shape} />
-      )}
+      <SideChoice measure={measure} />
+      <PurposeChoice measure={measure} gates={[SMALL_FILM, ...sets.map(({ gate }) => gate)]} />
     </View>
   );
 }

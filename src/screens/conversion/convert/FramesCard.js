@@ -2,7 +2,8 @@ import Card from "#components/Card";
 import ThemedText from "#components/ThemedText";
 import { equivalentText, lensAngleText } from "#photography/optics/conversion";
 import { adviceOn, SIDES } from "#photography/optics/measures";
-import MeasureChoice from "#screens/conversion/MeasureChoice";
+import { PurposeCard } from "#screens/conversion/PurposeChoice";
+import SideChoice from "#screens/conversion/SideChoice";
 import { useMeasure } from "#screens/conversion/useMeasure";
 import { joinClasses } from "#utils/joinClasses";
 import FramesDrawing from "./FramesDrawing";
@@ -38,17 +39,21 @@ export default function FramesCard({ address, gate, lens }) {
     content: <BasisFigures gate={gate} lens={lens} basis={value} chosen={value === chosen} />,
   }));
   return (
-    <Card title="How the frames compare">
-      <FramesDrawing gate={gate} lens={lens} basis={basis} />
-      <MeasureChoice measure={measure} sides={sides} />
-      {LEADS[chosen] && (
-        <PanelAnswer
-          testID={`equivalent-${chosen}`}
-          lead={LEADS[chosen]}
-          value={lens && `${equivalentText(lens, gate, basis)} mm`}
-          note={adviceOn(chosen, shape)}
-        />
-      )}
-    </Card>
+    <>
+      <Card title="How the frames compare">
+        <FramesDrawing gate={gate} lens={lens} basis={basis} />
+        <SideChoice measure={measure} sides={sides} />
+      </Card>
+      <PurposeCard measure={measure}>
+        {LEADS[chosen] && (
+          <PanelAnswer
+            testID={`equivalent-${chosen}`}
+            lead={LEADS[chosen]}
+            value={lens && `${equivalentText(lens, gate, basis)} mm`}
+            note={adviceOn(chosen, shape)}
+          />
+        )}
+      </PurposeCard>
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { FlatList, View } from "react-native";
 import ActionBar from "#components/ActionBar";
 import PinnedAnswer from "#components/PinnedAnswer";
 import { usePageScrolling } from "#hooks/usePageScrolling";
+import { PurposeCard } from "#screens/conversion/PurposeChoice";
 import { useMeasure } from "#screens/conversion/useMeasure";
 import ExactResult from "./ExactResult";
 import KitCameraCard from "./KitCameraCard";
@@ -36,6 +37,7 @@ export default function MatchView({ address, onMode }) {
           <View className="gap-3">
             <PinnedAnswer inline>{answer}</PinnedAnswer>
             <QuestionCard question={question} measure={measure} />
+            <PurposeCard measure={measure} gates={from && to && [from, to]} />
             {kit.cameras.length > 1 && <KitCameraCard kit={kit} />}
           </View>
         }

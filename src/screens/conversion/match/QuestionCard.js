@@ -11,8 +11,7 @@ import { useLensSetOptions } from "#hooks/useLensSetOptions";
 import { focalField } from "#photography/gear/lengths";
 import BackChoice from "#screens/conversion/BackChoice";
 import FocalChip from "#screens/conversion/FocalChip";
-import MeasureChoice from "#screens/conversion/MeasureChoice";
-import PrintCrops from "#screens/conversion/PrintCrops";
+import SideChoice from "#screens/conversion/SideChoice";
 import GateButton from "./GateButton";
 
 function EndBacks({ label, set, ...choice }) {
@@ -61,8 +60,7 @@ export default function QuestionCard({ question, measure }) {
           <Chip role="button" title="Other" className="px-0" onPress={() => setTyping(true)} />
         </TileGrid>
       )}
-      <MeasureChoice measure={measure} />
-      {measure.chosen === "print" && from && to && <PrintCrops gates={[from, to]} shape={measure.shape} />}
+      <SideChoice measure={measure} />
       {typing && (
         <FormModal
           title="Another lens"

@@ -1,12 +1,11 @@
 import { useState } from "react";
-import { View } from "react-native";
 import Chip from "#components/Chip";
+import Disclosure from "#components/Disclosure";
 import FormModal from "#components/FormModal";
-import Notice from "#components/Notice";
 import Segments from "#components/Segments";
-import ThemedText from "#components/ThemedText";
 import TileGrid from "#components/TileGrid";
-import { adviceOn, PURPOSES, readShape, SHAPES, shapeText, SIDES } from "#photography/optics/measures";
+import { PURPOSES, readShape, SHAPES, shapeText } from "#photography/optics/measures";
+import PrintCrops from "./PrintCrops";
 
 const SHAPE_FIELD = {
   name: "shape",
@@ -53,18 +52,24 @@ function ShapeChips({ shape, onShape }) {
   );
 }
 
-/** The control for a useMeasure(). `sides` may carry figures, which then stand in for the advice. */
-export default function MeasureChoice({ measure, sides }) {
-  const { chosen, shape, error, choose, chooseShape } = measure;
+/** The measures of a useMeasure() that are not sides. A print's crop is drawn on any `gates`. */
+export function PurposeChoice({ measure: { chosen, shape, choose, chooseShape }, gates }) {
   return (
-    <View className="gap-2">
-      {error && <Notice tone="error">{error}</Notice>}
-      <View className="rounded-track bg-track">
-        <Segments label="Measure by" options={sides ?? SIDES} value={chosen} onChange={choose} />
-        <Segments label="Or measure for" options={PURPOSES} value={chosen} onChange={choose} />
-      </View>
+    <>
+      <Segments label="Or measure for" options={PURPOSES} value={chosen} onChange={choose} />
       {chosen === "print" && <ShapeChips shape={shape} onShape={chooseShape} />}
-      {!sides && <ThemedText variant="caption">{adviceOn(chosen, shape)}</ThemedText>}
-    </View>
+      {chosen === "print" && gates && <PrintCrops gates={gates} shape={shape} />}
+    </>
+  );
+}
+
+/** The same, folded until one of them is in use. */
+export function PurposeCard({ measure, gates, children }) {
+  const inUse = PURPOSES.some(({ value }) => value === measure.chosen);
+  return (
+    <Disclosure key={measure.name} title="For a zoom or a print" startsOpen={inUse}>
+      <PurposeChoice measure={measure} gates={gates} />
+      {children}
+    </Disclosure>
   );
 }
