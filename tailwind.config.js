@@ -6,6 +6,8 @@ const mapEntries = (object, change) => Object.fromEntries(Object.entries(object)
 module.exports = {
   content: ["./src/**/*.js"],
   presets: [require("nativewind/preset")],
+  // Otherwise a browser works out fifty unused variables for every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: "transparent",
