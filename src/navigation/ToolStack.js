@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import FaultBoundary from "#components/FaultBoundary";
 import ToastStack from "#components/ToastStack";
 import { usePalette } from "#hooks/usePalette";
@@ -9,8 +8,7 @@ import AboveTimerBar from "./AboveTimerBar";
 import DrawnLater from "./DrawnLater";
 import FaultPage from "./FaultPage";
 import { LINKING, ROUTES } from "./routes";
-
-const Stack = createNativeStackNavigator();
+import { Stack } from "./Stack";
 
 // Keyed by its parameters, a screen reads them once, as initial state, and starts afresh when a new address arrives.
 const guardedScreen = ({ route, navigation, children }) => (
