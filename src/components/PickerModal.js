@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePageScrolling } from "#hooks/usePageScrolling";
-import { useTopRowsFirst } from "#hooks/useTopRowsFirst";
+import { positionOf, useTopRowsFirst } from "#hooks/useTopRowsFirst";
 import { createSearch } from "#utils/search";
 import GateIcon from "./GateIcon";
 import ListRow from "./ListRow";
@@ -35,9 +35,6 @@ const searchedText = ({ title, subtitle = "", keywords, aliases = [] }) => [
   keywords ?? `${title} ${subtitle}`,
   ...aliases,
 ];
-
-// Rows are reused by position, so that a key press changes their text and mounts nothing.
-const positionOf = (_, index) => String(index);
 
 // About as many rows as show above a phone's keyboard.
 const URGENT_ROWS = 6;

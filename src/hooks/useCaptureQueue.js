@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
 import { createCaptureQueue } from "#capture/captureQueue";
+import { isAway } from "#utils/isAway";
 import { useOnDemand } from "./useOnDemand";
 import { useDevices, useServices, useSlice } from "./useServices";
 
@@ -7,7 +8,7 @@ import { useDevices, useServices, useSlice } from "./useServices";
 export const useCameraKit = () => useOnDemand(useDevices().cameraKit);
 
 async function whenInFront() {
-  if (AppState.currentState !== "background") return;
+  if (!isAway()) return;
   let subscription;
   await new Promise((resolve) => {
     subscription = AppState.addEventListener("change", (state) => state === "active" && resolve());

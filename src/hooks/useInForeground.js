@@ -1,10 +1,10 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
+import { isAway } from "#utils/isAway";
 
 function subscribe(onChange) {
   const subscription = AppState.addEventListener("change", onChange);
   return () => subscription.remove();
 }
 
-/** An iPhone behind a system question is "inactive", which still counts. */
-export const useInForeground = () => useSyncExternalStore(subscribe, () => AppState.currentState !== "background");
+export const useInForeground = () => !useSyncExternalStore(subscribe, isAway);

@@ -1,7 +1,8 @@
 import { requireOptionalNativeModule } from "expo";
 import * as Notifications from "expo-notifications";
-import { AppState, Linking, Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 import { askOnlyIfNeeded } from "#device/askOnlyIfNeeded";
+import { isAway } from "#utils/isAway";
 
 const { AndroidAudioUsage, AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
 
@@ -22,7 +23,7 @@ const exactAlarms = requireOptionalNativeModule("ExactAlarms");
 // In front, the timer makes its own sounds. Android counts the app as in front for a moment after it has left.
 Notifications.setNotificationHandler({
   async handleNotification() {
-    const away = AppState.currentState === "background";
+    const away = isAway();
     return { shouldShowBanner: away, shouldShowList: away, shouldPlaySound: away, shouldSetBadge: false };
   },
 });

@@ -1,13 +1,12 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import { AppState } from "react-native";
+import { isAway } from "#utils/isAway";
 import { SOUND_FILES } from "./soundFiles";
 
 const players = new Map();
 
 // A phone call takes the audio. The screen and the haptics still give the cue.
 const goUnheard = () => {};
-
-const isAway = () => AppState.currentState === "background";
 
 async function playFromStart(player) {
   player.muted = false;

@@ -9,7 +9,7 @@ import SheetFormModal from "#components/sheets/SheetFormModal";
 import ThemedText from "#components/ThemedText";
 import { usePageScrolling } from "#hooks/usePageScrolling";
 import { useSaved } from "#hooks/useSaved";
-import { useTopRowsFirst } from "#hooks/useTopRowsFirst";
+import { positionOf, useTopRowsFirst } from "#hooks/useTopRowsFirst";
 import { groupsOf } from "#photography/sheets/notebook";
 import { isWaiting } from "#photography/sheets/records";
 import { createSheetSearch } from "#photography/sheets/sheetSearch";
@@ -65,9 +65,6 @@ function useFound(search, query, waiting) {
   const rows = keptRowsOf(sheets, waiting);
   return { rows: useTopRowsFirst(rows, URGENT_ROWS), elsewhere: sheets.length - rows.length };
 }
-
-// Rows are reused by position, so that a key press changes their text and mounts little.
-const positionOf = (_, index) => String(index);
 
 export default function Notebook() {
   const sheets = useSaved((state) => state.sheets);

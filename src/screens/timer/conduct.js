@@ -3,12 +3,11 @@ import { alarmsFor } from "#photography/timer/alarms";
 import { hasEnded } from "#photography/timer/countdown";
 import { cuesAfter, isFresh } from "#photography/timer/cues";
 import { storedTimer } from "#photography/timer/records";
+import { isAway } from "#utils/isAway";
 
 // Each wait is worked out afresh from the clock, so no error adds up.
 const LONGEST_WAIT_MS = 1000;
 const AWAKE_AFTER_END_MS = 60000;
-
-const isAway = () => AppState.currentState === "background";
 
 /**
  * Sounds the stored timer's cues, books its notifications and keeps the screen awake, until the returned function is
