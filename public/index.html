@@ -57,6 +57,10 @@
       * {
         touch-action: manipulation;
       }
+      /* Room under a focused field for its message, and for a next step that typing brings up. */
+      input {
+        scroll-margin: 12px 0 76px;
+      }
       /* Above a small phone's keyboard, the next step gives way to the field. */
       @media (max-height: 440px) {
         body:has(input:focus) [data-action-bar] {

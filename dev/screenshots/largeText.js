@@ -3,7 +3,7 @@ const SCALE = 2;
 
 /** Makes the app's layouts see the larger size, which react-native-web always reports as 1. */
 const reportLargeText = (context) =>
-  context.route("**/index-*.js", async (route) => {
+  context.route("**/*.js", async (route) => {
     const response = await route.fetch();
     await route.fulfill({ response, body: (await response.text()).replaceAll("fontScale:1,", `fontScale:${SCALE},`) });
   });

@@ -2,6 +2,9 @@ import { joinClasses } from "#utils/joinClasses";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 
+// Two names that long may differ only at the end, so they wrap.
+const LONG_TITLE = 12;
+
 /** A one-tap value. Its role is "radio", "checkbox" where several can be on, or "button" where none stays on. */
 export default function Chip({ title, chosen, role = "radio", className, ...props }) {
   return (
@@ -16,7 +19,11 @@ export default function Chip({ title, chosen, role = "radio", className, ...prop
       )}
       {...props}
     >
-      <ThemedText variant="strong" numberOfLines={1} className={chosen && "text-on-accent"}>
+      <ThemedText
+        variant="strong"
+        numberOfLines={title.length > LONG_TITLE ? undefined : 1}
+        className={joinClasses("max-w-full text-center", chosen && "text-on-accent")}
+      >
         {title}
       </ThemedText>
     </Touchable>

@@ -1,5 +1,6 @@
 import { Fragment, useState } from "react";
 import { View } from "react-native";
+import { useTwoColumns } from "#hooks/useTwoColumns";
 import Button from "./Button";
 import ConfirmModal from "./ConfirmModal";
 import DialogModal from "./DialogModal";
@@ -10,6 +11,7 @@ import SheetModal from "./SheetModal";
 const UNFINISHED = /^0?[.,]?$/;
 
 function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
+  const twoColumns = useTwoColumns();
   const [typed, setTyped] = useState({});
   const [attempted, setAttempted] = useState(false);
 
@@ -44,7 +46,7 @@ function Form({ fields, submitTitle = "Save", onEdit, onSubmit, children }) {
           <Fragment key={name}>
             <Field
               {...props}
-              className={half ? "grow basis-2/5" : "w-full"}
+              className={half && twoColumns ? "grow basis-2/5" : "w-full"}
               value={text}
               error={attempted ? fault : !UNFINISHED.test(text) && error}
               onChangeText={(next) => type(name, next)}

@@ -229,6 +229,7 @@ test("the first film is searched for, and a copy says whose figure it has", asyn
 
 test("where nobody gives a figure there is none, until the user has their own", async () => {
   await openApp("/reciprocity?time=120");
+  await type("Search", "e100");
   await tap("Ektachrome E100");
   async function edit(label, text) {
     await tap(/^Film Profiles/);

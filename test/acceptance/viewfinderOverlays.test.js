@@ -236,7 +236,7 @@ test("the level shows only with a sensor, redraws nothing else, and stops behind
     expect(screen.queryByTestId("level")?.props["aria-label"]).toBe(label);
   }
   expect(feed()).toBe(before);
-  await tap("Lens sets");
+  await tap("Add lenses");
   expect(kit.tilt).toBeNull();
 });
 

@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import ListRow from "#components/ListRow";
 import PickerModal from "#components/PickerModal";
 import { useSaved } from "#hooks/useSaved";
+import { useTwoColumns } from "#hooks/useTwoColumns";
 import { filmKeywords } from "#photography/exposure/filmChoice";
 import { FILMS } from "#photography/exposure/films";
 import { filmKey } from "#photography/sheets/notebook";
@@ -73,13 +74,11 @@ function FilmSizeModal({ size, onChoose, onClose }) {
   );
 }
 
-const LARGEST_SIDE_BY_SIDE = 1.3;
-
 /** A sheet's film and its size, side by side. `onChoose` gets the fields that change. */
 export default function FilmChoice({ film, size, format, onChoose }) {
   const [picking, setPicking] = useState(null);
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > LARGEST_SIDE_BY_SIDE ? "w-full" : "grow basis-2/5";
+  const twoColumns = useTwoColumns();
+  const width = twoColumns ? "grow basis-2/5" : "w-full";
   const close = () => setPicking(null);
   const filmName = film || "Not given";
   const sizeName = sizeText({ size, format }) ?? "Not given";

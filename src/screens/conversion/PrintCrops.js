@@ -22,9 +22,7 @@ function PrintCrop({ gate, shape }) {
           <View className="rounded-sm border-2 border-accent bg-accent-tint" style={sizeOf(crop)} />
         </View>
       </View>
-      <ThemedText numberOfLines={1} className="max-w-full text-xs font-bold">
-        {gate.shortName}
-      </ThemedText>
+      <ThemedText className="text-center max-w-full text-xs font-bold">{gate.shortName}</ThemedText>
       <ThemedText variant="caption">{percent}% used</ThemedText>
     </View>
   );

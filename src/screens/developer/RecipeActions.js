@@ -48,7 +48,7 @@ function UpdateButton({ recipe: { id, name }, mix }) {
       <ThemedText variant="strong" className="text-center text-accent">
         Update recipe
       </ThemedText>
-      <ThemedText id={nameId} numberOfLines={1} className="text-center text-2xs font-semibold">
+      <ThemedText id={nameId} maxFontSizeMultiplier={1.2} className="text-center text-2xs font-semibold">
         “{name}”
       </ThemedText>
     </Touchable>

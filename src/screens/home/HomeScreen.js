@@ -1,21 +1,18 @@
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import IconButton from "#components/IconButton";
 import StorageNotice from "#components/StorageNotice";
 import ThemedText from "#components/ThemedText";
 import { usePageScrolling } from "#hooks/usePageScrolling";
+import { useTwoColumns } from "#hooks/useTwoColumns";
 import ConversionTile from "./ConversionTile";
 import OwnThings from "./OwnThings";
 import { TOOLS } from "./tools";
 import ToolTile from "./ToolTile";
 
-// Below this width for the text size, a title no longer fits half a row.
-const TWO_COLUMN_WIDTH = 280;
-
 export default function HomeScreen({ navigation }) {
   const { top } = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
-  const wide = width / fontScale < TWO_COLUMN_WIDTH;
+  const wide = !useTwoColumns();
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: top }}>
       <ScrollView {...usePageScrolling()}>

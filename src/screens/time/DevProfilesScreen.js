@@ -1,4 +1,5 @@
 import { useState } from "react";
+import ActionBar from "#components/ActionBar";
 import Button from "#components/Button";
 import EmptyState from "#components/EmptyState";
 import ListPage from "#components/ListPage";
@@ -11,7 +12,6 @@ import { useDevProfiles } from "./profiles/useDevProfiles";
 export default function DevProfilesScreen() {
   const { profiles, chosen } = useDevProfiles();
   const [form, setForm] = useState(null);
-  const newProfileButton = <Button icon="add" title="New profile" onPress={() => setForm({})} />;
   const emptyState = (
     <EmptyState
       of="devProfiles"
@@ -19,19 +19,20 @@ export default function DevProfilesScreen() {
       tone="teal"
       title="No profiles yet"
       message="A profile holds your time factors for one film and developer, from N−2 to N+2."
-    >
-      {newProfileButton}
-    </EmptyState>
+    />
   );
 
   return (
     <ScreenFrame title="Development Profiles">
       <ListPage
-        header={profiles.length ? newProfileButton : emptyState}
+        header={!profiles.length && emptyState}
         items={profiles}
         renderRow={(profile) => <ProfileRow profile={profile} chosen={profile === chosen} onEdit={setForm} />}
         footer={<StartingPoints profiles={profiles} />}
       />
+      <ActionBar>
+        <Button icon="add" title="New profile" className="grow" onPress={() => setForm({})} />
+      </ActionBar>
       {form && <ProfileModal {...form} onClose={() => setForm(null)} />}
     </ScreenFrame>
   );

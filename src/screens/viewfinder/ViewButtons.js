@@ -4,23 +4,13 @@ import { useSetting } from "#hooks/useSaved";
 
 export default function ViewButtons({ turns, square }) {
   const [mono, setMono] = useResumedField("viewfinder", "mono");
-  const [filter] = useResumedField("viewfinder", "filter");
   const [maskStyle, setMaskStyle] = useSetting("maskStyle");
   const [allLenses, setAllLenses] = useResumedField("viewfinder", "allLenses");
   const [portrait, setPortrait] = useResumedField("viewfinder", "portrait");
   const dimmed = maskStyle === "dim";
   return (
     <>
-      <DockButton
-        turns={turns}
-        icon="contrast"
-        title={mono && filter ? `Mono · ${filter}` : "Mono"}
-        brief="Mono"
-        label="Mono"
-        className="flex-[1.5]"
-        on={mono}
-        onPress={() => setMono(!mono)}
-      />
+      <DockButton turns={turns} icon="contrast" title="Mono" on={mono} onPress={() => setMono(!mono)} />
       <DockButton
         repeats
         turns={turns}

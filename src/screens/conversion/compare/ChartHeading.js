@@ -10,8 +10,9 @@ export default function ChartHeading({ sets, measure }) {
       <ThemedText variant="heading" role="heading" aria-level={2}>
         Your lenses in 35 mm terms
       </ThemedText>
-      <SideChoice measure={measure} />
-      <PurposeChoice measure={measure} gates={[SMALL_FILM, ...sets.map(({ gate }) => gate)]} />
+      <SideChoice measure={measure}>
+        <PurposeChoice measure={measure} gates={[SMALL_FILM, ...sets.map(({ gate }) => gate)]} />
+      </SideChoice>
     </View>
   );
 }

@@ -31,11 +31,7 @@ export default function ChartTrack({ set, basis, scale }) {
       {scale.ticks.map(({ text, x }) => (
         <View key={text} className="absolute bottom-0 top-0 w-px bg-track" style={{ left: x }} />
       ))}
-      <ThemedText
-        numberOfLines={1}
-        className="max-w-full self-start bg-card pr-1 text-xs font-bold"
-        style={{ color: backgroundColor }}
-      >
+      <ThemedText className="max-w-full self-start bg-card pr-1 text-xs font-bold" style={{ color: backgroundColor }}>
         {set.name}
       </ThemedText>
       <View style={{ height: laneCount * LANE_HEIGHT + (dots.length ? 6 : 0) }}>

@@ -5,6 +5,8 @@ import GlyphIcon from "#components/GlyphIcon";
 import ThemedText from "#components/ThemedText";
 import Touchable from "#components/Touchable";
 
+const LONG_NAME = 18;
+
 /** One end of the match. */
 export default function GateButton({ purpose, gate, setName, ...picker }) {
   const name = setName ?? gate?.name ?? "Choose";
@@ -20,7 +22,7 @@ export default function GateButton({ purpose, gate, setName, ...picker }) {
           <ThemedText variant="caption">{purpose}</ThemedText>
           <GlyphIcon name="chevron-down" tone="accent" size={16} />
         </View>
-        <ThemedText variant="strong" numberOfLines={2}>
+        <ThemedText variant="strong" maxFontSizeMultiplier={1.4} className={name.length > LONG_NAME && "text-sm"}>
           {name}
         </ThemedText>
       </Touchable>
