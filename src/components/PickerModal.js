@@ -37,7 +37,7 @@ const searchedText = ({ title, subtitle = "", keywords, aliases = [] }) => [
 ];
 
 // About as many rows as show above a phone's keyboard.
-const URGENT_ROWS = 6;
+const URGENT_ROWS = 5;
 
 const listed = (first, recent, options) => [
   ...first,

@@ -1,4 +1,5 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
+import AfterAnswer from "#components/AfterAnswer";
 import Card from "#components/Card";
 import LengthField from "#components/LengthField";
 import Notice from "#components/Notice";
@@ -44,9 +45,6 @@ function ReachNotice({ lens, magnification }) {
 export default function DrawCard({ exposure, worked: { measure, bellows }, savedLens, gate, onEdit }) {
   const { magnification, length, error } = bellows ?? {};
   const MeasureField = FIELDS[measure];
-  const drawing = useDeferredValue(
-    <BellowsDrawing magnification={magnification} length={length} pupilRatio={savedLens?.pupilRatio} />,
-  );
   const [unfolded, setUnfolded] = useState(false);
   const choosing = unfolded || measure !== "extension";
 
@@ -77,7 +75,9 @@ export default function DrawCard({ exposure, worked: { measure, bellows }, saved
         </Touchable>
       )}
       {savedLens && magnification !== undefined && <ReachNotice lens={savedLens} magnification={magnification} />}
-      {drawing}
+      <AfterAnswer>
+        <BellowsDrawing magnification={magnification} length={length} pupilRatio={savedLens?.pupilRatio} />
+      </AfterAnswer>
     </Card>
   );
 }

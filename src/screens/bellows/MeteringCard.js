@@ -1,5 +1,5 @@
-import { useDeferredValue } from "react";
 import { View } from "react-native";
+import AfterAnswer from "#components/AfterAnswer";
 import Button from "#components/Button";
 import Card from "#components/Card";
 import FilterChips from "#components/exposure/FilterChips";
@@ -65,7 +65,6 @@ function Working({ worked }) {
 
 export default function MeteringCard({ exposure, worked, onEdit, onHandOver }) {
   const carries = Boolean(worked.correctedS) && !worked.beyondFilm;
-  const working = useDeferredValue(carries && <Working worked={worked} />);
   return (
     <Card>
       <MeteredTimeField text={exposure.time} onEdit={onEdit} />
@@ -73,7 +72,7 @@ export default function MeteringCard({ exposure, worked, onEdit, onHandOver }) {
       {!isBlank(exposure) && (
         <>
           <FilterChips filterIds={exposure.filterIds} onEdit={onEdit} />
-          {working}
+          <AfterAnswer>{carries && <Working worked={worked} />}</AfterAnswer>
           <Button
             variant="tinted"
             icon="arrow-forward"

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import AfterAnswer from "#components/AfterAnswer";
 import Chip from "#components/Chip";
 import Disclosure from "#components/Disclosure";
 import FormModal from "#components/FormModal";
@@ -58,7 +59,7 @@ export function PurposeChoice({ measure: { chosen, shape, choose, chooseShape },
     <>
       <Segments label="Or measure for" options={PURPOSES} value={chosen} onChange={choose} />
       {chosen === "print" && <ShapeChips shape={shape} onShape={chooseShape} />}
-      {chosen === "print" && gates && <PrintCrops gates={gates} shape={shape} />}
+      <AfterAnswer>{chosen === "print" && gates && <PrintCrops gates={gates} shape={shape} />}</AfterAnswer>
     </>
   );
 }

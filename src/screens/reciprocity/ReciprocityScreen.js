@@ -1,4 +1,5 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
+import AfterAnswer from "#components/AfterAnswer";
 import ExposureActions from "#components/exposure/ExposureActions";
 import LapseCard from "#components/exposure/LapseCard";
 import HeaderButton from "#components/HeaderButton";
@@ -37,9 +38,6 @@ function NewButton({ onEdit }) {
   );
 }
 
-/** Lets the answer be drawn first. */
-const Later = ({ children }) => useDeferredValue(children);
-
 export default function ReciprocityScreen({ route: { params } }) {
   const profiles = useSaved((state) => state.filmProfiles);
   const { exposure, edit, handOver, revive } = useExposure("reciprocity", params, () =>
@@ -73,7 +71,7 @@ export default function ReciprocityScreen({ route: { params } }) {
         {lostNotice}
         {revive && <LapseCard onRevive={revive} />}
         <MeterCard exposure={exposure} onEdit={edit} />
-        <Later>
+        <AfterAnswer>
           <WorkingCard worked={worked} onEdit={edit} onBellows={handOver} onChoose={chooseProfile} />
           {film && (
             <AdviceCard
@@ -83,7 +81,7 @@ export default function ReciprocityScreen({ route: { params } }) {
             />
           )}
           {film && !film.silent && <CurveCard film={film} reciprocity={worked.reciprocity} />}
-        </Later>
+        </AfterAnswer>
         <LinksCard onBellows={isBlank(exposure) || exposure.carried || worked.bellows ? undefined : handOver} />
       </ScrollPage>
       {!isBlank(exposure) && <ExposureActions worked={worked} />}

@@ -34,11 +34,15 @@ const INDEXING_GAP_MS = 16;
 // About as many as show above a phone's keyboard, under their heading.
 const URGENT_ROWS = 4;
 
-/** The index is made between frames, so that neither the opening nor the first key waits for it. */
+/** The index and the developed rows are made between frames, so that no opening, key or tap waits for them. */
 function useSheetSearch(sheets) {
   const search = createSheetSearch(sheets);
   useEffect(() => {
-    const timer = setInterval(() => search.prepare() || clearInterval(timer), INDEXING_GAP_MS);
+    const timer = setInterval(() => {
+      if (search.prepare()) return;
+      clearInterval(timer);
+      keptRowsOf(search.find(""), false);
+    }, INDEXING_GAP_MS);
     return () => clearInterval(timer);
   }, [search]);
   return search;

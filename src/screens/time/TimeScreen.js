@@ -3,8 +3,9 @@ import PageColumn from "#components/PageColumn";
 import ScreenFrame from "#components/ScreenFrame";
 import Segments from "#components/Segments";
 import { useBatch } from "#hooks/useBatch";
-import { useResumed } from "#hooks/useResumed";
+import { useApply, useSaved } from "#hooks/useSaved";
 import { answerOf, pressFirstKey, pressKey } from "#photography/darkroom/timeKeys";
+import { leave, leftIn } from "#utils/changes";
 import AdjustView from "./adjust/AdjustView";
 import { hasAdjustment, useAdjustment } from "./adjust/useAdjustment";
 import CalculatorView from "./calculator/CalculatorView";
@@ -16,15 +17,16 @@ const MODES = [
 
 export default function TimeScreen({ route: { params } }) {
   const [mode, setMode] = useState(params?.mode === "adjust" || hasAdjustment(params) ? "adjust" : "calculator");
-  const [calculator, edit] = useResumed("calculator");
+  const apply = useApply();
   // Until a key is pressed, the sum on show is an earlier visit's.
   const [keyed, setKeyed] = useState(false);
   const adjustment = useAdjustment(params);
   const batch = useBatch(params);
-  const answerS = answerOf(calculator);
+  // Read only for N adjust, so that a key redraws nothing but the display.
+  const answerS = useSaved((state) => (keyed && mode === "adjust" ? answerOf(leftIn(state, "calculator")) : null));
 
   function press(key) {
-    edit((current) => (keyed ? pressKey : pressFirstKey)(current, key));
+    apply(leave("calculator", (current) => (keyed ? pressKey : pressFirstKey)(current, key)));
     setKeyed(true);
   }
 
@@ -39,9 +41,9 @@ export default function TimeScreen({ route: { params } }) {
         <Segments tabs label="View" options={MODES} value={mode} onChange={show} />
       </PageColumn>
       {mode === "adjust" ? (
-        <AdjustView {...adjustment} batch={batch} answerS={keyed ? answerS : null} />
+        <AdjustView {...adjustment} batch={batch} answerS={answerS} />
       ) : (
-        <CalculatorView calculator={calculator} earlier={!keyed} onKey={press} />
+        <CalculatorView earlier={!keyed} onKey={press} />
       )}
     </ScreenFrame>
   );

@@ -32,7 +32,7 @@ export default function MatchView({ address, onMode }) {
         data={matches}
         keyExtractor={({ likedMm }) => String(likedMm)}
         initialNumToRender={4}
-        windowSize={5}
+        windowSize={3}
         ListHeaderComponent={
           <View className="gap-3">
             <PinnedAnswer inline>{answer}</PinnedAnswer>

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import AfterAnswer from "#components/AfterAnswer";
 import Button from "#components/Button";
 import Card from "#components/Card";
 import Notice from "#components/Notice";
@@ -68,7 +69,9 @@ export default function AdjustView({ left, stepError, choices, answerS, batch })
         {profiles.length ? (
           <Card className="gap-2 py-3">
             <ProfilePickerRow profiles={profiles} chosen={profile} onPick={chooseProfile} onNew={addProfile} />
-            {profile && <StepRows steps={steps} chosen={step} onChoose={chooseStep} onAdd={addFactor} />}
+            <AfterAnswer>
+              {profile && <StepRows steps={steps} chosen={step} onChoose={chooseStep} onAdd={addFactor} />}
+            </AfterAnswer>
             {step?.startingPoint && (
               <Notice>This factor is a starting point. Test it with your film and developer.</Notice>
             )}

@@ -7,7 +7,7 @@ import Keypad from "./Keypad";
 // The smallest phone has this much above a timer's bar. Only a split or sideways screen has less, and scrolls.
 const LEAST_HEIGHT = 396;
 
-export default function CalculatorView({ calculator, earlier, onKey }) {
+export default function CalculatorView({ earlier, onKey }) {
   const { bottom } = useSafeAreaInsets();
   const page = usePageScrolling({
     height: "100%",
@@ -17,7 +17,7 @@ export default function CalculatorView({ calculator, earlier, onKey }) {
   });
   return (
     <ScrollView {...page} alwaysBounceVertical={false}>
-      <Display calculator={calculator} earlier={earlier} />
+      <Display earlier={earlier} />
       <Keypad onKey={onKey} />
     </ScrollView>
   );

@@ -4,6 +4,7 @@ import GlyphIcon from "#components/GlyphIcon";
 import ResultCard from "#components/ResultCard";
 import ThemedText from "#components/ThemedText";
 import Touchable from "#components/Touchable";
+import { useResumed } from "#hooks/useResumed";
 import { answerOf, readoutOf } from "#photography/darkroom/timeKeys";
 import { timerText } from "#photography/darkroom/words";
 import { useTimerStart } from "#screens/time/useTimerStart";
@@ -56,7 +57,8 @@ function captionOf({ expression, seconds }, earlier) {
 }
 
 /** `earlier` holds while the sum is one that an earlier visit left. */
-export default function Display({ calculator, earlier }) {
+export default function Display({ earlier }) {
+  const [calculator] = useResumed("calculator");
   const { tape } = calculator;
   const readout = readoutOf(calculator);
   const { expression, seconds, error } = readout;
