@@ -20,7 +20,8 @@ export function useResumed(tool, onOpening) {
   // The first frame already shows what the effect is about to store, and storing it draws nothing again.
   const fields = useSaved((state) => (leftIn(state, tool) === before ? opened : leftIn(state, tool)));
   useLayoutEffect(() => {
-    apply((state) => (leftIn(state, tool) === before ? { [leftKey(tool)]: opened } : change(state)));
+    const key = leftKey(tool);
+    apply((state) => (state[key] === before ? { [key]: opened } : change(state)));
   }, [apply, tool, before, change, opened]);
   return [fields, (edit) => apply(leave(tool, edit))];
 }

@@ -9,6 +9,11 @@ import { leave } from "#utils/changes";
 
 // Hooks of their own, so that a chip judges no lens again, and a tick ranks none.
 
+function useTicks(from, to) {
+  const [left] = useResumedField("match", "ticks");
+  return ticksFor(left, from, to);
+}
+
 function useStock(gate, sets) {
   const listed = useCatalogueLenses(gate);
   return listed && stockOf(gate, listed, sets);
@@ -31,8 +36,7 @@ function useMatches(asked, cameraKey) {
 export function useKit(asked) {
   const apply = useApply();
   const { from, to } = asked;
-  const [left] = useResumedField("match", "ticks");
-  const { question, cameraKey, lensIds } = ticksFor(left, from, to);
+  const { question, cameraKey, lensIds } = useTicks(from, to);
   const { sets, cameras, gate, stock, matches } = useMatches(asked, cameraKey);
 
   // A tick also settles the camera, which would otherwise change with the liked lengths.
