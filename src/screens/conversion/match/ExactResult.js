@@ -1,18 +1,19 @@
+import { useDeferredValue } from "react";
 import { ScrollView, Text, View } from "react-native";
 import ResultCard from "#components/ResultCard";
 import ThemedText from "#components/ThemedText";
-import { useTopRowsFirst } from "#hooks/useTopRowsFirst";
 import { wholeFocalText } from "#photography/gear/words";
 import { matchingFocal } from "#photography/optics/conversion";
 import { trimmedText } from "#utils/numbers";
 
 const FIGURES_IN_SIGHT = 7;
 
-function ExactFigure({ likedMm, exactMm }) {
+function ExactFigure({ likedMm, exactMm, urgent }) {
+  const laterMm = useDeferredValue(exactMm);
   return (
     <View accessible className="items-center">
       <ThemedText tabular testID="match-exact" className="text-xl font-black text-accent min-[360px]:text-2xl">
-        {wholeFocalText(exactMm)}
+        {wholeFocalText(urgent ? exactMm : laterMm)}
         <Text className="text-[13px] font-bold text-accent web:leading-none"> mm</Text>
       </ThemedText>
       <ThemedText variant="caption">for {trimmedText(likedMm, 1)}</ThemedText>
@@ -24,7 +25,7 @@ const matchesOf = (liked, from, to, basis) =>
   liked.map((likedMm) => ({ likedMm, exactMm: matchingFocal(likedMm, from, to, basis) }));
 
 export default function ExactResult({ from, liked, to, basis }) {
-  const matches = useTopRowsFirst(matchesOf(liked, from, to, basis), FIGURES_IN_SIGHT);
+  const matches = matchesOf(liked, from, to, basis);
   if (!matches.length) {
     return (
       <ResultCard className="min-h-[74px] content-center">
@@ -46,7 +47,7 @@ export default function ExactResult({ from, liked, to, basis }) {
         contentContainerClassName="grow justify-around gap-2 p-3 min-[360px]:gap-4"
       >
         {matches.map(({ likedMm, exactMm }, place) => (
-          <ExactFigure key={place} likedMm={likedMm} exactMm={exactMm} />
+          <ExactFigure key={likedMm} likedMm={likedMm} exactMm={exactMm} urgent={place < FIGURES_IN_SIGHT} />
         ))}
       </ScrollView>
     </ResultCard>
