@@ -59,12 +59,15 @@
       }
       /* Room under a focused field for its message, and for a next step that typing brings up. */
       input {
-        scroll-margin: 12px 0 76px;
+        scroll-margin-bottom: 76px;
       }
       /* Above a small phone's keyboard, the next step gives way to the field. */
       @media (max-height: 440px) {
         body:has(input:focus) [data-action-bar] {
           display: none;
+        }
+        input {
+          scroll-margin: 0;
         }
       }
       @media (prefers-color-scheme: dark) {

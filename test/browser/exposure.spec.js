@@ -55,6 +55,7 @@ test("bellows, a filter, then reciprocity on HP5, from a fresh install", async (
 test("reciprocity opens at its top after a film from the foot of the list", async ({ page }) => {
   await page.setViewportSize(SIZES.small);
   await openApp(page, "/reciprocity");
+  await tap(page, /^All \d+ films/);
   await tap(page, "Pancro 400");
   await expect(field(page, "Metered time")).toBeInViewport({ ratio: 1 });
 });
