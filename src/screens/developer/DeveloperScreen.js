@@ -17,9 +17,9 @@ import VolumesResult from "./VolumesResult";
 // The inputs and the drawing lie inside the list of recipes. They get the mix this way, so that typing skips the list.
 const MixerContext = createContext(null);
 
-// The figures are painted first, and these two follow.
+// The figures are painted first, and the drawing and the load's verdict follow.
 function Measures() {
-  const { mix } = useDeferredValue(useContext(MixerContext));
+  const mix = useDeferredValue(useContext(MixerContext).mix);
   return <MeasuresCard {...mix} />;
 }
 

@@ -55,7 +55,7 @@ function rowsOf(sheets, waiting) {
   return rows;
 }
 
-// Each tab's rows are made when first shown, and kept for as long as the same sheets are found.
+// Each tab's rows are kept for as long as the same sheets are found.
 const MADE_ROWS = new WeakMap();
 
 function keptRowsOf(sheets, waiting) {
