@@ -1,4 +1,5 @@
 import "./global.css";
+import "./libraries";
 import { registerRootComponent } from "expo";
 import App from "./App";
 

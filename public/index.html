@@ -26,24 +26,23 @@
         display: flex;
         flex: 1;
       }
+      /* Each name that the system lacks costs a search before the first text can be laid out. */
+      :root * {
+        font-family: Roboto, system-ui, sans-serif;
+      }
       /* Seen only when the app is slow to arrive. Laying it out also readies the fonts. */
       #launch {
         margin: auto;
         color: #8e8e93;
-        font:
-          500 13px/2 -apple-system,
-          BlinkMacSystemFont,
-          "Segoe UI",
-          Roboto,
-          Helvetica,
-          Arial,
-          sans-serif;
+        font-size: 13px;
+        font-weight: 500;
+        line-height: 2;
         text-align: center;
         animation: appear 0.3s 1s backwards;
       }
       #launch b {
         display: block;
-        font-size: 32px;
+        font-size: 48px;
         font-weight: 900;
         line-height: 1.2;
       }

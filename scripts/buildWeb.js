@@ -1,11 +1,15 @@
 // node scripts/buildWeb.js [folder] builds the web app for any static host.
 const { execFileSync } = require("node:child_process");
-const { mkdirSync, readFileSync, writeFileSync } = require("node:fs");
+const { appendFileSync, mkdirSync, readFileSync, writeFileSync } = require("node:fs");
 const { join } = require("node:path");
 const { generateSW } = require("workbox-build");
 const appConfig = require("../app.config");
 const PATHS = require("../src/navigation/paths.json");
 const { quickenStart } = require("./quickenStart");
+
+// Lets the browser read the scripts from Workbox's cache itself, without waiting for the worker.
+const SCRIPTS_FROM_CACHE = `
+addEventListener("install", (event) => event.addRoutes?.({ condition: { urlPattern: "_expo/*" }, source: "cache" }));`;
 
 // A static host knows nothing of the app's addresses, so each gets a copy of the page.
 function addPages(folder) {
@@ -36,13 +40,14 @@ async function addServiceWorker(folder) {
   });
   // A file that is too large to cache is only a warning to Workbox, but it would break the app offline.
   if (warnings.length) throw new Error(warnings.join("\n"));
+  appendFileSync(join(folder, "sw.js"), SCRIPTS_FROM_CACHE);
 }
 
 async function buildWeb(folder = "dist") {
-  const command = [require.resolve("expo/bin/cli"), "export", "--platform", "web", "--output-dir", folder];
+  const flags = ["--platform", "web", "--source-maps", "--output-dir", folder];
   // Exports become plain values, and default imports lazy. Phones keep Expo's default: no test runs their bundles.
   const env = { ...process.env, EXPO_UNSTABLE_LIVE_BINDINGS: "false" };
-  execFileSync(process.execPath, command, { stdio: "inherit", env });
+  execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "export", ...flags], { stdio: "inherit", env });
   quickenStart(folder);
   addPages(folder);
   await addServiceWorker(folder);
