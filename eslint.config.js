@@ -85,6 +85,8 @@ module.exports = defineConfig([
     rules: {
       "import/named": "error",
       "import/default": "error",
+      // The web build has no live bindings, so a cycle could leave an import undefined.
+      "import/no-cycle": ["error", { ignoreExternal: true, allowUnsafeDynamicCyclicDependency: true }],
       "import/no-restricted-paths": ["error", { zones }],
       // Syntax that React Compiler cannot handle leaves a component with no memoising at all.
       "react-hooks/todo": "error",
