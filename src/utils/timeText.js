@@ -29,9 +29,20 @@ export function spelledTime(seconds) {
   return parts.flatMap((part, index) => (Number(part) ? `${Number(part)} ${units[index]}` : [])).join(" ");
 }
 
+// Making one is slow. It is in UTC because it would keep the zone that it was made in, and users travel.
+let dayFormat;
+
 /** A day in the user's own way of writing it. `time` is anything that Date takes. */
-export const dayText = (time) =>
-  new Date(time).toLocaleDateString(undefined, { day: "numeric", month: "short", year: "numeric" });
+export function dayText(time) {
+  const date = new Date(time);
+  dayFormat ??= new Intl.DateTimeFormat(undefined, {
+    day: "numeric",
+    month: "short",
+    year: "numeric",
+    timeZone: "UTC",
+  });
+  return dayFormat.format(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
+}
 
 /** The local day, for a file's name: 2027-01-07. */
 export function dayStamp(time) {

@@ -8,7 +8,7 @@ const SLICE = 100;
 const STEP = /(?:^|\s)n ?([-−–+]) ?(\d)(?=\s|$)/i;
 const SPACED_HOLDER = /(\d) ([ab])\b/gi;
 
-const dayWords = oncePerValue((stamp) => `${stamp} ${dayText(`${stamp}T12:00`)}`);
+const dayWords = oncePerValue((midnight) => `${dayStamp(midnight)} ${dayText(midnight)}`);
 
 function searchedText(sheet) {
   const { holder, note, film, format, size, lens, notedAt, developed } = sheet;
@@ -22,9 +22,8 @@ function searchedText(sheet) {
     format ?? size,
     sheet.rollId && size,
   ];
-  return [...own, lens, exposureLine(sheet), dayWords(dayStamp(notedAt)), developed?.mix, developed?.profile]
-    .filter(Boolean)
-    .join(" · ");
+  const day = dayWords(new Date(notedAt).setHours(0, 0, 0, 0));
+  return [...own, lens, exposureLine(sheet), day, developed?.mix, developed?.profile].filter(Boolean).join(" · ");
 }
 
 /** A search whose index is made a slice at a time: `prepare` does the next, and says whether any is left. */
