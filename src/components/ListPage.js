@@ -1,20 +1,18 @@
-import { FlatList, View } from "react-native";
-import { usePageScrolling } from "#hooks/usePageScrolling";
+import { View } from "react-native";
 import CardSlice from "./CardSlice";
+import LongList from "./LongList";
 
 /** A page for a list of any length: `items` (with ids) in one card, between the `header` and `footer` cards. */
 export default function ListPage({ items, renderRow, header, footer }) {
+  const lastIndex = items.length - 1;
   return (
-    <FlatList
-      strictMode
-      {...usePageScrolling()}
+    <LongList
       data={items}
       initialNumToRender={14}
-      windowSize={3}
-      ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
-      ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
+      header={header ? <View className="gap-3 pb-3">{header}</View> : null}
+      footer={footer ? <View className="gap-3">{footer}</View> : null}
       renderItem={({ item, index }) => (
-        <CardSlice first={index === 0} last={index === items.length - 1}>
+        <CardSlice first={index === 0} last={index === lastIndex}>
           {renderRow(item, index)}
         </CardSlice>
       )}

@@ -45,6 +45,12 @@ const listed = (first, recent, options) => [
   ...options,
 ];
 
+const withHeadings = (options) =>
+  options.map((option, index) => ({
+    option,
+    heading: option.section !== options[index - 1]?.section && option.section,
+  }));
+
 function OptionList({
   options,
   search,
@@ -65,7 +71,7 @@ function OptionList({
   const [typing, setTyping] = useState(false);
   const list = useRef(null);
   const found = query.trim() ? search(query).concat(asTyped?.(query) ?? []) : listed(first, recent, options);
-  const shown = useTopRowsFirst(found, URGENT_ROWS);
+  const shown = useTopRowsFirst(withHeadings(found), URGENT_ROWS);
   useLayoutEffect(() => {
     if (query) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
@@ -89,11 +95,11 @@ function OptionList({
         initialNumToRender={12}
         // A key press redraws every row that is mounted.
         windowSize={typing ? 1.5 : 3}
-        renderItem={({ item, index }) => (
+        renderItem={({ item: { option, heading } }) => (
           <PickerRow
-            option={item}
-            heading={item.section !== shown[index - 1]?.section && item.section}
-            chosen={tickedIds ? tickedIds.includes(item.id) : item.id === chosenId}
+            option={option}
+            heading={heading}
+            chosen={tickedIds ? tickedIds.includes(option.id) : option.id === chosenId}
             tickable={Boolean(tickedIds)}
             onPick={onPick}
           />

@@ -1,3 +1,4 @@
+import DrawnLater from "#components/DrawnLater";
 import ExposureActions from "#components/exposure/ExposureActions";
 import LapseCard from "#components/exposure/LapseCard";
 import ScreenFrame from "#components/ScreenFrame";
@@ -20,7 +21,11 @@ export default function BellowsScreen({ route }) {
         <DrawCard exposure={exposure} worked={worked} savedLens={gear.lens} gate={gear.gate} onEdit={edit} />
         <MeteringCard exposure={exposure} worked={worked} onEdit={edit} onHandOver={handOver} />
       </ScrollPage>
-      {!isBlank(exposure) && <ExposureActions worked={worked} />}
+      {!isBlank(exposure) && (
+        <DrawnLater>
+          <ExposureActions worked={worked} />
+        </DrawnLater>
+      )}
     </ScreenFrame>
   );
 }

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import AfterAnswer from "#components/AfterAnswer";
 import Button from "#components/Button";
 import Card from "#components/Card";
+import DrawnLater from "#components/DrawnLater";
 import FilterChips from "#components/exposure/FilterChips";
 import MeteredTimeField from "#components/exposure/MeteredTimeField";
 import Field from "#components/Field";
@@ -70,7 +71,7 @@ export default function MeteringCard({ exposure, worked, onEdit, onHandOver }) {
       <MeteredTimeField text={exposure.time} onEdit={onEdit} />
       <FilterField text={exposure.filter} unit={exposure.filterUnit} onEdit={onEdit} />
       {!isBlank(exposure) && (
-        <>
+        <DrawnLater>
           <FilterChips filterIds={exposure.filterIds} onEdit={onEdit} />
           <AfterAnswer>{carries && <Working worked={worked} />}</AfterAnswer>
           <Button
@@ -85,7 +86,7 @@ export default function MeteringCard({ exposure, worked, onEdit, onHandOver }) {
               ? "Reciprocity takes times of up to 10 hours."
               : "It comes last, after bellows and filter."}
           </ThemedText>
-        </>
+        </DrawnLater>
       )}
     </Card>
   );

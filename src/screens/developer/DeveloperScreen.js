@@ -1,4 +1,4 @@
-import { createContext, useContext, useDeferredValue } from "react";
+import { useDeferredValue } from "react";
 import Card from "#components/Card";
 import PinnedAnswer from "#components/PinnedAnswer";
 import ScreenFrame from "#components/ScreenFrame";
@@ -14,17 +14,12 @@ import UnitCard from "./UnitCard";
 import { useMix } from "./useMix";
 import VolumesResult from "./VolumesResult";
 
-// The inputs and the drawing lie inside the list of recipes. They get the mix this way, so that typing skips the list.
-const MixerContext = createContext(null);
-
 // The figures are painted first, and the drawing and the load's verdict follow.
-function Measures() {
-  const mix = useDeferredValue(useContext(MixerContext).mix);
-  return <MeasuresCard {...mix} />;
+function Measures({ mix }) {
+  return <MeasuresCard {...useDeferredValue(mix)} />;
 }
 
-function Options() {
-  const { batch, load, loadCheck, total } = useContext(MixerContext);
+function Options({ mixer: { batch, load, loadCheck, total } }) {
   const check = useDeferredValue(loadCheck);
   return (
     <>
@@ -34,37 +29,23 @@ function Options() {
   );
 }
 
-function Inputs({ profileName }) {
-  const mixer = useContext(MixerContext);
-  return (
-    <>
-      <PinnedAnswer inline>
-        <VolumesResult mixer={mixer} />
-      </PinnedAnswer>
-      {mixer.batch && <BatchCard batch={mixer.batch} profileName={profileName} />}
-      <MixCard mixer={mixer} />
-      {mixer.batch && mixer.loadCheck && (
-        <Card>
-          <LoadVerdict check={mixer.loadCheck} />
-        </Card>
-      )}
-    </>
-  );
-}
-
 export default function DeveloperScreen({ route: { params } }) {
   const mixer = useMix(params);
   const chosenId = useDeferredValue(mixer.recipe?.id);
+  const answer = <VolumesResult mixer={mixer} />;
   return (
     <ScreenFrame title="Developer">
-      <PinnedAnswer>
-        <VolumesResult mixer={mixer} />
-      </PinnedAnswer>
-      <MixerContext value={mixer}>
-        <RecipeList chosenId={chosenId} options={<Options />} drawing={<Measures />}>
-          <Inputs profileName={paramText(params?.profile)} />
-        </RecipeList>
-      </MixerContext>
+      <PinnedAnswer>{answer}</PinnedAnswer>
+      <RecipeList chosenId={chosenId} options={<Options mixer={mixer} />} drawing={<Measures mix={mixer.mix} />}>
+        <PinnedAnswer inline>{answer}</PinnedAnswer>
+        {mixer.batch && <BatchCard batch={mixer.batch} profileName={paramText(params?.profile)} />}
+        <MixCard mixer={mixer} />
+        {mixer.batch && mixer.loadCheck && (
+          <Card>
+            <LoadVerdict check={mixer.loadCheck} />
+          </Card>
+        )}
+      </RecipeList>
       {mixer.batch ? <BatchActions mixer={mixer} params={params} /> : <RecipeActions mixer={mixer} />}
     </ScreenFrame>
   );

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import ThemedText from "#components/ThemedText";
 import ToolIcon from "#components/ToolIcon";
 import Touchable from "#components/Touchable";
-import { useLensSets } from "#hooks/useLensSets";
+import { useSetContents } from "#hooks/useLensSets";
 import { useSaved } from "#hooks/useSaved";
 import { lensCountText } from "#photography/gear/words";
 import { isWaiting, pieceOf } from "#photography/sheets/records";
@@ -43,7 +43,7 @@ function sheetsText(sheets) {
 }
 
 export default function OwnThings({ wide }) {
-  const sets = useLensSets();
+  const sets = useSetContents();
   const sheets = useSaved((state) => state.sheets);
   return (
     <>

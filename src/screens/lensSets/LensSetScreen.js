@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useState } from "react";
+import { createContext, useContext, useDeferredValue, useState } from "react";
 import ActionBar from "#components/ActionBar";
 import Button from "#components/Button";
 import EmptyState from "#components/EmptyState";
@@ -24,23 +24,41 @@ const TYPED_LENS_ROW = { id: "typed lens" };
 // The rows below these are off screen while the backs' switch is on it, so they can follow in a later frame.
 const FIRST_SCREENFUL = 7;
 
-function EditableRow({ lens, gate, onEdit }) {
-  return <LensRow editable lens={lens} gate={gate} icon={null} onPress={() => onEdit({ lens })} />;
+// The rows get their back this way, so that switching it skips the list around them.
+const GateContext = createContext(null);
+
+function EditableRow({ lens, urgent, onEdit }) {
+  const gate = useContext(GateContext);
+  const laterGate = useDeferredValue(gate);
+  return <LensRow editable lens={lens} gate={urgent ? gate : laterGate} icon={null} onPress={() => onEdit({ lens })} />;
+}
+
+function SetActions({ setId, onAdd }) {
+  const navigation = useNavigation();
+  return (
+    <ActionBar>
+      <Button icon="add" title="Add lenses" className="grow" onPress={onAdd} />
+      <Button
+        variant="tinted"
+        title="Viewfinder"
+        className="grow"
+        onPress={() => navigation.navigate("Viewfinder", { set: setId }, { pop: true })}
+      />
+    </ActionBar>
+  );
 }
 
 function SetEditor({ set }) {
-  const navigation = useNavigation();
   const apply = useApply();
   const [reordering, setReordering] = useState(false);
   const [adding, setAdding] = useState(false);
   const [form, setForm] = useState(null);
   const { lenses, gate } = set;
-  const laterGate = useDeferredValue(gate);
+  const startAdding = () => setAdding(true);
 
   function renderRow(lens, index) {
     if (lens === TYPED_LENS_ROW) return <TypedLensRow onPress={() => setForm({})} />;
-    if (!reordering)
-      return <EditableRow lens={lens} gate={index < FIRST_SCREENFUL ? gate : laterGate} onEdit={setForm} />;
+    if (!reordering) return <EditableRow lens={lens} urgent={index < FIRST_SCREENFUL} onEdit={setForm} />;
     return (
       <LensRow lens={lens}>
         <ReorderButtons
@@ -69,28 +87,20 @@ function SetEditor({ set }) {
       title={set.name}
       action={lenses.length > 1 && <ReorderToggle active={reordering} onChange={setReordering} />}
     >
-      <ListPage
-        header={<CameraCard set={set} />}
-        items={reordering || !lenses.length ? lenses : [...lenses, TYPED_LENS_ROW]}
-        renderRow={renderRow}
-        footer={
-          <>
-            {!lenses.length && emptyState}
-            <SetButtons set={set} />
-          </>
-        }
-      />
-      {gate && (
-        <ActionBar>
-          <Button icon="add" title="Add lenses" className="grow" onPress={() => setAdding(true)} />
-          <Button
-            variant="tinted"
-            title="Viewfinder"
-            className="grow"
-            onPress={() => navigation.navigate("Viewfinder", { set: set.id }, { pop: true })}
-          />
-        </ActionBar>
-      )}
+      <GateContext value={gate}>
+        <ListPage
+          header={<CameraCard set={set} />}
+          items={reordering || !lenses.length ? lenses : [...lenses, TYPED_LENS_ROW]}
+          renderRow={renderRow}
+          footer={
+            <>
+              {!lenses.length && emptyState}
+              <SetButtons set={set} />
+            </>
+          }
+        />
+      </GateContext>
+      {gate && <SetActions setId={set.id} onAdd={startAdding} />}
       {form && <LensModal set={set} lens={form.lens} onClose={() => setForm(null)} />}
       {adding && gate && <AddLensesModal set={set} onClose={() => setAdding(false)} />}
     </ScreenFrame>

@@ -1,6 +1,7 @@
 import Card from "#components/Card";
 import Chip from "#components/Chip";
 import ChipRow from "#components/ChipRow";
+import DrawnLater from "#components/DrawnLater";
 import FilterChips from "#components/exposure/FilterChips";
 import MeteredTimeField from "#components/exposure/MeteredTimeField";
 import Field from "#components/Field";
@@ -72,7 +73,11 @@ export default function MeterCard({ exposure: { time, carried, filter, filterUni
       />
       <FilterDoubts text={filter} unit={filterUnit} onEdit={onEdit} />
       {(!time || READINGS.includes(time)) && <ReadingChips time={time} onEdit={onEdit} />}
-      {Boolean(time || filter || filterIds.length) && <FilterChips filterIds={filterIds} onEdit={onEdit} />}
+      {Boolean(time || filter || filterIds.length) && (
+        <DrawnLater>
+          <FilterChips filterIds={filterIds} onEdit={onEdit} />
+        </DrawnLater>
+      )}
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import AfterAnswer from "#components/AfterAnswer";
+import DrawnLater from "#components/DrawnLater";
 import ExposureActions from "#components/exposure/ExposureActions";
 import LapseCard from "#components/exposure/LapseCard";
 import HeaderButton from "#components/HeaderButton";
@@ -84,7 +85,11 @@ export default function ReciprocityScreen({ route: { params } }) {
         </AfterAnswer>
         <LinksCard onBellows={isBlank(exposure) || exposure.carried || worked.bellows ? undefined : handOver} />
       </ScrollPage>
-      {!isBlank(exposure) && <ExposureActions worked={worked} />}
+      {!isBlank(exposure) && (
+        <DrawnLater>
+          <ExposureActions worked={worked} />
+        </DrawnLater>
+      )}
     </ScreenFrame>
   );
 }

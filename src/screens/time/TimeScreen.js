@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import PageColumn from "#components/PageColumn";
 import ScreenFrame from "#components/ScreenFrame";
 import Segments from "#components/Segments";
@@ -20,13 +20,16 @@ export default function TimeScreen({ route: { params } }) {
   const apply = useApply();
   // Until a key is pressed, the sum on show is an earlier visit's.
   const [keyed, setKeyed] = useState(false);
+  // The keys ask this, so that the first does not redraw them all.
+  const nextPress = useRef(pressFirstKey);
   const adjustment = useAdjustment(params);
   const batch = useBatch(params);
   // Read only for N adjust, so that a key redraws nothing but the display.
   const answerS = useSaved((state) => (keyed && mode === "adjust" ? answerOf(leftIn(state, "calculator")) : null));
 
   function press(key) {
-    apply(leave("calculator", (current) => (keyed ? pressKey : pressFirstKey)(current, key)));
+    apply(leave("calculator", (current) => nextPress.current(current, key)));
+    nextPress.current = pressKey;
     setKeyed(true);
   }
 

@@ -1,8 +1,8 @@
-import { createContext, useContext, useDeferredValue } from "react";
-import { FlatList, View } from "react-native";
+import { useDeferredValue } from "react";
+import { View } from "react-native";
 import ActionBar from "#components/ActionBar";
+import LongList from "#components/LongList";
 import PinnedAnswer from "#components/PinnedAnswer";
-import { usePageScrolling } from "#hooks/usePageScrolling";
 import { PurposeCard } from "#screens/conversion/PurposeChoice";
 import { useMeasure } from "#screens/conversion/useMeasure";
 import ExactResult from "./ExactResult";
@@ -13,21 +13,13 @@ import SaveKitButton from "./SaveKitButton";
 import { useKit } from "./useKit";
 import { useQuestion } from "./useQuestion";
 
-// The question lies inside the list of lenses. It gets there this way, so that a tap on it skips the list.
-const HeaderContext = createContext(null);
-
-const Header = () => useContext(HeaderContext);
-
-function KitList({ kit: { gate, matches, ticked, tick } }) {
+function KitList({ kit: { gate, matches, ticked, tick }, children }) {
   return (
-    <FlatList
-      strictMode
-      {...usePageScrolling()}
+    <LongList
+      header={<View className="gap-3">{children}</View>}
       data={matches}
       keyExtractor={({ likedMm }) => String(likedMm)}
       initialNumToRender={4}
-      windowSize={3}
-      ListHeaderComponent={Header}
       renderItem={({ item, index }) => <NearLensesCard match={item} gate={gate} ticked={ticked[index]} onTick={tick} />}
     />
   );
@@ -42,20 +34,15 @@ export default function MatchView({ address, onMode }) {
   const kit = useKit(useDeferredValue(asked));
 
   const answer = <ExactResult {...asked} />;
-  const header = (
-    <View className="gap-3">
-      <PinnedAnswer inline>{answer}</PinnedAnswer>
-      <QuestionCard question={question} measure={measure} />
-      <PurposeCard measure={measure} gates={from && to && [from, to]} />
-      {kit.cameras.length > 1 && <KitCameraCard kit={kit} />}
-    </View>
-  );
   return (
     <>
       <PinnedAnswer>{answer}</PinnedAnswer>
-      <HeaderContext value={header}>
-        <KitList kit={kit} />
-      </HeaderContext>
+      <KitList kit={kit}>
+        <PinnedAnswer inline>{answer}</PinnedAnswer>
+        <QuestionCard question={question} measure={measure} />
+        <PurposeCard measure={measure} gates={from && to && [from, to]} />
+        {kit.cameras.length > 1 && <KitCameraCard kit={kit} />}
+      </KitList>
       <ActionBar>
         <SaveKitButton kit={kit} onSaved={() => onMode("compare")} />
       </ActionBar>
