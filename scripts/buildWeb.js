@@ -1,15 +1,19 @@
 // node scripts/buildWeb.js [folder] builds the web app for any static host.
 const { execFileSync } = require("node:child_process");
-const { appendFileSync, mkdirSync, readFileSync, writeFileSync } = require("node:fs");
+const { mkdirSync, readFileSync, writeFileSync } = require("node:fs");
 const { join } = require("node:path");
 const { generateSW } = require("workbox-build");
 const appConfig = require("../app.config");
 const PATHS = require("../src/navigation/paths.json");
 const { quickenStart } = require("./quickenStart");
 
-// Lets the browser read the scripts from Workbox's cache itself, without waiting for the worker.
-const SCRIPTS_FROM_CACHE = `
-addEventListener("install", (event) => event.addRoutes?.({ condition: { urlPattern: "_expo/*" }, source: "cache" }));`;
+const HASHED_NAME = /[-.][\da-f]{32}\./;
+// Workbox looks a file up with the request's headers, and so misses it on a host whose answers vary with Accept.
+const LOOK_UP_BY_ADDRESS = `addEventListener("fetch", (event) => {
+  const { request } = event;
+  if (${HASHED_NAME}.test(new URL(request.url).pathname))
+    event.respondWith(caches.match(request.url).then((kept) => kept ?? fetch(request)));
+});`;
 
 // A static host knows nothing of the app's addresses, so each gets a copy of the page.
 function addPages(folder) {
@@ -22,15 +26,18 @@ function addPages(folder) {
 }
 
 async function addServiceWorker(folder) {
+  const worker = join(folder, "sw.js");
   const { warnings } = await generateSW({
-    swDest: join(folder, "sw.js"),
+    swDest: worker,
     globDirectory: folder,
     globPatterns: ["**/*"],
     // Workbox's own list leaves out assets/node_modules, where the icon font is.
     globIgnores: ["*/index.html", "metadata.json", "sw.js"],
     // Cached under its own address, a script is compiled once, at installation.
-    dontCacheBustURLsMatching: /[-.][\da-f]{32}\./,
+    dontCacheBustURLsMatching: HASHED_NAME,
     navigateFallback: "index.html",
+    // Home then takes that fallback too, which is looked up by its address alone.
+    directoryIndex: null,
     // An update waits until every page has closed, so that an open one keeps all of its chunks.
     skipWaiting: false,
     clientsClaim: true,
@@ -40,7 +47,7 @@ async function addServiceWorker(folder) {
   });
   // A file that is too large to cache is only a warning to Workbox, but it would break the app offline.
   if (warnings.length) throw new Error(warnings.join("\n"));
-  appendFileSync(join(folder, "sw.js"), SCRIPTS_FROM_CACHE);
+  writeFileSync(worker, LOOK_UP_BY_ADDRESS + readFileSync(worker));
 }
 
 async function buildWeb(folder = "dist") {

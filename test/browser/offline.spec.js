@@ -53,6 +53,21 @@ test("after one visit to Home, everything works with the server stopped", async 
   expect(faults).toEqual([]);
 });
 
+test("it opens offline from a host whose answers vary with the request", async ({ page }) => {
+  const setHeaders = (response) => {
+    response.setHeader("Vary", "Accept, Accept-Encoding, Origin, User-Agent");
+    response.setHeader("Cache-Control", "no-store");
+  };
+  const server = await serve("dist", { setHeaders });
+  const faults = await install(page, server.url);
+  server.close();
+  await page.reload();
+  await convertSquare(page);
+  await tap(page, "Match");
+  await expect(control(page, /^Save \d lenses/)).toBeEnabled();
+  expect(faults).toEqual([]);
+});
+
 // The same app under new chunk names and with a mark on its page, with the old chunks gone.
 async function publishUpdate(folder) {
   const scripts = `${folder}/_expo/static/js/web`;
