@@ -1,10 +1,7 @@
 import { useState } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 import Svg, { G } from "react-native-svg";
 import { useCardWidth } from "#hooks/useCardWidth";
-
-// SVG text in a browser would otherwise not be in the system font.
-const FONT = Platform.select({ web: "-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, sans-serif" });
 
 /** An SVG as wide as its card, with a text alternative. `children(width)` draws in points, so text keeps its size. */
 export default function Drawing({ label, height, children }) {
@@ -21,7 +18,7 @@ export default function Drawing({ label, height, children }) {
       onLayout={(event) => setMeasured(event.nativeEvent.layout.width)}
     >
       <Svg width={width} height={height}>
-        <G fontFamily={FONT} fontSize={12} fontWeight="700">
+        <G fontSize={12} fontWeight="700">
           {children(width)}
         </G>
       </Svg>
