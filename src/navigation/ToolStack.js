@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import DrawnLater from "#components/DrawnLater";
 import FaultBoundary from "#components/FaultBoundary";
 import ToastStack from "#components/ToastStack";
 import { usePalette } from "#hooks/usePalette";
 import { useReducedMotion } from "#hooks/useReducedMotion";
 import { PALETTES } from "#theme/tokens";
 import AboveTimerBar from "./AboveTimerBar";
+import DrawnLater from "./DrawnLater";
 import FaultPage from "./FaultPage";
 import { LINKING, ROUTES } from "./routes";
 import { Stack } from "./Stack";

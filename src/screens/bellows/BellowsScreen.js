@@ -1,4 +1,4 @@
-import DrawnLater from "#components/DrawnLater";
+import { useDeferredValue } from "react";
 import ExposureActions from "#components/exposure/ExposureActions";
 import LapseCard from "#components/exposure/LapseCard";
 import ScreenFrame from "#components/ScreenFrame";
@@ -14,18 +14,16 @@ export default function BellowsScreen({ route }) {
   const { exposure, edit, handOver, revive } = useExposure("bellows", route.params);
   const gear = useExposureGear(exposure.lensId, exposure.focal.mm);
   const worked = workOut(exposure, gear);
+  // What the first key brings up follows its answer.
+  const begun = useDeferredValue(!isBlank(exposure));
   return (
     <ScreenFrame title="Bellows Extension">
       <ScrollPage answer={<BellowsResult worked={worked} />}>
         {revive && <LapseCard onRevive={revive} />}
         <DrawCard exposure={exposure} worked={worked} savedLens={gear.lens} gate={gear.gate} onEdit={edit} />
-        <MeteringCard exposure={exposure} worked={worked} onEdit={edit} onHandOver={handOver} />
+        <MeteringCard exposure={exposure} begun={begun} worked={worked} onEdit={edit} onHandOver={handOver} />
       </ScrollPage>
-      {!isBlank(exposure) && (
-        <DrawnLater>
-          <ExposureActions worked={worked} />
-        </DrawnLater>
-      )}
+      {begun && <ExposureActions worked={worked} />}
     </ScreenFrame>
   );
 }

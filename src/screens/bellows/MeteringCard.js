@@ -2,14 +2,12 @@ import { View } from "react-native";
 import AfterAnswer from "#components/AfterAnswer";
 import Button from "#components/Button";
 import Card from "#components/Card";
-import DrawnLater from "#components/DrawnLater";
 import FilterChips from "#components/exposure/FilterChips";
 import MeteredTimeField from "#components/exposure/MeteredTimeField";
 import Field from "#components/Field";
 import ThemedText from "#components/ThemedText";
 import UnitSegments from "#components/UnitSegments";
 import { nearestShutterMark } from "#photography/exposure/bellows";
-import { isBlank } from "#photography/exposure/changes";
 import { readFilter } from "#photography/exposure/filters";
 import { factorText, stopsText, thirdsText } from "#photography/exposure/words";
 import { spelledTime } from "#utils/timeText";
@@ -64,14 +62,14 @@ function Working({ worked }) {
   );
 }
 
-export default function MeteringCard({ exposure, worked, onEdit, onHandOver }) {
+export default function MeteringCard({ exposure, begun, worked, onEdit, onHandOver }) {
   const carries = Boolean(worked.correctedS) && !worked.beyondFilm;
   return (
     <Card>
       <MeteredTimeField text={exposure.time} onEdit={onEdit} />
       <FilterField text={exposure.filter} unit={exposure.filterUnit} onEdit={onEdit} />
-      {!isBlank(exposure) && (
-        <DrawnLater>
+      {begun && (
+        <>
           <FilterChips filterIds={exposure.filterIds} onEdit={onEdit} />
           <AfterAnswer>{carries && <Working worked={worked} />}</AfterAnswer>
           <Button
@@ -86,7 +84,7 @@ export default function MeteringCard({ exposure, worked, onEdit, onHandOver }) {
               ? "Reciprocity takes times of up to 10 hours."
               : "It comes last, after bellows and filter."}
           </ThemedText>
-        </DrawnLater>
+        </>
       )}
     </Card>
   );

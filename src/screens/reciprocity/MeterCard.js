@@ -1,7 +1,7 @@
+import { useDeferredValue } from "react";
 import Card from "#components/Card";
 import Chip from "#components/Chip";
 import ChipRow from "#components/ChipRow";
-import DrawnLater from "#components/DrawnLater";
 import FilterChips from "#components/exposure/FilterChips";
 import MeteredTimeField from "#components/exposure/MeteredTimeField";
 import Field from "#components/Field";
@@ -63,6 +63,8 @@ function FilterDoubts({ text, unit, onEdit }) {
 
 /** What the meter says, and what is in front of the lens. The usual readings give way to a time that is typed. */
 export default function MeterCard({ exposure: { time, carried, filter, filterUnit, filterIds }, onEdit }) {
+  const offersReadings = useDeferredValue(!time || READINGS.includes(time));
+  const offersFilters = useDeferredValue(Boolean(time || filter || filterIds.length));
   return (
     <Card>
       <MeteredTimeField
@@ -72,12 +74,8 @@ export default function MeterCard({ exposure: { time, carried, filter, filterUni
         onEdit={onEdit}
       />
       <FilterDoubts text={filter} unit={filterUnit} onEdit={onEdit} />
-      {(!time || READINGS.includes(time)) && <ReadingChips time={time} onEdit={onEdit} />}
-      {Boolean(time || filter || filterIds.length) && (
-        <DrawnLater>
-          <FilterChips filterIds={filterIds} onEdit={onEdit} />
-        </DrawnLater>
-      )}
+      {offersReadings && <ReadingChips time={time} onEdit={onEdit} />}
+      {offersFilters && <FilterChips filterIds={filterIds} onEdit={onEdit} />}
     </Card>
   );
 }

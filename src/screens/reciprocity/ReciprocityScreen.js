@@ -1,6 +1,5 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import AfterAnswer from "#components/AfterAnswer";
-import DrawnLater from "#components/DrawnLater";
 import ExposureActions from "#components/exposure/ExposureActions";
 import LapseCard from "#components/exposure/LapseCard";
 import HeaderButton from "#components/HeaderButton";
@@ -49,6 +48,8 @@ export default function ReciprocityScreen({ route: { params } }) {
   const [filmIsLost, setFilmIsLost] = useState(() => choiceInAddress(params, profiles) === null);
   const film = useChosenFilm(exposure.filmId, exposure.publishedId, filmIsLost);
   const worked = workOut(exposure, { ...gear, film });
+  // What the first key brings up follows its answer.
+  const begun = useDeferredValue(!isBlank(exposure));
 
   function choose(choice) {
     setFilmIsLost(false);
@@ -67,7 +68,7 @@ export default function ReciprocityScreen({ route: { params } }) {
     );
   }
   return (
-    <ScreenFrame title="Reciprocity" action={!isBlank(exposure) && <NewButton onEdit={edit} />}>
+    <ScreenFrame title="Reciprocity" action={begun && <NewButton onEdit={edit} />}>
       <ScrollPage answer={<ReciprocityResult worked={worked} />}>
         {lostNotice}
         {revive && <LapseCard onRevive={revive} />}
@@ -83,13 +84,9 @@ export default function ReciprocityScreen({ route: { params } }) {
           )}
           {film && !film.silent && <CurveCard film={film} reciprocity={worked.reciprocity} />}
         </AfterAnswer>
-        <LinksCard onBellows={isBlank(exposure) || exposure.carried || worked.bellows ? undefined : handOver} />
+        <LinksCard onBellows={!begun || exposure.carried || worked.bellows ? undefined : handOver} />
       </ScrollPage>
-      {!isBlank(exposure) && (
-        <DrawnLater>
-          <ExposureActions worked={worked} />
-        </DrawnLater>
-      )}
+      {begun && <ExposureActions worked={worked} />}
     </ScreenFrame>
   );
 }

@@ -1,6 +1,6 @@
 import { useDeferredValue } from "react";
 
-/** Unless `urgent`, its children appear a frame late, so that an answer need not wait for them. They are never stale. */
+/** Keeps a screen that is not `urgent` out of the first frame, as Home is beneath one opened by address. */
 export default function DrawnLater({ urgent = false, children }) {
   return useDeferredValue(true, urgent) ? children : null;
 }
