@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { SAMPLE_DARKROOM, stepsOf } from "../../dev/darkroomData";
 import { keyNames } from "../../dev/keyNames";
 import { control, field, keyIn, openApp, pick, restartApp, result, results, tap, type } from "../support/driveApp";
@@ -27,6 +27,14 @@ describe("the calculator", () => {
       expect(["time-expression", "time-result"].map(result)).toEqual(["7:30 + 1:45", "9:15"]);
     },
   );
+
+  test("first keys that land before the screen redraws all count", async () => {
+    await openApp("/time");
+    await press("8:00");
+    await leaveAndReturn();
+    await act(async () => ["4", "5"].forEach((key) => fireEvent.press(control(key))));
+    expect(result("time-result")).toBe("0:45");
+  });
 
   test("an operator carries on with a kept sum, and × 1.250 is 1.25", async () => {
     await openApp("/time");
