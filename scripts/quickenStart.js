@@ -28,12 +28,13 @@ function partsOf(bundle, sources) {
   const modules = definitions
     .split(/^(?=__d\()/m)
     .map((code, id) => ({ code, id, seldom: SELDOM_RUN.test(sources[id]) }));
-  const appId = sources.indexOf("/App.js");
+  const [librariesId, appId] = ["/libraries.js", "/App.js"].map((source) => sources.indexOf(source));
+  if (librariesId < 0 || appId < librariesId) throw new Error("index.js must import libraries.js before App.js");
   const libraries = modules.filter(({ id, seldom }) => !seldom && id < appId);
   const app = modules.filter(({ id, seldom }) => !seldom && id >= appId);
   return [
     codeOf(modules.filter(({ seldom }) => seldom)),
-    ...halvesOf([...libraries, { code: `__r(${sources.indexOf("/libraries.js")});` }]),
+    ...halvesOf([...libraries, { code: `__r(${librariesId});` }]),
     ...halvesOf([...app, { code: start.join("") }]),
   ];
 }
