@@ -21,6 +21,8 @@ test("check 3, with the answer and its field above a small phone's keyboard", as
   await openApp(page, "/conversion?format=6x6&focal=50");
   await type(page, "Focal length", "80");
   await expect(page.getByTestId(HEADLINE)).toHaveText(["44 mm", "0.55×", "52.7°"]);
+  // The page has nowhere to scroll until the panels have followed the answer.
+  await control(page, "Depth of field").waitFor();
   await field(page, "Focal length").evaluate((input) => input.scrollIntoView());
   const { y, height } = await field(page, "Focal length").boundingBox();
   expect(y + height).toBeLessThan(keyboardTop);
