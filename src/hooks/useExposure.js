@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useSyncExternalStore } from "react";
+import { useDeferredValue, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import { savedLensOf } from "#photography/exposure/bellows";
 import {
@@ -42,6 +42,9 @@ export function useExposure(tool, params, alsoOpening) {
     ...alsoOpening?.(last, state),
   }));
   const lapsed = useSyncExternalStore(watchTime, () => hasLapsed(left, clock.now()));
+  const exposure = lapsed ? { ...left, ...newExposure(tool, left) } : left;
+  // What the first key brings up follows its answer.
+  const begun = useDeferredValue(!isBlank(exposure));
   const shared = params?.from === OTHER_TOOL[tool] && params.time == null;
 
   function handOver() {
@@ -53,7 +56,8 @@ export function useExposure(tool, params, alsoOpening) {
   const edit = (fields) => apply(editExposure(tool, fields, { now: clock.now(), shared }));
   const revive = () => apply(reviveExposure(tool, { now: clock.now(), shared }));
   return {
-    exposure: lapsed ? { ...left, ...newExposure(tool, left) } : left,
+    exposure,
+    begun,
     edit,
     handOver,
     revive: lapsed && !isBlank(left) ? revive : undefined,

@@ -1,21 +1,17 @@
-import { useDeferredValue } from "react";
 import ExposureActions from "#components/exposure/ExposureActions";
 import LapseCard from "#components/exposure/LapseCard";
 import ScreenFrame from "#components/ScreenFrame";
 import ScrollPage from "#components/ScrollPage";
 import { useExposure, useExposureGear } from "#hooks/useExposure";
-import { isBlank } from "#photography/exposure/changes";
 import { workOut } from "#photography/exposure/exposure";
 import BellowsResult from "./BellowsResult";
 import DrawCard from "./DrawCard";
 import MeteringCard from "./MeteringCard";
 
 export default function BellowsScreen({ route }) {
-  const { exposure, edit, handOver, revive } = useExposure("bellows", route.params);
+  const { exposure, begun, edit, handOver, revive } = useExposure("bellows", route.params);
   const gear = useExposureGear(exposure.lensId, exposure.focal.mm);
   const worked = workOut(exposure, gear);
-  // What the first key brings up follows its answer.
-  const begun = useDeferredValue(!isBlank(exposure));
   return (
     <ScreenFrame title="Bellows Extension">
       <ScrollPage answer={<BellowsResult worked={worked} />}>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import AfterAnswer from "#components/AfterAnswer";
 import ExposureActions from "#components/exposure/ExposureActions";
 import LapseCard from "#components/exposure/LapseCard";
@@ -8,7 +8,7 @@ import ScreenFrame from "#components/ScreenFrame";
 import ScrollPage from "#components/ScrollPage";
 import { useExposure, useExposureGear } from "#hooks/useExposure";
 import { useSaved } from "#hooks/useSaved";
-import { isBlank, newExposure } from "#photography/exposure/changes";
+import { newExposure } from "#photography/exposure/changes";
 import { workOut } from "#photography/exposure/exposure";
 import { choiceInAddress, chosenFilm, profileChoice, publishedChoice } from "#photography/exposure/filmChoice";
 import AdviceCard from "./AdviceCard";
@@ -40,7 +40,7 @@ function NewButton({ onEdit }) {
 
 export default function ReciprocityScreen({ route: { params } }) {
   const profiles = useSaved((state) => state.filmProfiles);
-  const { exposure, edit, handOver, revive } = useExposure("reciprocity", params, () =>
+  const { exposure, begun, edit, handOver, revive } = useExposure("reciprocity", params, () =>
     openingChoice(params, profiles),
   );
   const gear = useExposureGear(exposure.lensId, exposure.focal.mm);
@@ -48,8 +48,6 @@ export default function ReciprocityScreen({ route: { params } }) {
   const [filmIsLost, setFilmIsLost] = useState(() => choiceInAddress(params, profiles) === null);
   const film = useChosenFilm(exposure.filmId, exposure.publishedId, filmIsLost);
   const worked = workOut(exposure, { ...gear, film });
-  // What the first key brings up follows its answer.
-  const begun = useDeferredValue(!isBlank(exposure));
 
   function choose(choice) {
     setFilmIsLost(false);
