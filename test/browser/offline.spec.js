@@ -26,15 +26,20 @@ async function convertSquare(page) {
   await expect(page.getByTestId("equivalent")).toHaveText("44 mm");
 }
 
-test("after one visit to Home, everything works with the server stopped", async ({ page }) => {
-  const server = await serve();
+/** Installs, stops the server, and uses Convert and Match. Returns the faults, as `install` does. */
+async function convertOffline(page, server) {
   const faults = await install(page, server.url);
   server.close();
   await page.reload();
-
   await convertSquare(page);
   await tap(page, "Match");
   await expect(control(page, /^Save \d lenses/)).toBeEnabled();
+  return faults;
+}
+
+test("after one visit to Home, everything works with the server stopped", async ({ page }) => {
+  const server = await serve();
+  const faults = await convertOffline(page, server);
   await tap(page, "Back");
   for (const tool of ["Bellows Extension", "Reciprocity", "Developer", "Time Calculator", "Lens Sets", "Settings"]) {
     await tap(page, new RegExp(`^${tool}`));
@@ -59,12 +64,7 @@ test("it opens offline from a host whose answers vary with the request", async (
     response.setHeader("Cache-Control", "no-store");
   };
   const server = await serve("dist", { setHeaders });
-  const faults = await install(page, server.url);
-  server.close();
-  await page.reload();
-  await convertSquare(page);
-  await tap(page, "Match");
-  await expect(control(page, /^Save \d lenses/)).toBeEnabled();
+  const faults = await convertOffline(page, server);
   expect(faults).toEqual([]);
 });
 
